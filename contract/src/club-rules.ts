@@ -1,0 +1,29 @@
+// The club's numbers that both the server and the app need.
+import {DAY, HOUR, MINUTE, shiftDate} from './club-time';
+
+export const SIGN_IN_CODE_LENGTH = 6;
+/** A second check-in at a branch within this time deducts nothing. */
+export const REPEAT_WINDOW = 3 * HOUR;
+export const MAX_GROUPS_PER_MEMBER = 3;
+export const BOOKING_NOTICE = 2 * HOUR;
+export const FREE_CANCELLATION_NOTICE = 12 * HOUR;
+export const CASH_ORDER_LIFE = 7 * DAY;
+export const MOBILE_ORDER_LIFE = 30 * MINUTE;
+export const PASS_ENDING_DAYS = 3;
+export const MAX_PHOTO_BYTES = 20 * 1024 * 1024;
+export const MAX_BRANCH_PHOTOS = 10;
+/** The desk finds a member by at least this many digits of their number. */
+export const MIN_SEARCH_DIGITS = 3;
+
+export const LANGUAGES = ['ru', 'kk'] as const;
+export type Language = (typeof LANGUAGES)[number];
+
+/** Every API reply carries the server's clock here, in epoch milliseconds. */
+export const CLOCK_HEADER = 'x-club-clock';
+
+/** The last day of a pass that is paid for on `paidOn`. */
+export const passEndDate = (paidOn: string, validDays: number): string =>
+  shiftDate(paidOn, validDays - 1);
+
+export const cancellationIsFree = (startsAt: number, now: number): boolean =>
+  startsAt - now >= FREE_CANCELLATION_NOTICE;
