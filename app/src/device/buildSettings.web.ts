@@ -1,0 +1,5 @@
+/** The server that sent the page also answers its calls. */
+export const SERVER_URL: string = '';
+
+export const mapsKeyFor = (webMapsKey: string | null): string | null =>
+  webMapsKey;
