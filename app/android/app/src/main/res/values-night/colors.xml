@@ -1,0 +1,3 @@
+<resources>
+    <color name="page">#16181b</color>
+</resources>
