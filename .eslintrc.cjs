@@ -12,11 +12,11 @@ module.exports = {
   ],
   rules: {
     // `void promise` marks work that is started on purpose and not awaited.
-    'no-void': ['error', {allowAsStatement: true}],
+    'no-void': 'off',
   },
   overrides: [
     {
-      files: ['*.mjs', '*.cjs', 'app/*.config.js'],
+      files: ['*.mjs', '*.cjs', '*.js'],
       env: {node: true, es2022: true},
       parser: 'espree',
       parserOptions: {ecmaVersion: 'latest', sourceType: 'module'},

@@ -1,0 +1,64 @@
+// Inputs bound by name to the form of the `FormPage` around them.
+import type {ReactNode} from 'react';
+import {useController} from 'react-hook-form';
+import {problemInWords} from '../../text/failures';
+import {Chips, type ChipOption} from '../Chips';
+import {LabelledInput, type LabelledInputProps} from '../LabelledInput';
+import {ToggleRow} from '../ToggleRow';
+
+interface Named {
+  name: string;
+  label: string;
+}
+
+export function FormText({
+  name,
+  ...input
+}: Named & LabelledInputProps): ReactNode {
+  const {field, fieldState} = useController({name});
+  return (
+    <LabelledInput
+      ref={field.ref}
+      value={String(field.value ?? '')}
+      onChangeText={field.onChange}
+      onBlur={field.onBlur}
+      error={fieldState.error && problemInWords(fieldState.error.message)}
+      {...input}
+    />
+  );
+}
+
+/** Phones' number pads have no colon; `1900`, `19.00` and `19,00` all work. */
+export const FormTime = (props: Named & LabelledInputProps): ReactNode => (
+  <FormText inputMode="decimal" placeholder="19:00" {...props} />
+);
+
+/** One option, or several when the form's value is a list. */
+export function FormChips<Value extends string | number>({
+  name,
+  ...chips
+}: Named & {options: ChipOption<Value>[]}): ReactNode {
+  const {field, fieldState} = useController({name});
+  const chosen: Value | Value[] = field.value;
+  const pick = (value: Value): void => {
+    if (Array.isArray(chosen)) {
+      const others = chosen.filter(each => each !== value);
+      field.onChange(chosen.includes(value) ? others : [...others, value]);
+    } else {
+      field.onChange(value);
+    }
+  };
+  return (
+    <Chips
+      chosen={chosen}
+      onPick={pick}
+      error={fieldState.error && problemInWords(fieldState.error.message)}
+      {...chips}
+    />
+  );
+}
+
+export function FormToggle({name, label}: Named): ReactNode {
+  const {field} = useController({name});
+  return <ToggleRow label={label} on={field.value} onChange={field.onChange} />;
+}

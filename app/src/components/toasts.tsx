@@ -1,0 +1,37 @@
+import type {ReactNode} from 'react';
+import {View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import Toast, {type ToastConfig} from 'react-native-toast-message';
+import {announce} from '../device/announce';
+import {ClubText} from './ClubText';
+
+const LOOK: ToastConfig = {
+  success: ({text1, text2, isVisible}) =>
+    isVisible && (
+      <View className="mx-5 self-stretch rounded-card bg-ink px-5 py-3">
+        <ClubText kind="label" tone="inverse">
+          {text1}
+        </ClubText>
+        {text2 && (
+          <ClubText kind="small" tone="inverse">
+            {text2}
+          </ClubText>
+        )}
+      </View>
+    ),
+};
+
+export function ToastHost(): ReactNode {
+  const {top} = useSafeAreaInsets();
+  // Toasts only inform, so taps go through to the header under them.
+  return (
+    <View pointerEvents="none" className="absolute inset-x-0 top-0">
+      <Toast config={LOOK} topOffset={top + 12} />
+    </View>
+  );
+}
+
+export function showToast(title: string, body?: string): void {
+  Toast.show({text1: title, text2: body});
+  announce([title, body].filter(Boolean).join('. '));
+}
