@@ -1,0 +1,62 @@
+import type {Branch} from '@boxing-club/contract/models';
+import {useEffect, useState} from 'react';
+import {
+  askAndLocate,
+  locateIfAllowed,
+  type Coordinates,
+} from '../device/location';
+
+const EARTH_RADIUS = 6_371_000;
+
+const radians = (degrees: number): number => (degrees * Math.PI) / 180;
+
+function metresBetween(a: Coordinates, b: Coordinates): number {
+  const haversine =
+    Math.sin(radians(b.lat - a.lat) / 2) ** 2 +
+    Math.cos(radians(a.lat)) *
+      Math.cos(radians(b.lat)) *
+      Math.sin(radians(b.lng - a.lng) / 2) ** 2;
+  return 2 * EARTH_RADIUS * Math.asin(Math.sqrt(haversine));
+}
+
+export interface NearBranch extends Branch {
+  metres: number | null;
+}
+
+/** The active branches by distance, or by name when there is no position. */
+export const nearestFirst = (
+  branches: Branch[],
+  position: Coordinates | null,
+): NearBranch[] =>
+  branches
+    .filter(branch => branch.active)
+    .map(branch => ({
+      ...branch,
+      metres: position && metresBetween(position, branch),
+    }))
+    .sort(
+      (a, b) =>
+        (a.metres ?? 0) - (b.metres ?? 0) || a.name.localeCompare(b.name, 'ru'),
+    );
+
+interface Position {
+  position: Coordinates | null;
+  /** Prompts for permission, and tells whether a position came of it. */
+  ask: () => Promise<boolean>;
+}
+
+/** Where the device is, if that was allowed earlier. Only `ask` prompts. */
+export function usePosition(): Position {
+  const [position, setPosition] = useState<Coordinates | null>(null);
+  useEffect(() => {
+    void locateIfAllowed().then(setPosition);
+  }, []);
+  return {
+    position,
+    ask: async () => {
+      const found = await askAndLocate();
+      setPosition(found);
+      return found !== null;
+    },
+  };
+}

@@ -1,0 +1,56 @@
+import type {ReplyOf} from '@boxing-club/contract/endpoints';
+import type {Admission} from '@boxing-club/contract/views';
+import {
+  infiniteQueryOptions,
+  useInfiniteQuery,
+  type InfiniteData,
+  type QueryClient,
+  type UseInfiniteQueryResult,
+} from '@tanstack/react-query';
+import {callClub} from '../services/api';
+import {readKey} from '../store/readCache';
+import {isLive, livePasses} from './passes';
+
+type VisitPages = InfiniteData<ReplyOf<'GET /me/checkins'>>;
+
+const visitPages = infiniteQueryOptions({
+  queryKey: readKey('GET /me/checkins'),
+  queryFn: ({pageParam}) =>
+    callClub('GET /me/checkins', {query: {cursor: pageParam}}),
+  initialPageParam: undefined as string | undefined,
+  getNextPageParam: page => page.next,
+});
+
+export const useVisits = (): UseInfiniteQueryResult<VisitPages> =>
+  useInfiniteQuery(visitPages);
+
+export const prefetchVisits = (queries: QueryClient): Promise<void> =>
+  queries.prefetchInfiniteQuery(visitPages);
+
+/** Puts a check-in into Home and History at once: the signal may not last. */
+export function showAdmission(
+  queries: QueryClient,
+  {checkIn, pass}: Admission,
+): void {
+  queries.setQueryData<ReplyOf<'GET /me/pass'>>(
+    readKey('GET /me/pass'),
+    known => {
+      const others = known?.passes.filter(({id}) => id !== pass.id) ?? [];
+      const passes = [pass, ...others];
+      const shown = passes.find(({id}) => id === known?.pass?.id);
+      return {
+        passes,
+        pass: shown && isLive(shown) ? shown : (livePasses(passes)[0] ?? null),
+      };
+    },
+  );
+  queries.setQueryData(visitPages.queryKey, known => {
+    const [first, ...older] = known?.pages ?? [];
+    return known && first && !first.items.some(({id}) => id === checkIn.id)
+      ? {
+          ...known,
+          pages: [{...first, items: [checkIn, ...first.items]}, ...older],
+        }
+      : known;
+  });
+}

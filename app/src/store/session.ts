@@ -1,0 +1,63 @@
+import type {User} from '@boxing-club/contract/models';
+import type {QueryClient} from '@tanstack/react-query';
+import {create} from 'zustand';
+import {readToken, saveToken, wipeToken} from '../device/tokenVault';
+import {
+  createQueries,
+  forgetStoredReads,
+  keepReads,
+  readKey,
+} from './readCache';
+
+interface Session {
+  token: string | null;
+  /**
+   * Each sign-in has a cache of its own, so a reply that arrives after
+   * sign-out lands where nobody reads it.
+   */
+  queries: QueryClient;
+  /** The server ended the last session, and the sign-in screen says so. */
+  expired: boolean;
+}
+
+export const useSession = create<Session>(() => ({
+  token: null,
+  queries: createQueries(),
+  expired: false,
+}));
+
+let stopKeeping = (): void => {};
+
+async function enter(token: string, queries: QueryClient): Promise<void> {
+  stopKeeping = await keepReads(queries);
+  useSession.setState({token, queries, expired: false});
+}
+
+async function forgetAccount(): Promise<void> {
+  await forgetStoredReads();
+  const {pushChannel} = await import('../device/pushChannel');
+  await pushChannel.clear();
+}
+
+export async function resumeSession(): Promise<void> {
+  const token = await readToken();
+  if (token) {
+    await enter(token, createQueries());
+  }
+}
+
+export async function startSession(token: string, user: User): Promise<void> {
+  // An earlier sign-out may have been cut short.
+  await forgetAccount();
+  await saveToken(token);
+  const queries = createQueries();
+  queries.setQueryData(readKey('GET /me'), user);
+  await enter(token, queries);
+}
+
+export async function endSession(expired: boolean = false): Promise<void> {
+  stopKeeping();
+  useSession.getState().queries.clear();
+  useSession.setState({token: null, queries: createQueries(), expired});
+  await Promise.all([wipeToken(), forgetAccount()]);
+}

@@ -1,0 +1,68 @@
+// Dates and times in words, always in club time. Month and weekday names come
+// from the translations: Chromium and Hermes have no Kazakh `Intl` data.
+import {
+  clubDate,
+  clubTime,
+  daysBetween,
+  weekdayOf,
+  type Weekday,
+} from '@boxing-club/contract/club-time';
+import type {DayHours} from '@boxing-club/contract/hours';
+import {t} from 'i18next';
+import {serverToday} from '../store/serverClock';
+
+export const weekdayName = (weekday: Weekday): string =>
+  t(`date.weekdays.${weekday}`);
+
+export const weekdayShort = (weekday: Weekday): string =>
+  t(`date.weekdaysShort.${weekday}`);
+
+/** `6 января`, with the year when it is not this one. */
+export function dateInWords(date: string): string {
+  const [year, month, day] = date.split('-').map(Number);
+  const monthName = t('date.monthsInDate', {returnObjects: true})[
+    Number(month) - 1
+  ];
+  const thisYear = serverToday().startsWith(`${year}-`);
+  return t(thisYear ? 'date.dayMonth' : 'date.dayMonthYear', {
+    day,
+    month: monthName,
+    year,
+  });
+}
+
+/** `17.05.1995`, as people write it in a form. */
+export const dateInDigits = (date: string): string =>
+  date.split('-').reverse().join('.');
+
+/** `сегодня`, `завтра`, or `пт, 8 января`. */
+export function dayInWords(date: string): string {
+  const ahead = daysBetween(serverToday(), date);
+  if (ahead === 0 || ahead === 1) {
+    return t(ahead === 0 ? 'date.today' : 'date.tomorrow');
+  }
+  return `${weekdayShort(weekdayOf(date))}, ${dateInWords(date)}`;
+}
+
+export const dateOf = (moment: string): string => clubDate(Date.parse(moment));
+export const timeOf = (moment: string): string => clubTime(Date.parse(moment));
+
+export const dayAndTime = (moment: string): string =>
+  `${dayInWords(dateOf(moment))}, ${timeOf(moment)}`;
+
+export const dateAndTime = (moment: string): string =>
+  `${dateInWords(dateOf(moment))}, ${timeOf(moment)}`;
+
+export function hoursInWords(hours: DayHours): string {
+  if (hours === 'closed') {
+    return t('hours.closed');
+  }
+  return hours.open === '00:00' && hours.close === '24:00'
+    ? t('hours.roundTheClock')
+    : `${hours.open}–${hours.close}`;
+}
+
+export const waitInWords = (seconds: number): string =>
+  seconds > 90
+    ? t('unit.minutes', {count: Math.ceil(seconds / 60)})
+    : t('unit.seconds', {count: seconds});
