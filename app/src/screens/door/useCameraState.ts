@@ -1,0 +1,44 @@
+import {useEffect, useState} from 'react';
+import {checkCamera, requestCamera} from '../../device/cameraAccess';
+import {type CameraAccess, type CameraFault} from '../../device/cameraTypes';
+import {useInForeground} from '../../hooks/foreground';
+
+export type CameraObstacle = Exclude<CameraAccess, 'granted'> | CameraFault;
+
+interface CameraControl {
+  state: 'checking' | 'granted' | CameraObstacle;
+  /** Prompts where the system still does, and else checks again. */
+  ask: () => void;
+  onFault: (fault: CameraFault) => void;
+}
+
+/** Checks again whenever the app returns, as it does from Settings. */
+export function useCameraState(): CameraControl {
+  const [state, setState] = useState<CameraControl['state']>('checking');
+  const inForeground = useInForeground();
+  const fail = (): void => setState('failed');
+
+  useEffect(() => {
+    let current = inForeground;
+    if (inForeground) {
+      checkCamera().then(access => {
+        // The permission dialog itself takes the app out of the foreground, and
+        // a check on return knows less than the request that just answered.
+        if (current) {
+          setState(known =>
+            access === 'unasked' && known === 'denied' ? known : access,
+          );
+        }
+      }, fail);
+    }
+    return () => {
+      current = false;
+    };
+  }, [inForeground]);
+
+  return {
+    state,
+    ask: () => void requestCamera().then(setState, fail),
+    onFault: setState,
+  };
+}

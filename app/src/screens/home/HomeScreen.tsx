@@ -1,0 +1,181 @@
+import {hoursOn} from '@boxing-club/contract/hours';
+import type {BranchDetail} from '@boxing-club/contract/views';
+import {useNavigation} from '@react-navigation/native';
+import Calendar from 'iconsax-react-native/dist/esm/Calendar';
+import Location from 'iconsax-react-native/dist/esm/Location';
+import Scan from 'iconsax-react-native/dist/esm/Scan';
+import Ticket from 'iconsax-react-native/dist/esm/Ticket';
+import UserTick from 'iconsax-react-native/dist/esm/UserTick';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {LinkCard} from '../../components/Card';
+import {ClubText} from '../../components/ClubText';
+import {PhotoStrip} from '../../components/PhotoStrip';
+import {PillButton} from '../../components/PillButton';
+import {Remark} from '../../components/Remark';
+import {Section} from '../../components/Section';
+import {ServerButton} from '../../components/ServerButton';
+import {TabPage} from '../../components/TabPage';
+import {TrainingCard} from '../../components/TrainingCard';
+import {Loaded} from '../../components/states';
+import {useMe} from '../../hooks/account';
+import {useBranch, useBranches} from '../../hooks/branches';
+import {useWaitingOrders} from '../../hooks/orders';
+import {livePasses, usePasses} from '../../hooks/passes';
+import {useCalendarMonth, useNextTraining} from '../../hooks/trainings';
+import {useOffline} from '../../store/connection';
+import {serverToday} from '../../store/serverClock';
+import {hoursInWords} from '../../text/dates';
+import {balanceInWords, factLine} from '../../text/phrases';
+import {PassCard} from './PassCard';
+import {WaitingOrderCard} from './WaitingOrderCard';
+
+function BranchHeading({
+  branch,
+}: {
+  branch: BranchDetail | undefined;
+}): ReactNode {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <View className="flex-row flex-wrap items-center justify-between gap-2">
+      {branch && (
+        <View className="max-w-full">
+          <ClubText kind="title" role="heading">
+            {branch.name}
+          </ClubText>
+          <ClubText kind="small" tone="muted">
+            {branch.active
+              ? t('hours.today', {
+                  hours: hoursInWords(hoursOn(branch.hours, serverToday())),
+                })
+              : t('branch.inactive')}
+          </ClubText>
+        </View>
+      )}
+      <PillButton
+        small
+        look="outline"
+        label={t('branch.change')}
+        onPress={() => navigation.navigate('BranchPicker')}
+      />
+    </View>
+  );
+}
+
+function PassSummary(): ReactNode {
+  const read = usePasses();
+  return (
+    <Loaded read={read}>
+      {({pass, passes}) => {
+        const live = livePasses(passes);
+        const shown = live.find(({id}) => id === pass?.id) ?? live[0];
+        return (
+          <>
+            <PassCard pass={shown} />
+            {live
+              .filter(other => other !== shown)
+              .map(other => (
+                <Remark
+                  key={other.id}
+                  icon={Ticket}
+                  text={factLine(
+                    other.title,
+                    other.branchName,
+                    balanceInWords(other),
+                  )}
+                />
+              ))}
+          </>
+        );
+      }}
+    </Loaded>
+  );
+}
+
+function HomeContent({branchId}: {branchId: string}): ReactNode {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const branch = useBranch(branchId).data;
+  const orders = useWaitingOrders().data;
+  const training = useNextTraining().data?.training;
+  // Read now, so that the calendar has something to show with no signal.
+  useCalendarMonth(serverToday().slice(0, 7));
+  return (
+    <>
+      <BranchHeading branch={branch} />
+      <PassSummary />
+      {orders?.map(order => (
+        <WaitingOrderCard key={order.id} order={order} />
+      ))}
+      <View className="flex-row flex-wrap gap-2">
+        <ServerButton
+          className="grow"
+          look="outline"
+          icon={Ticket}
+          label={t('buy.action')}
+          onPress={() => navigation.navigate('Buy', {branchId})}
+        />
+        <PillButton
+          className="grow"
+          look="outline"
+          icon={Calendar}
+          label={t('nav.calendar')}
+          onPress={() => navigation.navigate('Calendar')}
+        />
+      </View>
+      {training && (
+        <Section title={t('home.nextTraining')}>
+          <TrainingCard training={training} />
+        </Section>
+      )}
+      <PhotoStrip key={branchId} urls={branch?.photoUrls ?? []} />
+      <LinkCard
+        icon={Location}
+        title={t('home.aboutBranch')}
+        lines={[t('home.aboutBranchHint')]}
+        onPress={() => navigation.navigate('Branch', {branchId})}
+      />
+      <LinkCard
+        icon={UserTick}
+        title={t('booking.title')}
+        lines={[t('home.bookHint')]}
+        disabled={useOffline()}
+        onPress={() => navigation.navigate('BookSession', {branchId})}
+      />
+    </>
+  );
+}
+
+export function HomeScreen(): ReactNode {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {homeBranchId} = useMe();
+  const offline = useOffline();
+  // Read now, so that the club-wide code's list opens at once.
+  useBranches();
+  return (
+    <TabPage
+      pinned={
+        <>
+          {offline && <Remark tone="caution" text={t('home.checkInOffline')} />}
+          <ServerButton
+            icon={Scan}
+            label={t('scanner.title')}
+            onPress={() => navigation.navigate('Door')}
+          />
+        </>
+      }>
+      {homeBranchId ? (
+        <HomeContent branchId={homeBranchId} />
+      ) : (
+        <LinkCard
+          icon={Location}
+          title={t('branch.pickTitle')}
+          onPress={() => navigation.navigate('BranchPicker')}
+        />
+      )}
+    </TabPage>
+  );
+}
