@@ -1,0 +1,62 @@
+import type {Notice, User} from '@boxing-club/contract/models';
+import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {lazyPart} from '../components/lazyPart';
+import {Page} from '../components/Page';
+import {Loaded} from '../components/states';
+import {showToast, ToastHost} from '../components/toasts';
+import {isStaff, useAccount} from '../hooks/account';
+import {useNoticeSync} from '../hooks/notices';
+import {usePalette} from '../hooks/palette';
+import {useArea} from '../store/area';
+import {browserHistory} from './browserHistory';
+import {MemberNavigator} from './MemberNavigator';
+import {SetupNavigator} from './SetupNavigator';
+
+const NAVIGATORS = {
+  setup: SetupNavigator,
+  member: MemberNavigator,
+  staff: lazyPart(() => import('./StaffNavigator').then(m => m.StaffNavigator)),
+};
+
+const toastNotice = ({title, body}: Notice): void => showToast(title, body);
+
+function Areas({user}: {user: User}): ReactNode {
+  const {t} = useTranslation();
+  const {page} = usePalette();
+  const staffChoice = useArea(choices => choices.area);
+  useNoticeSync(toastNotice);
+
+  // Staff need no home branch: a new club's owner has none to choose from.
+  const unfinished = !user.consentAt || (!user.homeBranchId && !isStaff(user));
+  const area = unfinished ? 'setup' : isStaff(user) ? staffChoice : 'member';
+  const Navigator = NAVIGATORS[area];
+  return (
+    <>
+      <NavigationContainer
+        key={area}
+        linking={browserHistory}
+        documentTitle={{formatter: () => t('appName')}}
+        theme={{
+          ...DefaultTheme,
+          colors: {...DefaultTheme.colors, background: page},
+        }}>
+        <Navigator />
+      </NavigationContainer>
+      <ToastHost />
+    </>
+  );
+}
+
+/** All that a signed-in person sees. */
+export function AccountNavigator(): ReactNode {
+  const account = useAccount();
+  return account.data ? (
+    <Areas user={account.data} />
+  ) : (
+    <Page>
+      <Loaded read={account}>{() => null}</Loaded>
+    </Page>
+  );
+}

@@ -1,0 +1,152 @@
+import {useQueryClient} from '@tanstack/react-query';
+import Calendar from 'iconsax-react-native/dist/esm/Calendar';
+import Clock from 'iconsax-react-native/dist/esm/Clock';
+import Home2 from 'iconsax-react-native/dist/esm/Home2';
+import Location from 'iconsax-react-native/dist/esm/Location';
+import People from 'iconsax-react-native/dist/esm/People';
+import {useEffect, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {preloadSheet} from '../components/Sheet';
+import {usePasses} from '../hooks/passes';
+import {prefetchVisits} from '../hooks/visits';
+import {useOffline} from '../store/connection';
+import {HomeScreen} from '../screens/home/HomeScreen';
+import {lazyScreen, lazyTab, NO_HEADER, Stack, TabSet} from './navigators';
+import {accountScreens, BranchPicker, Notices, Profile} from './sharedScreens';
+
+const CalendarTab = lazyTab(() =>
+  import('../screens/calendar/CalendarScreen').then(m => m.CalendarScreen),
+);
+const History = lazyTab(() =>
+  import('../screens/history/HistoryScreen').then(m => m.HistoryScreen),
+);
+const BranchesMap = lazyTab(() =>
+  import('../screens/branches/BranchesMapScreen').then(
+    m => m.BranchesMapScreen,
+  ),
+);
+const Coaches = lazyTab(() =>
+  import('../screens/coaches/CoachesScreen').then(m => m.CoachesScreen),
+);
+const Door = lazyScreen(() =>
+  import('../screens/door/DoorScreen').then(m => m.DoorScreen),
+);
+const Branch = lazyScreen(() =>
+  import('../screens/branches/BranchScreen').then(m => m.BranchScreen),
+);
+const Group = lazyScreen(() =>
+  import('../screens/branches/GroupScreen').then(m => m.GroupScreen),
+);
+const Coach = lazyScreen(() =>
+  import('../screens/coaches/CoachScreen').then(m => m.CoachScreen),
+);
+const Buy = lazyScreen(() =>
+  import('../screens/buy/BuyScreen').then(m => m.BuyScreen),
+);
+const Order = lazyScreen(() =>
+  import('../screens/buy/OrderScreen').then(m => m.OrderScreen),
+);
+const BookSession = lazyScreen(() =>
+  import('../screens/bookings/BookSessionScreen').then(
+    m => m.BookSessionScreen,
+  ),
+);
+const Booking = lazyScreen(() =>
+  import('../screens/bookings/BookingScreen').then(m => m.BookingScreen),
+);
+
+/** The door's code first, then the screens that must open with no signal. */
+async function fetchAhead(): Promise<void> {
+  await Promise.all([
+    Door.preload(),
+    import('../device/CodeCamera').then(m => m.warmUpScanner()),
+    preloadSheet(),
+  ]);
+  for (const screen of [
+    History,
+    Branch,
+    CalendarTab,
+    Buy,
+    Order,
+    Group,
+    Profile,
+    Notices,
+    BranchesMap,
+    Coaches,
+    Coach,
+  ]) {
+    await screen.preload();
+  }
+}
+
+function MemberTabs(): ReactNode {
+  const {t} = useTranslation();
+  const queries = useQueryClient();
+  const homeIsShown = !usePasses().isPending;
+  const offline = useOffline();
+  useEffect(() => {
+    if (homeIsShown && !offline) {
+      const idle = setTimeout(() => {
+        void prefetchVisits(queries);
+        // Whatever fails to come now is fetched when it is opened.
+        fetchAhead().catch(() => {});
+      });
+      return () => clearTimeout(idle);
+    }
+  }, [homeIsShown, offline, queries]);
+
+  return (
+    <TabSet
+      tabs={[
+        {
+          name: 'Home',
+          title: t('nav.home'),
+          icon: Home2,
+          component: HomeScreen,
+        },
+        {
+          name: 'Calendar',
+          title: t('nav.calendar'),
+          icon: Calendar,
+          component: CalendarTab,
+        },
+        {
+          name: 'History',
+          title: t('nav.history'),
+          icon: Clock,
+          component: History,
+        },
+        {
+          name: 'BranchesMap',
+          title: t('nav.branches'),
+          icon: Location,
+          component: BranchesMap,
+        },
+        {
+          name: 'Coaches',
+          title: t('nav.coaches'),
+          icon: People,
+          component: Coaches,
+        },
+      ]}
+    />
+  );
+}
+
+export function MemberNavigator(): ReactNode {
+  return (
+    <Stack.Navigator screenOptions={NO_HEADER}>
+      <Stack.Screen name="Tabs" component={MemberTabs} />
+      <Stack.Screen name="Door" component={Door} />
+      <Stack.Screen name="BranchPicker" component={BranchPicker} />
+      <Stack.Screen name="Branch" component={Branch} />
+      <Stack.Screen name="Group" component={Group} />
+      <Stack.Screen name="Coach" component={Coach} />
+      <Stack.Screen name="Buy" component={Buy} />
+      <Stack.Screen name="Order" component={Order} />
+      <Stack.Screen name="BookSession" component={BookSession} />
+      <Stack.Screen name="Booking" component={Booking} />
+      {accountScreens}
+    </Stack.Navigator>
+  );
+}

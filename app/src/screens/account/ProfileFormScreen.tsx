@@ -1,0 +1,67 @@
+import {ProfileInput} from '@boxing-club/contract/inputs';
+import {Gender} from '@boxing-club/contract/models';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {PillButton} from '../../components/PillButton';
+import {Remark} from '../../components/Remark';
+import {FormPage} from '../../components/form/FormPage';
+import {FormChips, FormText} from '../../components/form/fields';
+import {useClubForm} from '../../components/form/useClubForm';
+import {signOut, useEditMe, useMe} from '../../hooks/account';
+import {dateInDigits} from '../../text/dates';
+
+/** Profile setup for a new member, and the same form for editing later. */
+export function ProfileFormScreen(): ReactNode {
+  const {t} = useTranslation();
+  const {firstName, lastName, birthDate, gender, consentAt} = useMe();
+  const saving = useEditMe();
+  const form = useClubForm(ProfileInput, {
+    firstName,
+    lastName,
+    gender,
+    birthDate: dateInDigits(birthDate ?? ''),
+  });
+  const isSetup = !consentAt;
+  return (
+    <FormPage
+      title={t(isSetup ? 'profile.setupTitle' : 'profile.edit')}
+      form={form}
+      save={body => saving.mutateAsync({body})}
+      saveLabel={isSetup ? t('profile.agree') : undefined}
+      actions={
+        isSetup && (
+          <PillButton
+            look="quiet"
+            label={t('profile.signOut')}
+            onPress={signOut}
+          />
+        )
+      }>
+      <FormText
+        name="firstName"
+        label={t('profile.firstName')}
+        autoComplete="given-name"
+      />
+      <FormText
+        name="lastName"
+        label={t('profile.lastName')}
+        autoComplete="family-name"
+      />
+      <FormText
+        name="birthDate"
+        label={t('profile.birthDate')}
+        inputMode="decimal"
+        placeholder={t('profile.datePattern')}
+      />
+      <FormChips
+        name="gender"
+        label={t('profile.genderOptional')}
+        options={Gender.options.map(value => ({
+          value,
+          label: t(`profile.genders.${value}`),
+        }))}
+      />
+      {isSetup && <Remark text={t('profile.consent')} />}
+    </FormPage>
+  );
+}

@@ -1,0 +1,73 @@
+import {cancellationIsFree} from '@boxing-club/contract/club-rules';
+import type {IndividualBooking} from '@boxing-club/contract/models';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Card, FactRow} from '../../components/Card';
+import {ClubText} from '../../components/ClubText';
+import {ConfirmButton} from '../../components/ConfirmButton';
+import {InnerPage} from '../../components/InnerPage';
+import {Loaded} from '../../components/states';
+import {useBooking, useCancelBooking} from '../../hooks/bookings';
+import {useTickingNow} from '../../hooks/clock';
+import {type OpenedWith} from '../../navigation/screenParams';
+import {dayAndTime} from '../../text/dates';
+
+function CancelButton({booking}: {booking: IndividualBooking}): ReactNode {
+  const {t} = useTranslation();
+  const cancelling = useCancelBooking();
+  // Ticks, so that the warning is still true if the sheet is left open.
+  const free = cancellationIsFree(
+    Date.parse(booking.startsAt),
+    useTickingNow(),
+  );
+  return (
+    <ConfirmButton
+      look="danger"
+      label={t('booking.cancel')}
+      question={{
+        title: t('booking.cancelTitle'),
+        warning: (
+          <ClubText tone={free ? 'ink' : 'bad'}>
+            {t(free ? 'booking.cancelFree' : 'booking.cancelLate')}
+          </ClubText>
+        ),
+        confirmLabel: t('booking.cancel'),
+        onConfirm: () => cancelling.mutateAsync({id: booking.id}),
+      }}
+    />
+  );
+}
+
+export function BookingScreen({route}: OpenedWith<'Booking'>): ReactNode {
+  const {t} = useTranslation();
+  const read = useBooking(route.params.bookingId);
+  const isOpen =
+    read.data?.status === 'requested' || read.data?.status === 'confirmed';
+  return (
+    <InnerPage
+      title={t('booking.title')}
+      actions={read.data && isOpen && <CancelButton booking={read.data} />}
+      refreshable>
+      <Loaded read={read}>
+        {booking => (
+          <Card>
+            <FactRow
+              label={t('fact.status')}
+              value={t(`booking.status.${booking.status}`)}
+            />
+            <FactRow
+              label={t('fact.start')}
+              value={dayAndTime(booking.startsAt)}
+            />
+            <FactRow
+              label={t('fact.duration')}
+              value={t('unit.minutes', {count: booking.durationMin})}
+            />
+            <FactRow label={t('fact.coach')} value={booking.coachName} />
+            <FactRow label={t('fact.branch')} value={booking.branchName} />
+          </Card>
+        )}
+      </Loaded>
+    </InnerPage>
+  );
+}

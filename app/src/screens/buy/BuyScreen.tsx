@@ -1,0 +1,103 @@
+import {passEndDate} from '@boxing-club/contract/club-rules';
+import type {Product} from '@boxing-club/contract/models';
+import Ticket from 'iconsax-react-native/dist/esm/Ticket';
+import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {FactRow} from '../../components/Card';
+import {ClubText} from '../../components/ClubText';
+import {FailureNote} from '../../components/Complaint';
+import {InnerPage} from '../../components/InnerPage';
+import {ProductTile} from '../../components/ProductTile';
+import {Remark} from '../../components/Remark';
+import {ServerButton} from '../../components/ServerButton';
+import {Sheet} from '../../components/Sheet';
+import {Empty, Loaded} from '../../components/states';
+import {useBranchNames} from '../../hooks/branches';
+import {useClubInfo} from '../../hooks/club';
+import {useProductsOnSale} from '../../hooks/products';
+import {type OpenedWith} from '../../navigation/screenParams';
+import {serverToday} from '../../store/serverClock';
+import {dateInWords} from '../../text/dates';
+import {sessionsInWords, tenge} from '../../text/phrases';
+import {useCheckout} from './useCheckout';
+
+function PaymentChoice({product}: {product: Product}): ReactNode {
+  const {t} = useTranslation();
+  const nameOf = useBranchNames();
+  const takesMobile = useClubInfo().data?.mobilePayment;
+  const {order, pending, error} = useCheckout();
+  const methods = takesMobile
+    ? (['mobile', 'cash'] as const)
+    : (['cash'] as const);
+  return (
+    <>
+      <FactRow label={t('fact.branch')} value={nameOf(product.branchId)} />
+      <FactRow
+        label={t('fact.sessions')}
+        value={sessionsInWords(product.sessions)}
+      />
+      <FactRow
+        label={t('fact.validUntil')}
+        value={dateInWords(passEndDate(serverToday(), product.validDays))}
+      />
+      <FactRow
+        label={t('fact.toPay')}
+        value={tenge(product.priceKzt)}
+        tone="price"
+      />
+      <Remark text={t('buy.terms')} />
+      <FailureNote error={error} />
+      {methods.map((method, index) => (
+        <ServerButton
+          key={method}
+          look={index === 0 ? 'main' : 'outline'}
+          label={t(`buy.${method}`)}
+          busy={pending === method}
+          disabled={pending !== undefined && pending !== method}
+          onPress={() => order(product.id, method)}
+        />
+      ))}
+    </>
+  );
+}
+
+export function BuyScreen({route}: OpenedWith<'Buy'>): ReactNode {
+  const {t} = useTranslation();
+  const {branchId} = route.params;
+  const read = useProductsOnSale(branchId);
+  const nameOf = useBranchNames();
+  const [chosen, setChosen] = useState<Product | null>(null);
+  // Follows the list, so that a price changed meanwhile shows before paying.
+  const product = read.data?.find(({id}) => id === chosen?.id) ?? chosen;
+  return (
+    <InnerPage title={t('buy.title')} refreshable>
+      <ClubText tone="muted" centred>
+        {nameOf(branchId)}
+      </ClubText>
+      <Loaded read={read}>
+        {products =>
+          products.length === 0 ? (
+            <Empty
+              icon={Ticket}
+              title={t('buy.none')}
+              hint={t('buy.noneHint')}
+            />
+          ) : (
+            products.map(each => (
+              <ProductTile
+                key={each.id}
+                product={each}
+                onPress={() => setChosen(each)}
+              />
+            ))
+          )
+        }
+      </Loaded>
+      {product && (
+        <Sheet title={product.title} onClose={() => setChosen(null)}>
+          <PaymentChoice product={product} />
+        </Sheet>
+      )}
+    </InnerPage>
+  );
+}

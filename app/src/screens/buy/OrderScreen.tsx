@@ -1,0 +1,139 @@
+import type {Order} from '@boxing-club/contract/models';
+import {StackActions, useNavigation} from '@react-navigation/native';
+import CloseCircle from 'iconsax-react-native/dist/esm/CloseCircle';
+import Moneys from 'iconsax-react-native/dist/esm/Moneys';
+import TickCircle from 'iconsax-react-native/dist/esm/TickCircle';
+import Timer1 from 'iconsax-react-native/dist/esm/Timer1';
+import {useEffect, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {FactRow} from '../../components/Card';
+import {FailureNote} from '../../components/Complaint';
+import {InnerPage} from '../../components/InnerPage';
+import {PillButton} from '../../components/PillButton';
+import {LargeFigure, ResultCard} from '../../components/ResultCard';
+import {ServerButton} from '../../components/ServerButton';
+import {Loaded} from '../../components/states';
+import {useOfferReminders} from '../../hooks/notices';
+import {useFollowedOrder} from '../../hooks/orders';
+import {usePasses} from '../../hooks/passes';
+import {type OpenedWith} from '../../navigation/screenParams';
+import {dateAndTime, dateInWords} from '../../text/dates';
+import {sessionsInWords, tenge} from '../../text/phrases';
+import {openPayment, useCheckout} from './useCheckout';
+
+const LOOKS = {
+  awaiting_cash: {mood: 'caution', icon: Moneys},
+  awaiting_mobile: {mood: 'caution', icon: Timer1},
+  link_dead: {mood: 'caution', icon: Timer1},
+  paid: {mood: 'good', icon: TickCircle},
+  refund: {mood: 'caution', icon: Moneys},
+  cancelled: {mood: 'bad', icon: CloseCircle},
+  failed: {mood: 'bad', icon: CloseCircle},
+  expired: {mood: 'bad', icon: CloseCircle},
+} as const;
+
+type Stage = keyof typeof LOOKS;
+
+function stageOf({status, paymentUrl, passId, refundDue}: Order): Stage {
+  if (refundDue || (status === 'paid' && !passId)) {
+    return 'refund';
+  }
+  return status === 'awaiting_mobile' && !paymentUrl ? 'link_dead' : status;
+}
+
+function OrderOutcome({order}: {order: Order}): ReactNode {
+  const {t} = useTranslation();
+  const stage = stageOf(order);
+  const pass = usePasses().data?.passes.find(({id}) => id === order.passId);
+  const deskCode = stage === 'awaiting_cash' && order.deskCode;
+  return (
+    <ResultCard
+      {...LOOKS[stage]}
+      title={t(`order.status.${stage}`)}
+      advice={t(`order.advice.${stage}`)}
+      spoken={deskCode || undefined}>
+      {deskCode && (
+        <LargeFigure figure={deskCode} caption={t('order.deskCode')} />
+      )}
+      <View className="gap-2">
+        <FactRow label={t('fact.pass')} value={order.title} />
+        <FactRow label={t('fact.branch')} value={order.branchName} />
+        <FactRow
+          label={t('fact.amount')}
+          value={tenge(order.amountKzt)}
+          tone="price"
+        />
+        {deskCode && (
+          <FactRow
+            label={t('fact.payBy')}
+            value={dateAndTime(order.expiresAt)}
+          />
+        )}
+        {pass && (
+          <FactRow
+            label={t('fact.sessions')}
+            value={sessionsInWords(pass.sessionsLeft)}
+          />
+        )}
+        {pass && (
+          <FactRow
+            label={t('fact.validUntil')}
+            value={dateInWords(pass.endsAt)}
+          />
+        )}
+      </View>
+    </ResultCard>
+  );
+}
+
+function OrderSteps({order}: {order: Order}): ReactNode {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const checkout = useCheckout();
+  const offerReminders = useOfferReminders();
+  const stage = stageOf(order);
+  const canTryAgain = stage === 'link_dead' || LOOKS[stage].mood === 'bad';
+  useEffect(() => {
+    if (stage === 'paid' || stage === 'awaiting_cash') {
+      offerReminders();
+    }
+  }, [stage, offerReminders]);
+  return (
+    <>
+      <FailureNote error={checkout.error} />
+      {stage === 'awaiting_mobile' && (
+        <ServerButton
+          label={t('order.openPayment')}
+          onPress={() => openPayment(order)}
+        />
+      )}
+      {canTryAgain && (
+        <ServerButton
+          label={t('order.tryAgain')}
+          busy={checkout.pending !== undefined}
+          onPress={() => checkout.order(order.productId, order.method)}
+        />
+      )}
+      <PillButton
+        look={canTryAgain || stage === 'awaiting_mobile' ? 'outline' : 'main'}
+        label={t('common.toHome')}
+        onPress={() =>
+          navigation.dispatch(StackActions.popTo('Tabs', {screen: 'Home'}))
+        }
+      />
+    </>
+  );
+}
+
+export function OrderScreen({route}: OpenedWith<'Order'>): ReactNode {
+  const {t} = useTranslation();
+  const read = useFollowedOrder(route.params.orderId);
+  return (
+    <InnerPage
+      title={t('order.title')}
+      actions={read.data && <OrderSteps order={read.data} />}>
+      <Loaded read={read}>{order => <OrderOutcome order={order} />}</Loaded>
+    </InnerPage>
+  );
+}

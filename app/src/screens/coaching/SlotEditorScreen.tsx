@@ -1,0 +1,60 @@
+import {SlotInput} from '@boxing-club/contract/inputs';
+import {useNavigation} from '@react-navigation/native';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {FailureNote} from '../../components/Complaint';
+import {Remark} from '../../components/Remark';
+import {ServerButton} from '../../components/ServerButton';
+import {BranchChips} from '../../components/form/BranchChips';
+import {FormPage} from '../../components/form/FormPage';
+import {WeeklyTimeFields} from '../../components/form/WeeklyTimeFields';
+import {useClubForm} from '../../components/form/useClubForm';
+import {useSaveSlots} from '../../hooks/coaches';
+import {type OpenedWith} from '../../navigation/screenParams';
+
+/** One slot. The server takes the whole week, so the others are sent with it. */
+export function SlotEditorScreen({route}: OpenedWith<'SlotEditor'>): ReactNode {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {coachId: id, branchIds, others, slot} = route.params;
+  const saving = useSaveSlots();
+  const removing = useSaveSlots();
+  const form = useClubForm(
+    SlotInput,
+    slot ?? {
+      branchId: branchIds[0],
+      weekday: 1,
+      startTime: '',
+      durationMin: 60,
+    },
+  );
+  return (
+    <FormPage
+      title={t(slot ? 'coaching.slot' : 'coaching.newSlot')}
+      form={form}
+      save={own => saving.mutateAsync({id, body: {slots: [...others, own]}})}
+      actions={
+        slot && (
+          <>
+            <FailureNote error={removing.error} />
+            <ServerButton
+              look="danger"
+              label={t('coaching.removeSlot')}
+              busy={removing.isPending}
+              onPress={() => {
+                form.reset();
+                removing.mutate(
+                  {id, body: {slots: others}},
+                  {onSuccess: () => navigation.goBack()},
+                );
+              }}
+            />
+          </>
+        )
+      }>
+      <BranchChips name="branchId" label={t('fact.branch')} among={branchIds} />
+      <WeeklyTimeFields days="weekday" />
+      <Remark text={t('coaching.slotNote')} />
+    </FormPage>
+  );
+}

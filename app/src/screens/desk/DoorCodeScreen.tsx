@@ -1,0 +1,65 @@
+import Printer from 'iconsax-react-native/dist/esm/Printer';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Image, Linking, View} from 'react-native';
+import {Complaint} from '../../components/Complaint';
+import {ConfirmButton} from '../../components/ConfirmButton';
+import {InnerPage} from '../../components/InnerPage';
+import {Remark} from '../../components/Remark';
+import {ServerButton} from '../../components/ServerButton';
+import {Loaded} from '../../components/states';
+import {useDoorCode, useRotateCode} from '../../hooks/doorCodes';
+import {type OpenedWith} from '../../navigation/screenParams';
+import {onServer} from '../../services/api';
+
+const CODE_SIZE = {width: 240, height: 240};
+
+export function DoorCodeScreen({route}: OpenedWith<'DoorCode'>): ReactNode {
+  const {t} = useTranslation();
+  const {codeId, name} = route.params;
+  const read = useDoorCode(codeId);
+  const rotating = useRotateCode(codeId);
+  const code = read.data;
+  return (
+    <InnerPage
+      title={name}
+      actions={
+        code && (
+          <>
+            <ServerButton
+              icon={Printer}
+              label={t(rotating.isSuccess ? 'code.printNew' : 'code.print')}
+              onPress={() => Linking.openURL(onServer(code.posterUrl))}
+            />
+            <ConfirmButton
+              look="danger"
+              label={t('code.rotate')}
+              question={{
+                title: t('code.rotateTitle'),
+                warning: t('code.rotateWarning'),
+                confirmLabel: t('code.rotate'),
+                onConfirm: () => rotating.mutateAsync({id: codeId}),
+              }}
+            />
+          </>
+        )
+      }>
+      <Loaded read={read}>
+        {({image}) => (
+          <View className="self-center rounded-card bg-snow p-4">
+            <Image
+              accessibilityLabel={t('code.title')}
+              source={{uri: image}}
+              style={CODE_SIZE}
+            />
+          </View>
+        )}
+      </Loaded>
+      {rotating.isSuccess ? (
+        <Complaint text={t('code.rotated')} />
+      ) : (
+        <Remark text={t('code.hint')} />
+      )}
+    </InnerPage>
+  );
+}

@@ -1,0 +1,73 @@
+import {useNavigation} from '@react-navigation/native';
+import Moneys from 'iconsax-react-native/dist/esm/Moneys';
+import SearchNormal1 from 'iconsax-react-native/dist/esm/SearchNormal1';
+import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {LabelledInput} from '../../components/LabelledInput';
+import {PillButton} from '../../components/PillButton';
+import {Remark} from '../../components/Remark';
+import {Section} from '../../components/Section';
+import {Empty, Loaded} from '../../components/states';
+import {useCashOrders, useRefundsDue} from '../../hooks/desk';
+import {CashOrderCard} from './CashOrderCard';
+import {DeskPage} from './DeskPage';
+
+function Till({branchId}: {branchId: string}): ReactNode {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const [typed, setTyped] = useState('');
+  const deskCode = typed.trim() || undefined;
+  const read = useCashOrders(branchId, deskCode);
+  const refunds = useRefundsDue(branchId).data ?? [];
+  return (
+    <>
+      <LabelledInput
+        label={t('order.deskCode')}
+        inputMode="numeric"
+        maxLength={20}
+        value={typed}
+        onChangeText={setTyped}
+      />
+      <PillButton
+        small
+        look="outline"
+        icon={SearchNormal1}
+        label={t('desk.findMember')}
+        onPress={() => navigation.navigate('MemberSearch', {branchId})}
+      />
+      {refunds.length > 0 && (
+        <Section title={t('till.refunds')}>
+          <Remark text={t('till.refundsHint')} />
+          {refunds.map(order => (
+            <CashOrderCard key={order.id} order={order} />
+          ))}
+        </Section>
+      )}
+      <Loaded read={read}>
+        {orders =>
+          orders.length === 0 ? (
+            <Empty
+              icon={Moneys}
+              title={t(deskCode ? 'till.noSuchCode' : 'till.empty')}
+            />
+          ) : (
+            <Section title={t('till.waiting')}>
+              {orders.map(order => (
+                <CashOrderCard key={order.id} order={order} />
+              ))}
+            </Section>
+          )
+        }
+      </Loaded>
+    </>
+  );
+}
+
+export function TillScreen(): ReactNode {
+  const {t} = useTranslation();
+  return (
+    <DeskPage title={t('nav.till')}>
+      {branchId => <Till branchId={branchId} />}
+    </DeskPage>
+  );
+}

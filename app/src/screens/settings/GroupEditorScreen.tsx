@@ -1,0 +1,123 @@
+import {GroupInput} from '@boxing-club/contract/inputs';
+import {Audience} from '@boxing-club/contract/models';
+import {spacedPhone} from '@boxing-club/contract/typed-input';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Card, FactRow} from '../../components/Card';
+import {ClubText} from '../../components/ClubText';
+import {ConfirmButton} from '../../components/ConfirmButton';
+import {Remark} from '../../components/Remark';
+import {Section} from '../../components/Section';
+import {Loaded} from '../../components/states';
+import {FormPage} from '../../components/form/FormPage';
+import {WeeklyTimeFields} from '../../components/form/WeeklyTimeFields';
+import {FormChips, FormText, FormToggle} from '../../components/form/fields';
+import {useClubForm} from '../../components/form/useClubForm';
+import {useBranch} from '../../hooks/branches';
+import {
+  useAddGroup,
+  useEditGroup,
+  useGroupMembers,
+  useRemoveFromGroup,
+} from '../../hooks/groups';
+import {type OpenedWith} from '../../navigation/screenParams';
+import {personName} from '../../text/phrases';
+
+function Roster({id}: {id: string}): ReactNode {
+  const {t} = useTranslation();
+  const read = useGroupMembers(id);
+  const removing = useRemoveFromGroup();
+  return (
+    <Section title={t('settings.roster')}>
+      {read.data?.length === 0 && (
+        <ClubText tone="muted">{t('settings.rosterEmpty')}</ClubText>
+      )}
+      <Loaded read={read}>
+        {people =>
+          people.map(person => (
+            <Card key={person.userId}>
+              <FactRow
+                label={personName(person)}
+                value={spacedPhone(person.phone)}
+              />
+              <ConfirmButton
+                small
+                look="danger"
+                label={t('settings.removeMember')}
+                question={{
+                  title: personName(person),
+                  warning: t('settings.removeMemberWarning'),
+                  confirmLabel: t('settings.removeMember'),
+                  onConfirm: () =>
+                    removing.mutateAsync({id, userId: person.userId}),
+                }}
+              />
+            </Card>
+          ))
+        }
+      </Loaded>
+    </Section>
+  );
+}
+
+export function GroupEditorScreen({
+  route,
+}: OpenedWith<'GroupEditor'>): ReactNode {
+  const {t} = useTranslation();
+  const {branchId, group} = route.params;
+  const coaches = useBranch(branchId).data?.coaches ?? [];
+  const adding = useAddGroup();
+  const editing = useEditGroup();
+  const form = useClubForm(
+    GroupInput,
+    group ?? {
+      branchId,
+      coachId: '',
+      audience: 'adults',
+      weekdays: [],
+      startTime: '',
+      durationMin: '',
+      capacity: '',
+    },
+  );
+  return (
+    <FormPage
+      title={t(
+        group ? `group.audience.${group.audience}` : 'settings.newGroup',
+      )}
+      form={form}
+      save={body =>
+        group
+          ? editing.mutateAsync({id: group.id, body})
+          : adding.mutateAsync({body})
+      }
+      actions={group && <Roster id={group.id} />}>
+      {coaches.length === 0 && (
+        <Remark tone="caution" text={t('settings.noCoaches')} />
+      )}
+      <FormChips
+        name="coachId"
+        label={t('fact.coach')}
+        options={coaches.map(coach => ({
+          value: coach.id,
+          label: coach.displayName,
+        }))}
+      />
+      <FormChips
+        name="audience"
+        label={t('settings.audience')}
+        options={Audience.options.map(value => ({
+          value,
+          label: t(`group.audience.${value}`),
+        }))}
+      />
+      <WeeklyTimeFields days="weekdays" />
+      <FormText
+        name="capacity"
+        label={t('fact.capacity')}
+        inputMode="numeric"
+      />
+      {group && <FormToggle name="active" label={t('settings.groupMeets')} />}
+    </FormPage>
+  );
+}

@@ -1,0 +1,29 @@
+import {BranchInput} from '@boxing-club/contract/inputs';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Remark} from '../../components/Remark';
+import {FormPage} from '../../components/form/FormPage';
+import {useClubForm} from '../../components/form/useClubForm';
+import {useEditBranch} from '../../hooks/branches';
+import {type OpenedWith} from '../../navigation/screenParams';
+import {HoursFields} from './HoursFields';
+
+const HoursInput = BranchInput.pick({hours: true});
+
+export function HoursEditorScreen({
+  route,
+}: OpenedWith<'HoursEditor'>): ReactNode {
+  const {t} = useTranslation();
+  const {id, hours} = route.params.branch;
+  const saving = useEditBranch();
+  const form = useClubForm(HoursInput, {hours});
+  return (
+    <FormPage
+      title={t('hours.title')}
+      form={form}
+      save={body => saving.mutateAsync({id, body})}>
+      <HoursFields />
+      <Remark tone="caution" text={t('hours.bookingsNote')} />
+    </FormPage>
+  );
+}

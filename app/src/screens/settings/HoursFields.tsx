@@ -1,0 +1,75 @@
+import {WEEKDAYS, type Weekday} from '@boxing-club/contract/club-time';
+import type {DayHours, WeekHours} from '@boxing-club/contract/hours';
+import type {ReactNode} from 'react';
+import {useFormContext, useWatch} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Card} from '../../components/Card';
+import {PillButton} from '../../components/PillButton';
+import {Remark} from '../../components/Remark';
+import {ToggleRow} from '../../components/ToggleRow';
+import {FormTime} from '../../components/form/fields';
+import {weekdayName} from '../../text/dates';
+
+const USUAL_DAY: DayHours = {open: '07:00', close: '22:00'};
+
+const everyDay = (day: DayHours): WeekHours =>
+  Object.fromEntries(WEEKDAYS.map(weekday => [weekday, day])) as WeekHours;
+
+export const USUAL_WEEK: WeekHours = everyDay(USUAL_DAY);
+
+function DayFields({weekday}: {weekday: Weekday}): ReactNode {
+  const {t} = useTranslation();
+  const form = useFormContext();
+  const name = `hours.${weekday}`;
+  const day: DayHours = useWatch({name});
+  return (
+    <Card>
+      <ToggleRow
+        label={weekdayName(weekday)}
+        on={day !== 'closed'}
+        onChange={open =>
+          form.setValue(name, open ? USUAL_DAY : 'closed', {shouldDirty: true})
+        }
+      />
+      {day === 'closed' ? (
+        <Remark text={t('hours.closed')} />
+      ) : (
+        <View className="flex-row gap-3">
+          {(['open', 'close'] as const).map(end => (
+            <View key={end} className="flex-1">
+              <FormTime
+                name={`${name}.${end}`}
+                label={t(`hours.${end}`)}
+                spokenLabel={`${weekdayName(weekday)}: ${t(`hours.${end}`)}`}
+              />
+            </View>
+          ))}
+        </View>
+      )}
+      {weekday === 1 && (
+        <PillButton
+          small
+          look="outline"
+          label={t('hours.copyMonday')}
+          onPress={() =>
+            form.setValue('hours', everyDay(day), {shouldDirty: true})
+          }
+        />
+      )}
+    </Card>
+  );
+}
+
+/** The `hours` of the form around it. */
+export function HoursFields(): ReactNode {
+  const {t} = useTranslation();
+  return (
+    <>
+      <Remark text={t('hours.hint')} />
+      {WEEKDAYS.map(weekday => (
+        <DayFields key={weekday} weekday={weekday} />
+      ))}
+    </>
+  );
+}

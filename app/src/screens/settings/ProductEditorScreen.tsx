@@ -1,0 +1,84 @@
+import {ProductInput} from '@boxing-club/contract/inputs';
+import {PassKind} from '@boxing-club/contract/models';
+import type {ReactNode} from 'react';
+import {useWatch} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {Remark} from '../../components/Remark';
+import {ToggleRow} from '../../components/ToggleRow';
+import {FormPage} from '../../components/form/FormPage';
+import {FormChips, FormText, FormToggle} from '../../components/form/fields';
+import {useClubForm} from '../../components/form/useClubForm';
+import {useAddProduct, useEditProduct} from '../../hooks/products';
+import {type OpenedWith} from '../../navigation/screenParams';
+
+export function ProductEditorScreen({
+  route,
+}: OpenedWith<'ProductEditor'>): ReactNode {
+  const {t} = useTranslation();
+  const {branchId, product} = route.params;
+  const adding = useAddProduct();
+  const editing = useEditProduct();
+  const form = useClubForm(
+    ProductInput,
+    product ?? {
+      branchId,
+      kind: 'membership',
+      title: '',
+      priceKzt: '',
+      sessions: '',
+      validDays: '',
+    },
+  );
+  const unlimited =
+    useWatch({control: form.control, name: 'sessions'}) === null;
+  return (
+    <FormPage
+      title={product?.title ?? t('settings.newProduct')}
+      form={form}
+      save={body =>
+        product
+          ? editing.mutateAsync({id: product.id, body})
+          : adding.mutateAsync({body})
+      }>
+      <FormChips
+        name="kind"
+        label={t('settings.kind')}
+        options={PassKind.options.map(value => ({
+          value,
+          label: t(`pass.kind.${value}`),
+        }))}
+      />
+      <FormText name="title" label={t('settings.name')} />
+      <FormText
+        name="priceKzt"
+        label={t('settings.price')}
+        inputMode="numeric"
+      />
+      <ToggleRow
+        label={t('pass.unlimited')}
+        on={unlimited}
+        onChange={on =>
+          form.setValue('sessions', on ? null : '', {shouldDirty: true})
+        }
+      />
+      {!unlimited && (
+        <FormText
+          name="sessions"
+          label={t('settings.sessions')}
+          inputMode="numeric"
+        />
+      )}
+      <FormText
+        name="validDays"
+        label={t('settings.validDays')}
+        inputMode="numeric"
+      />
+      {product && (
+        <>
+          <FormToggle name="active" label={t('settings.onSale')} />
+          <Remark text={t('settings.productNote')} />
+        </>
+      )}
+    </FormPage>
+  );
+}
