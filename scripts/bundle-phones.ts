@@ -42,6 +42,7 @@ function bytecodeSize(platform: string): number {
     '--minify=false',
     '--entry-file=index.js',
     `--bundle-output=${bundle}`,
+    `--assets-dest=${join(output, platform)}`,
   ]);
   // As in Gradle's build, the source map takes the debug tables out of the app.
   const flags = ['-emit-binary', '-O', '-output-source-map', '-w'];
