@@ -1,5 +1,5 @@
 import {execFileSync} from 'node:child_process';
-import {existsSync, readdirSync} from 'node:fs';
+import {existsSync} from 'node:fs';
 import {expect, test} from 'vitest';
 import {
   APP_ID,
@@ -19,7 +19,7 @@ test('every package with native code autolinks on both platforms', () => {
   );
   const {dependencies} = JSON.parse(appText('package.json'));
   const native = Object.keys(dependencies).filter(name =>
-    readdirSync(inApp('../node_modules', name)).includes('android'),
+    existsSync(inApp('../node_modules', name, 'android')),
   );
 
   expect(native).toContain('react-native-vision-camera');
