@@ -133,6 +133,8 @@ export const Order = z.object({
   deskCode: z.string().nullable(),
   /** Null once the link is dead, though the order may still be waiting. */
   paymentUrl: z.string().nullable(),
+  /** The provider's id of the payment, by which a refund is made. */
+  providerRef: z.string().nullish(),
   createdAt: momentText,
   expiresAt: momentText,
   paidAt: momentText.nullable(),

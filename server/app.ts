@@ -1,0 +1,103 @@
+import {MINUTE} from '@boxing-club/contract/club-time';
+import multipart from '@fastify/multipart';
+import swagger from '@fastify/swagger';
+import fastify, {LogController, type FastifyInstance} from 'fastify';
+import {
+  jsonSchemaTransform,
+  serializerCompiler,
+  validatorCompiler,
+} from 'fastify-type-provider-zod';
+import {version} from '../package.json';
+import {bookingRoutes} from './bookings/routes';
+import {branchRoutes} from './branches/routes';
+import {checkInRoutes} from './check-in/routes';
+import {openClub, type Club, type ClubSetup} from './club';
+import {coachRoutes} from './coaches/routes';
+import {doorCodeRoutes} from './door-codes/routes';
+import {groupRoutes} from './groups/routes';
+import {acceptBodies} from './http/bodies';
+import {answerError} from './http/errors';
+import {guardRoutes} from './http/guard';
+import {sendHeaders, stampReply} from './http/headers';
+import {logOptions, logRequests} from './http/logging';
+import {Refusal} from './http/refusal';
+import {routeAdder, type Routes} from './http/route';
+import {serviceRoutes} from './http/service-routes';
+import {serveWebApp} from './http/web-app';
+import {memberRoutes} from './members/routes';
+import {notificationRoutes} from './notifications/routes';
+import {orderRoutes} from './orders/routes';
+import {passRoutes} from './passes/routes';
+import {photoRoutes} from './photos/routes';
+import {productRoutes} from './products/routes';
+import {signInRoutes} from './sign-in/routes';
+import {staffRoutes} from './staff/routes';
+import {trainingRoutes} from './trainings/routes';
+
+const SUBJECTS: Routes[] = [
+  serviceRoutes,
+  signInRoutes,
+  memberRoutes,
+  checkInRoutes,
+  doorCodeRoutes,
+  passRoutes,
+  orderRoutes,
+  productRoutes,
+  branchRoutes,
+  photoRoutes,
+  groupRoutes,
+  coachRoutes,
+  bookingRoutes,
+  trainingRoutes,
+  notificationRoutes,
+  staffRoutes,
+];
+
+/** A coach's whole week of slots is the largest JSON body, at about 30 kB. */
+const JSON_LIMIT = 128 * 1024;
+
+export interface ClubServer {
+  app: FastifyInstance;
+  club: Club;
+}
+
+/** The whole server, not yet listening. Closing `app` closes the database. */
+export async function buildServer(setup: ClubSetup): Promise<ClubServer> {
+  const app = fastify({
+    logger: logOptions(setup.settings.LOG_LEVEL),
+    logController: new LogController({disableRequestLogging: true}),
+    trustProxy: setup.settings.TRUST_PROXY,
+    bodyLimit: JSON_LIMIT,
+    requestTimeout: 5 * MINUTE,
+    frameworkErrors: (_error, request, reply) => {
+      stampReply(reply, setup.clock);
+      answerError(new Refusal('not_found'), request, reply);
+    },
+  });
+  const club = await openClub(setup, app.log);
+  app.addHook('onClose', () => club.store.close());
+
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(answerError);
+  app.setNotFoundHandler((request, reply) =>
+    answerError(new Refusal('not_found'), request, reply),
+  );
+  acceptBodies(app);
+  logRequests(app);
+  await sendHeaders(app, setup);
+  await guardRoutes(app, club);
+  await app.register(multipart);
+  await app.register(swagger, {
+    openapi: {
+      openapi: '3.1.0',
+      info: {title: 'Boxing club', version},
+      components: {securitySchemes: {bearer: {type: 'http', scheme: 'bearer'}}},
+    },
+    transform: jsonSchemaTransform,
+  });
+
+  SUBJECTS.forEach(addRoutes => addRoutes(routeAdder(app), club, app));
+  await serveWebApp(app, setup.assetsDir);
+  return {app, club};
+}

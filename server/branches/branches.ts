@@ -1,0 +1,72 @@
+import type {WeekHours} from '@boxing-club/contract/hours';
+import type {Branch} from '@boxing-club/contract/models';
+import {compareNames} from '../database/queries';
+import type {Db} from '../database/store';
+import type {Tables} from '../database/tables';
+import {found} from '../http/refusal';
+import {photoUrl} from '../photos/photos';
+
+export interface BranchRecord extends Omit<
+  Tables['branches'],
+  'hours' | 'active'
+> {
+  hours: WeekHours;
+  active: boolean;
+}
+
+const branchFrom = (row: Tables['branches']): BranchRecord => ({
+  ...row,
+  hours: JSON.parse(row.hours),
+  active: row.active === 1,
+});
+
+export async function findBranch(
+  db: Db,
+  id: string,
+): Promise<BranchRecord | undefined> {
+  const row = await db
+    .selectFrom('branches')
+    .selectAll()
+    .where('id', '=', id)
+    .executeTakeFirst();
+  return row && branchFrom(row);
+}
+
+export async function allBranches(db: Db): Promise<BranchRecord[]> {
+  const rows = await db.selectFrom('branches').selectAll().execute();
+  return rows
+    .map(branchFrom)
+    .sort((one, other) => compareNames(one.name, other.name));
+}
+
+export async function requireBranches(
+  db: Db,
+  ids: string[],
+  field: string,
+): Promise<void> {
+  for (const id of ids) {
+    found(await findBranch(db, id), field);
+  }
+}
+
+export async function branchView(
+  db: Db,
+  branch: BranchRecord,
+): Promise<Branch> {
+  const {id, name, lat, lng, hours, active} = branch;
+  const photos = await db
+    .selectFrom('photos')
+    .select('id')
+    .where('branchId', '=', id)
+    .orderBy('position')
+    .execute();
+  return {
+    id,
+    name,
+    lat,
+    lng,
+    hours,
+    active,
+    photoUrls: photos.map(photo => photoUrl(photo.id)),
+  };
+}

@@ -1,0 +1,71 @@
+import type {Coach, CoachSlot} from '@boxing-club/contract/models';
+import type {CoachDetail} from '@boxing-club/contract/views';
+import {compareNames} from '../database/queries';
+import type {Db} from '../database/store';
+import type {Tables} from '../database/tables';
+import {groupViews} from '../groups/groups';
+import {Refusal, found} from '../http/refusal';
+import {photoUrl} from '../photos/photos';
+
+export type CoachRecord = Coach & Pick<Tables['coaches'], 'userId' | 'photoId'>;
+
+const coachFrom = (row: Tables['coaches']): CoachRecord => ({
+  ...row,
+  photoUrl: row.photoId && photoUrl(row.photoId),
+  branchIds: JSON.parse(row.branchIds),
+  active: row.active === 1,
+});
+
+export async function findCoach(
+  db: Db,
+  id: string,
+  by: 'id' | 'userId' = 'id',
+): Promise<CoachRecord | undefined> {
+  const row = await db
+    .selectFrom('coaches')
+    .selectAll()
+    .where(by, '=', id)
+    .executeTakeFirst();
+  return row && coachFrom(row);
+}
+
+/** Those whose account is deleted are left out; inactive ones are not. */
+export async function allCoaches(db: Db): Promise<CoachRecord[]> {
+  const rows = await db
+    .selectFrom('coaches')
+    .innerJoin('users', 'users.id', 'coaches.userId')
+    .selectAll('coaches')
+    .where('users.deletedAt', 'is', null)
+    .execute();
+  return rows
+    .map(coachFrom)
+    .sort((one, other) => compareNames(one.displayName, other.displayName));
+}
+
+export const worksAt = (coach: Coach, branchId: string): boolean =>
+  coach.active && coach.branchIds.includes(branchId);
+
+export function requireWorksAt(coach: Coach, branchId: string): void {
+  if (!worksAt(coach, branchId)) {
+    throw new Refusal('coach_not_at_branch');
+  }
+}
+
+export const slotsOf = (db: Db, coachId: string): Promise<CoachSlot[]> =>
+  db
+    .selectFrom('coachSlots')
+    .selectAll()
+    .where('coachId', '=', coachId)
+    .orderBy('weekday')
+    .orderBy('startTime')
+    .execute();
+
+export const coachDetail = async (
+  db: Db,
+  coachId: string,
+  callerId: string,
+): Promise<CoachDetail> => ({
+  ...found(await findCoach(db, coachId)),
+  groups: await groupViews(db, callerId, {coachId, active: 1}),
+  slots: await slotsOf(db, coachId),
+});

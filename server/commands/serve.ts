@@ -1,0 +1,46 @@
+import {once} from 'node:events';
+import * as z from 'zod';
+import {buildServer, type ClubServer} from '../app';
+import {Settings, SmsSettings, readSettings} from '../settings';
+import {httpSmsSender} from '../sign-in/sms';
+import {keepSweeping} from '../sweep/sweep';
+
+/** Longer than any call to a provider, and shorter than a service manager's patience. */
+const GRACE_MS = 9000;
+
+/** Listens and sweeps until SIGTERM or SIGINT, then lets requests in hand finish. */
+export async function runUntilStopped(
+  {app, club}: ClubServer,
+  onReady?: () => void,
+): Promise<void> {
+  const stopAsked = Promise.race(
+    ['SIGTERM', 'SIGINT'].map(signal => once(process, signal)),
+  );
+  const stopSweeping = keepSweeping(club);
+  try {
+    await app.listen({host: club.settings.HOST, port: club.settings.PORT});
+    onReady?.();
+    await stopAsked;
+  } finally {
+    setTimeout(() => app.server.closeAllConnections(), GRACE_MS).unref();
+    await stopSweeping();
+    await app.close();
+  }
+}
+
+export async function serve(assetsDir: string): Promise<void> {
+  const settings = readSettings(
+    z.intersection(Settings, SmsSettings),
+    process.env,
+  );
+  const sendSms = httpSmsSender(settings);
+  await runUntilStopped(
+    await buildServer({
+      settings,
+      sendSms,
+      assetsDir,
+      clock: Date.now,
+      demo: false,
+    }),
+  );
+}

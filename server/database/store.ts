@@ -1,0 +1,28 @@
+import type {Kysely} from 'kysely';
+import type {Tables} from './tables';
+
+export type Db = Kysely<Tables>;
+
+/** Epoch milliseconds. The server's only source of "now". */
+export type Clock = () => number;
+
+/** What a rule runs against. In a write, `now` is read after the lock is held. */
+export interface Scope {
+  db: Db;
+  now: number;
+}
+
+export type Work<Result> = (scope: Scope) => Promise<Result>;
+
+/**
+ * A write is a transaction that settles once it is on disk, and is rolled back
+ * if its work throws. The work must use its own scope and call no provider.
+ */
+export interface Store {
+  read(): Scope;
+  /** Runs while nothing else writes, in any process. */
+  write<Result>(work: Work<Result>): Promise<Result>;
+  /** For work that changes this member's rows only: other members' may run beside it. */
+  writeFor<Result>(userId: string, work: Work<Result>): Promise<Result>;
+  close(): Promise<void>;
+}

@@ -1,0 +1,103 @@
+import type {Weekday} from '@boxing-club/contract/club-time';
+import type {Group} from '@boxing-club/contract/models';
+import type {Db} from '../database/store';
+import type {Flag, Tables} from '../database/tables';
+import {found} from '../http/refusal';
+
+type GroupRow = Tables['groups'] & {
+  coachName: string;
+  branchName: string;
+  branchActive: Flag;
+};
+
+export interface GroupRecord extends Omit<GroupRow, 'weekdays' | 'active'> {
+  weekdays: Weekday[];
+  active: boolean;
+}
+
+type GroupFilter = Partial<
+  Pick<Tables['groups'], 'id' | 'branchId' | 'coachId' | 'active'>
+>;
+
+const selectGroups = (db: Db) =>
+  db
+    .selectFrom('groups')
+    .innerJoin('coaches', 'coaches.id', 'groups.coachId')
+    .innerJoin('branches', 'branches.id', 'groups.branchId')
+    .selectAll('groups')
+    .select([
+      'coaches.displayName as coachName',
+      'branches.name as branchName',
+      'branches.active as branchActive',
+    ]);
+
+const groupFrom = (row: GroupRow): GroupRecord => ({
+  ...row,
+  weekdays: JSON.parse(row.weekdays),
+  active: row.active === 1,
+});
+
+export const stillMeets = (group: GroupRecord): boolean =>
+  group.active && group.branchActive === 1;
+
+export async function groupsWhere(
+  db: Db,
+  {id, branchId, coachId, active}: GroupFilter,
+): Promise<GroupRecord[]> {
+  const rows = await selectGroups(db)
+    .where(eb =>
+      eb.and({
+        'groups.id': id,
+        'groups.branchId': branchId,
+        'groups.coachId': coachId,
+        'groups.active': active,
+      }),
+    )
+    .orderBy('startTime')
+    .orderBy('groups.id')
+    .execute();
+  return rows.map(groupFrom);
+}
+
+export const groupById = async (db: Db, id: string): Promise<GroupRecord> =>
+  found((await groupsWhere(db, {id}))[0]);
+
+/** The active groups in which the member has a seat. */
+export async function groupsOfMember(
+  db: Db,
+  userId: string,
+): Promise<Array<GroupRecord & {joinedAt: number}>> {
+  const rows = await selectGroups(db)
+    .innerJoin('seats', 'seats.groupId', 'groups.id')
+    .select('seats.joinedAt')
+    .where('seats.userId', '=', userId)
+    .where('groups.active', '=', 1)
+    .execute();
+  return rows.map(row => ({...groupFrom(row), joinedAt: row.joinedAt}));
+}
+
+export async function groupView(
+  db: Db,
+  group: GroupRecord,
+  callerId: string,
+): Promise<GroupRecord & Group> {
+  const seats = await db
+    .selectFrom('seats')
+    .select('userId')
+    .where('groupId', '=', group.id)
+    .execute();
+  return {
+    ...group,
+    freeSpots: group.capacity - seats.length,
+    joined: seats.some(seat => seat.userId === callerId),
+  };
+}
+
+export async function groupViews(
+  db: Db,
+  callerId: string,
+  filter: GroupFilter,
+): Promise<Group[]> {
+  const groups = await groupsWhere(db, filter);
+  return Promise.all(groups.map(group => groupView(db, group, callerId)));
+}

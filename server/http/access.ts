@@ -1,0 +1,90 @@
+// The vocabulary in which each route states who may call it.
+import {clubDate} from '@boxing-club/contract/club-time';
+import type {Scope} from '../database/store';
+import type {Account} from '../members/accounts';
+import {coachTrainingsOn} from '../trainings/coach-day';
+import {found} from './refusal';
+
+interface Ask {
+  scope: Scope;
+  params: Record<string, string>;
+  /** Not validated yet. */
+  body: unknown;
+}
+
+export type Rule = (caller: Account, ask: Ask) => boolean | Promise<boolean>;
+export type Access = 'anyone' | 'signed-in' | Rule;
+
+/** Finds in a request the id that a rule compares with the caller's. */
+type Locator = (ask: Ask) => unknown;
+
+export const pathId: Locator = ({params}) => params.id;
+
+export const bodyBranch: Locator = ({body}) =>
+  (body as {branchId?: unknown} | null | undefined)?.branchId;
+
+interface Links {
+  branchId: 'orders' | 'bookings' | 'checkIns' | 'products' | 'groups';
+  userId: 'orders' | 'bookings';
+  coachId: 'bookings';
+}
+
+/** A column of the record that the path's `:id` names. */
+export const linked =
+  <Column extends keyof Links>(table: Links[Column], column: Column): Locator =>
+  async ({scope, params}) => {
+    const row = await scope.db
+      .selectFrom(table as 'bookings')
+      .select(column as keyof Links)
+      .where('id', '=', params.id ?? '')
+      .executeTakeFirst();
+    return found(row)[column];
+  };
+
+export const either =
+  (one: Rule, other: Rule): Rule =>
+  async (caller, ask) =>
+    (await one(caller, ask)) || other(caller, ask);
+
+export const clubAdmin: Rule = caller => caller.clubAdmin;
+
+export const anyCoach: Rule = caller => caller.coachId !== null;
+
+export const memberNamed =
+  (locate: Locator): Rule =>
+  async (caller, ask) =>
+    caller.id === (await locate(ask));
+
+export const coachNamed =
+  (locate: Locator): Rule =>
+  async (caller, ask) =>
+    caller.coachId !== null && caller.coachId === (await locate(ask));
+
+/** The branch's own admin; being a club admin is not enough. */
+export const deskOf =
+  (locate: Locator): Rule =>
+  async (caller, ask) =>
+    caller.staffBranchIds.length > 0 &&
+    caller.staffBranchIds.includes((await locate(ask)) as string);
+
+export const adminOf = (locate: Locator): Rule =>
+  either(clubAdmin, deskOf(locate));
+
+export const administers = (caller: Account, branchId: string): boolean =>
+  caller.clubAdmin || caller.staffBranchIds.includes(branchId);
+
+/** An admin of the branch, or a coach with a session there today. */
+export const doorStaffOf = (locate: Locator): Rule =>
+  either(adminOf(locate), async ({coachId}, ask) => {
+    if (coachId === null) {
+      return false;
+    }
+    const {scope} = ask;
+    const today = await coachTrainingsOn(scope, coachId, clubDate(scope.now));
+    const branchId = await locate(ask);
+    return today.some(({training}) => training.branchId === branchId);
+  });
+
+/** For a handler behind `anyCoach`. */
+export const coachIdOf = (caller: Account): string =>
+  found(caller.coachId ?? undefined);

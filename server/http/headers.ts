@@ -1,0 +1,60 @@
+import {CLOCK_HEADER} from '@boxing-club/contract/club-rules';
+import helmet from '@fastify/helmet';
+import type {FastifyInstance, FastifyReply} from 'fastify';
+import type {ClubSetup} from '../club';
+import type {Clock} from '../database/store';
+
+/** For a file whose address changes whenever its content does. */
+export const CACHE_FOR_EVER = 'public, max-age=31536000, immutable';
+
+const SELF = "'self'";
+const GOOGLE_MAPS = [
+  'https://*.googleapis.com',
+  'https://*.gstatic.com',
+  'https://*.google.com',
+  'https://*.ggpht.com',
+  'https://*.googleusercontent.com',
+];
+
+function contentPolicy(withMaps: boolean): Record<string, string[]> {
+  const maps = withMaps ? GOOGLE_MAPS : [];
+  return {
+    defaultSrc: [SELF],
+    scriptSrc: [SELF, "'wasm-unsafe-eval'", ...maps],
+    styleSrc: [SELF, "'unsafe-inline'", ...maps],
+    imgSrc: [SELF, 'data:', 'blob:', ...maps],
+    connectSrc: [SELF, 'data:', 'blob:', ...maps],
+    fontSrc: [SELF, ...maps],
+    workerSrc: [SELF, 'blob:'],
+    objectSrc: ["'none'"],
+    baseUri: [SELF],
+    formAction: [SELF],
+    frameAncestors: ["'none'"],
+  };
+}
+
+export function stampReply(reply: FastifyReply, clock: Clock): void {
+  reply.header(CLOCK_HEADER, clock());
+  reply.header('permissions-policy', 'camera=(self), geolocation=(self)');
+  if (!reply.hasHeader('cache-control')) {
+    reply.header('cache-control', 'no-store');
+  }
+}
+
+export async function sendHeaders(
+  app: FastifyInstance,
+  {settings, clock}: ClubSetup,
+): Promise<void> {
+  await app.register(helmet, {
+    contentSecurityPolicy: {
+      useDefaults: false,
+      directives: contentPolicy(Boolean(settings.GOOGLE_MAPS_WEB_KEY)),
+    },
+    // A Maps key is restricted by the page's origin; paths still stay private.
+    referrerPolicy: {policy: 'strict-origin'},
+  });
+  app.addHook('onSend', (_request, reply, payload, done) => {
+    stampReply(reply, clock);
+    done(null, payload);
+  });
+}

@@ -1,0 +1,47 @@
+import {newId} from '../database/ids';
+import type {Db, Scope} from '../database/store';
+import type {MessageFacts, Topic} from '../texts/topics';
+
+/** Kept as facts, so that it can be worded in whichever language it is read in. */
+export interface Message {
+  id: string;
+  topic: Topic;
+  facts: MessageFacts;
+  sentAt: number;
+}
+
+const MOST_LISTED = 50;
+
+export async function notify(
+  {db, now}: Scope,
+  userId: string,
+  topic: Topic,
+  facts: MessageFacts,
+): Promise<void> {
+  await db
+    .insertInto('notices')
+    .values({
+      id: newId(),
+      userId,
+      topic,
+      facts: JSON.stringify(facts),
+      sentAt: now,
+    })
+    .execute();
+}
+
+export async function noticesOf(db: Db, userId: string): Promise<Message[]> {
+  const rows = await db
+    .selectFrom('notices')
+    .selectAll()
+    .where('userId', '=', userId)
+    .orderBy('sentAt', 'desc')
+    .orderBy('id', 'desc')
+    .limit(MOST_LISTED)
+    .execute();
+  return rows.map(row => ({
+    ...row,
+    topic: row.topic as Topic,
+    facts: JSON.parse(row.facts),
+  }));
+}

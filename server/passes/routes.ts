@@ -1,0 +1,22 @@
+import {clubDate} from '@boxing-club/contract/club-time';
+import {adminOf, pathId} from '../http/access';
+import type {Routes} from '../http/route';
+import {countLivePasses, livePassesOf, passView, passesOf} from './passes';
+
+export const passRoutes: Routes = (route, {store}) => {
+  route('GET /me/pass', 'signed-in', async ({caller}) => {
+    const {db, now} = store.read();
+    const live = await livePassesOf(db, caller.id, clubDate(now));
+    const shown =
+      live.find(pass => pass.branchId === caller.homeBranchId) ?? live[0];
+    const passes = await passesOf(db, caller.id);
+    return {
+      pass: shown ? passView(shown, now) : null,
+      passes: passes.map(pass => passView(pass, now)),
+    };
+  });
+
+  route('GET /branches/:id/live-passes', adminOf(pathId), async ({params}) => ({
+    count: await countLivePasses(store.read(), params.id),
+  }));
+};

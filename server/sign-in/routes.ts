@@ -1,0 +1,44 @@
+import {HOUR, SECOND} from '@boxing-club/contract/club-time';
+import {bearerToken, limiter} from '../http/guard';
+import {unlessRefused} from '../http/refusal';
+import type {Routes} from '../http/route';
+import {ensureAccount, freshCaller, userView} from '../members/accounts';
+import {languageOf} from '../texts/texts';
+import {RESEND_WAIT, sendCode, spendCode} from './codes';
+import {endSession, startSession} from './sessions';
+
+export const signInRoutes: Routes = (route, club, app) => {
+  const {store, keyed, settings} = club;
+  const limitCodes = limiter(app, {
+    max: settings.CODES_PER_ADDRESS_HOUR,
+    timeWindow: HOUR,
+  });
+
+  route('POST /auth/code', 'anyone', async ({body, request}) => {
+    await limitCodes(request);
+    await sendCode(club, body.phone, body.language ?? languageOf(request));
+    return {retryAfterSec: RESEND_WAIT / SECOND};
+  });
+
+  route('POST /auth/verify', 'anyone', ({body}) =>
+    store
+      .write(async scope => {
+        const refusal = await spendCode(scope, keyed, body);
+        if (refusal) {
+          return refusal;
+        }
+        const userId = await ensureAccount(scope, body.phone);
+        const user = userView(await freshCaller(scope.db, userId));
+        const token = await startSession(scope, userId);
+        return {token, isNew: user.consentAt === null, roles: user.roles, user};
+      })
+      .then(unlessRefused),
+  );
+
+  route('POST /auth/sign-out', 'signed-in', async ({caller, request}) => {
+    await store.writeFor(caller.id, ({db}) =>
+      endSession(db, bearerToken(request)),
+    );
+    return {};
+  });
+};

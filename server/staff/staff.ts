@@ -1,0 +1,89 @@
+import type {CleanOf} from '@boxing-club/contract/endpoints';
+import type {StaffMember} from '@boxing-club/contract/views';
+import {requireBranches} from '../branches/branches';
+import {OperatorError} from '../commands/operator-error';
+import {compareNames} from '../database/queries';
+import type {Db, Scope} from '../database/store';
+import {flag} from '../database/tables';
+import {Refusal, found} from '../http/refusal';
+import {
+  accountFrom,
+  ensureAccount,
+  findAccount,
+  personView,
+  rolesOf,
+  selectAccounts,
+  type Account,
+} from '../members/accounts';
+
+const staffView = (account: Account): StaffMember => ({
+  ...personView(account.id, account),
+  roles: rolesOf(account),
+  staffBranchIds: account.staffBranchIds,
+  coachId: account.coachId,
+});
+
+const clubAdmins = (db: Db): Promise<Array<{userId: string}>> =>
+  db.selectFrom('staff').select('userId').where('clubAdmin', '=', 1).execute();
+
+export async function setStaffRoles(
+  db: Db,
+  userId: string,
+  {clubAdmin, staffBranchIds}: Pick<Account, 'clubAdmin' | 'staffBranchIds'>,
+): Promise<void> {
+  const admins = await clubAdmins(db);
+  if (!clubAdmin && admins.every(admin => admin.userId === userId)) {
+    throw new Refusal('last_club_admin');
+  }
+  await db.deleteFrom('staff').where('userId', '=', userId).execute();
+  if (clubAdmin || staffBranchIds.length > 0) {
+    const branchIds = JSON.stringify(staffBranchIds);
+    await db
+      .insertInto('staff')
+      .values({userId, clubAdmin: flag(clubAdmin), branchIds})
+      .execute();
+  }
+}
+
+export async function ensureClubAdmin(
+  scope: Scope,
+  phone: string | undefined,
+): Promise<void> {
+  if ((await clubAdmins(scope.db)).length > 0) {
+    return;
+  }
+  if (!phone) {
+    throw new OperatorError(
+      "The club has no admin yet: set ADMIN_PHONE to the owner's number.",
+    );
+  }
+  const userId = await ensureAccount(scope, phone);
+  await setStaffRoles(scope.db, userId, {clubAdmin: true, staffBranchIds: []});
+}
+
+export async function appointStaff(
+  scope: Scope,
+  {phone, roles, staffBranchIds}: CleanOf<'PUT /staff', 'body'>,
+): Promise<StaffMember> {
+  const {db} = scope;
+  await requireBranches(db, staffBranchIds, 'staffBranchIds');
+  const userId = await ensureAccount(scope, phone);
+  await setStaffRoles(db, userId, {
+    clubAdmin: roles.includes('club_admin'),
+    staffBranchIds: roles.includes('branch_admin') ? staffBranchIds : [],
+  });
+  return staffView(found(await findAccount(db, userId)));
+}
+
+export async function listStaff(db: Db): Promise<StaffMember[]> {
+  const withRoles = db
+    .selectFrom('staff')
+    .select('userId')
+    .union(db.selectFrom('coaches').select('userId').where('active', '=', 1));
+  const rows = await selectAccounts(db)
+    .where('users.id', 'in', withRoles)
+    .execute();
+  return rows
+    .map(row => staffView(accountFrom(row)))
+    .sort((one, other) => compareNames(one.memberName, other.memberName));
+}

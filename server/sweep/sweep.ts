@@ -1,0 +1,54 @@
+import {SECOND} from '@boxing-club/contract/club-time';
+import {setTimeout as sleep} from 'node:timers/promises';
+import {settleAllBookings} from '../bookings/outcomes';
+import {forgetOldRefusals} from '../check-in/door-log';
+import type {Club} from '../club';
+import {purgeDeletedAccounts} from '../members/deletion';
+import {expireOrders} from '../orders/orders';
+import {expirePasses} from '../passes/passes';
+import {askAboutDueLinks} from '../payments/links';
+import {forgetOldCodes} from '../sign-in/codes';
+import {forgetOldSessions} from '../sign-in/sessions';
+
+const SWEEP_EVERY = 5 * SECOND;
+
+const CHORES = [
+  settleAllBookings,
+  expirePasses,
+  expireOrders,
+  purgeDeletedAccounts,
+  forgetOldRefusals,
+  forgetOldCodes,
+  forgetOldSessions,
+];
+
+/**
+ * Does what time alone changes. Each chore finds its work under the write lock,
+ * so a second process finds it done, and one that fails holds up no other.
+ */
+export async function sweep({store, log}: Club): Promise<void> {
+  for (const chore of CHORES) {
+    await store
+      .write(chore)
+      .catch(err => log.error({err}, `the sweep failed at ${chore.name}`));
+  }
+}
+
+/** Sweeps now and from then on. The function returned stops it, once a round in hand is over. */
+export function keepSweeping(club: Club): () => Promise<void> {
+  const stopped = new AbortController();
+  const {signal} = stopped;
+  // Payments have a loop of their own, so that a silent provider delays nothing else.
+  const loops = [sweep, askAboutDueLinks].map(async round => {
+    while (!signal.aborted) {
+      await round(club).catch(err =>
+        club.log.error({err}, `${round.name} failed`),
+      );
+      await sleep(SWEEP_EVERY, null, {signal}).catch(() => {});
+    }
+  });
+  return async () => {
+    stopped.abort();
+    await Promise.all(loops);
+  };
+}

@@ -1,0 +1,61 @@
+import {readDoorCode} from '@boxing-club/contract/door-code';
+import type {Branch, User} from '@boxing-club/contract/models';
+import {about, clientOf, type Answer, type Client} from './client';
+
+export interface Gym extends Branch {
+  secret: string;
+  /** The text of its QR code. */
+  payload: string;
+  /** Its branch admin. */
+  admin: Person;
+}
+
+export interface Person extends Client {
+  id: string;
+  phone: string;
+  token: string;
+  /** Scans the gym's own code, unless `secret` is another. */
+  scan(
+    gym: Pick<Gym, 'id' | 'secret'>,
+    extra?: {secret?: string; attemptId?: string},
+  ): Promise<Answer>;
+  /** Sessions left on all passes together. */
+  balance(): Promise<number>;
+  /** The same person, calling another server process. */
+  via(url: string): Person;
+}
+
+export interface Trainer extends Person {
+  coachId: string;
+  branchId: string;
+}
+
+export function personOf(
+  origin: () => string,
+  token: string,
+  {id, phone}: Pick<User, 'id' | 'phone'>,
+): Person {
+  const client = clientOf(origin, token);
+  return {
+    ...client,
+    ...{id, phone, token},
+    scan: (gym, extra) =>
+      client.attempt('POST /checkins', {
+        body: {branchId: gym.id, secret: gym.secret, ...extra},
+      }),
+    async balance() {
+      const {passes} = await client.call('GET /me/pass');
+      return passes.reduce((sum, pass) => sum + (pass.sessionsLeft ?? 0), 0);
+    },
+    via: url => personOf(() => url, token, {id, phone}),
+  };
+}
+
+/** `id` is a branch's, or `club`. */
+export async function doorCodeOf(
+  admin: Client,
+  id: string,
+): Promise<{payload: string; secret: string}> {
+  const {payload} = await admin.call('GET /codes/:id', about({id}));
+  return {payload, secret: readDoorCode(payload)!.secret};
+}

@@ -1,0 +1,31 @@
+// All that the server itself says to members. The app has its own translations.
+import {LANGUAGES, type Language} from '@boxing-club/contract/club-rules';
+import {clubDate, clubTime} from '@boxing-club/contract/club-time';
+import type {FastifyRequest} from 'fastify';
+import {KAZAKH} from './kk';
+import {RUSSIAN} from './ru';
+import type {MessageFacts, Texts, Topic} from './topics';
+
+export const TEXTS: Record<Language, Texts> = {ru: RUSSIAN, kk: KAZAKH};
+
+/** The first of our languages that `Accept-Language` lists. */
+export function languageOf(request: FastifyRequest): Language {
+  const listed = (request.headers['accept-language'] ?? '')
+    .toLowerCase()
+    .split(/[\s,;-]+/);
+  return (
+    listed.find((tag): tag is Language =>
+      LANGUAGES.includes(tag as Language),
+    ) ?? 'ru'
+  );
+}
+
+export function wordMessage(
+  language: Language,
+  topic: Topic,
+  {subject, branch, moment}: MessageFacts,
+): {title: string; body: string} {
+  const {title, body} = TEXTS[language].messages[topic];
+  const date = clubDate(moment).split('-').reverse().join('.');
+  return {title, body: body({subject, branch, date, time: clubTime(moment)})};
+}
