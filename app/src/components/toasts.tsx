@@ -31,7 +31,7 @@ export function ToastHost(): ReactNode {
   );
 }
 
-export function showToast(title: string, body?: string): void {
+export function flashNotice(title: string, body?: string): void {
   Toast.show({text1: title, text2: body});
   announce([title, body].filter(Boolean).join('. '));
 }

@@ -16,8 +16,8 @@ type VisitPages = InfiniteData<ReplyOf<'GET /me/checkins'>>;
 const visitPages = infiniteQueryOptions({
   queryKey: readKey('GET /me/checkins'),
   queryFn: ({pageParam}) =>
-    callClub('GET /me/checkins', {query: {cursor: pageParam}}),
-  initialPageParam: undefined as string | undefined,
+    callClub('GET /me/checkins', {query: {cursor: pageParam ?? undefined}}),
+  initialPageParam: null as string | null,
   getNextPageParam: page => page.next,
 });
 

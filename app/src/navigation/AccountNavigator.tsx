@@ -5,7 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {lazyPart} from '../components/lazyPart';
 import {Page} from '../components/Page';
 import {Loaded} from '../components/states';
-import {showToast, ToastHost} from '../components/toasts';
+import {flashNotice, ToastHost} from '../components/toasts';
 import {isStaff, useAccount} from '../hooks/account';
 import {useNoticeSync} from '../hooks/notices';
 import {usePalette} from '../hooks/palette';
@@ -20,7 +20,7 @@ const NAVIGATORS = {
   staff: lazyPart(() => import('./StaffNavigator').then(m => m.StaffNavigator)),
 };
 
-const toastNotice = ({title, body}: Notice): void => showToast(title, body);
+const toastNotice = ({title, body}: Notice): void => flashNotice(title, body);
 
 function Areas({user}: {user: User}): ReactNode {
   const {t} = useTranslation();

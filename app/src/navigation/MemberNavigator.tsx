@@ -10,7 +10,7 @@ import {preloadSheet} from '../components/Sheet';
 import {usePasses} from '../hooks/passes';
 import {prefetchVisits} from '../hooks/visits';
 import {useOffline} from '../store/connection';
-import {HomeScreen} from '../screens/home/HomeScreen';
+import {MemberHomeScreen} from '../screens/home/MemberHomeScreen';
 import {lazyScreen, lazyTab, NO_HEADER, Stack, TabSet} from './navigators';
 import {accountScreens, BranchPicker, Notices, Profile} from './sharedScreens';
 
@@ -102,7 +102,7 @@ function MemberTabs(): ReactNode {
           name: 'Home',
           title: t('nav.home'),
           icon: Home2,
-          component: HomeScreen,
+          component: MemberHomeScreen,
         },
         {
           name: 'Calendar',

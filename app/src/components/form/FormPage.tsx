@@ -12,7 +12,7 @@ import {Complaint, FailureNote} from '../Complaint';
 import {ConfirmSheet} from '../ConfirmButton';
 import {InnerPage} from '../InnerPage';
 import {ServerButton} from '../ServerButton';
-import {showToast} from '../toasts';
+import {flashNotice} from '../toasts';
 import type {ClubForm} from './useClubForm';
 
 interface Props<Typed extends FieldValues, Clean> {
@@ -60,7 +60,7 @@ export function FormPage<Typed extends FieldValues, Clean>({
   );
   useEffect(() => {
     if (saving.isSuccess && navigation.canGoBack()) {
-      showToast(t('common.saved'));
+      flashNotice(t('common.saved'));
       navigation.goBack();
     }
   }, [saving.isSuccess, navigation, t]);

@@ -15,7 +15,7 @@ import {Remark} from '../../components/Remark';
 import {Section} from '../../components/Section';
 import {ServerButton} from '../../components/ServerButton';
 import {Loaded} from '../../components/states';
-import {openRoute} from '../../device/routeTo';
+import {showRoute} from '../../components/showRoute';
 import {useBranch} from '../../hooks/branches';
 import {type OpenedWith} from '../../navigation/screenParams';
 import {serverToday} from '../../store/serverClock';
@@ -54,7 +54,7 @@ export function BranchScreen({route}: OpenedWith<'Branch'>): ReactNode {
               look="outline"
               icon={Routing}
               label={t('branch.route')}
-              onPress={() => openRoute(branch)}
+              onPress={() => showRoute(branch)}
             />
             <Section title={t('group.many')}>
               {branch.groups.length === 0 && (

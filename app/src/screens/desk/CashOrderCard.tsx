@@ -5,7 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {Card, FactRow} from '../../components/Card';
 import {ConfirmButton} from '../../components/ConfirmButton';
 import {LargeFigure} from '../../components/ResultCard';
-import {showToast} from '../../components/toasts';
+import {flashNotice} from '../../components/toasts';
 import {useConfirmCash, useMarkRefunded} from '../../hooks/desk';
 import {factLine, personName, tenge} from '../../text/phrases';
 
@@ -21,7 +21,7 @@ export function CashOrderCard({order}: {order: DeskOrder}): ReactNode {
     await (order.refundDue ? refunding : confirming).mutateAsync({
       id: order.id,
     });
-    showToast(t(`till.${job}.done`), summary);
+    flashNotice(t(`till.${job}.done`), summary);
   }
 
   return (

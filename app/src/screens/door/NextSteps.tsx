@@ -3,7 +3,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {PillButton} from '../../components/PillButton';
 import {Remark} from '../../components/Remark';
-import {openRoute} from '../../device/routeTo';
+import {showRoute} from '../../components/showRoute';
 import {runsOut} from '../../hooks/passes';
 import {type ScreenParams} from '../../navigation/screenParams';
 import {isAdmission, isUnsettled, type Verdict} from '../../services/door';
@@ -57,7 +57,7 @@ export function NextSteps({verdict, canChooseAgain, flow}: Props): ReactNode {
           canChooseAgain && chooseAgain,
           {
             label: t('verdict.routeTo', {branch: verdict.passBranch.name}),
-            onPress: () => openRoute(verdict.passBranch),
+            onPress: () => showRoute(verdict.passBranch),
           },
           leaveFor(t('verdict.buyHere'), 'Buy', {branchId: verdict.branch.id}),
         ];

@@ -102,7 +102,7 @@ export function createDoorFlow(
     unsettled = null;
   }
 
-  function scanAgain(): void {
+  function resume(): void {
     leave();
     go({step: 'scanning'});
   }
@@ -110,7 +110,12 @@ export function createDoorFlow(
   return {
     steps,
     leave,
-    scanAgain,
+
+    scanAgain() {
+      if (isAt('verdict')) {
+        resume();
+      }
+    },
 
     read(text) {
       if (!isAt('scanning') || Date.now() < deafUntil) {
@@ -147,7 +152,7 @@ export function createDoorFlow(
     closeChoice() {
       if (isAt('choosing')) {
         deafUntil = Date.now() + PAUSE_AFTER_CLOSING;
-        scanAgain();
+        resume();
       }
     },
 

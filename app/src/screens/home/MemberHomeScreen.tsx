@@ -148,7 +148,7 @@ function HomeContent({branchId}: {branchId: string}): ReactNode {
   );
 }
 
-export function HomeScreen(): ReactNode {
+export function MemberHomeScreen(): ReactNode {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {homeBranchId} = useMe();
