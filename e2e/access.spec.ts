@@ -1,0 +1,158 @@
+// The screens in each language and theme, on the narrowest phone with the
+// largest text: axe-core finds nothing serious, and nothing leaves the screen.
+import AxeBuilder from '@axe-core/playwright';
+import {readFileSync} from 'node:fs';
+import {expect, test} from './testing/fixtures';
+
+const textsIn = language =>
+  JSON.parse(readFileSync(`app/translations/${language}.json`, 'utf8'));
+
+/** The texts that run past the screen's edge, or past their own box. */
+const SPILLED_TEXTS = `[...document.querySelectorAll('div[dir], h1, h2')]
+  .filter(text => text.checkVisibility() && !text.closest('[aria-hidden=true]'))
+  .filter(text => {
+    const {left, right} = text.getBoundingClientRect();
+    const cutOff = text.scrollWidth > text.clientWidth + 1 && getComputedStyle(text).textOverflow !== 'ellipsis';
+    return left < 0 || right > innerWidth + 0.5 || cutOff;
+  })
+  .map(text => text.textContent)`;
+
+async function inspect(screen, name, ...texts) {
+  await screen.sees(...texts);
+  await screen.page.addStyleTag({content: 'html {font-size: 200%}'});
+  // A sheet takes a moment to slide to its new height.
+  await screen.page.waitForTimeout(400);
+  await screen.page.screenshot({path: test.info().outputPath(`${name}.png`)});
+  const {violations} = await new AxeBuilder({page: screen.page}).analyze();
+  const serious = violations.filter(
+    ({impact}) => impact === 'serious' || impact === 'critical',
+  );
+  expect
+    .soft(
+      serious.map(({id, nodes}) => `${id}: ${nodes[0].html}`),
+      name,
+    )
+    .toEqual([]);
+  expect.soft(await screen.page.evaluate(SPILLED_TEXTS), name).toEqual([]);
+}
+
+for (const language of ['ru', 'kk']) {
+  for (const colorScheme of ['light', 'dark']) {
+    const t = textsIn(language);
+    const look = {language, colorScheme, viewport: {width: 320, height: 640}};
+
+    test(`the door in ${language}, ${colorScheme}`, async ({
+      club,
+      open,
+      scan,
+    }) => {
+      test.slow();
+      const gym = await club.branch({name: 'Бостандык'});
+      const other = await club.branch({name: 'Наурызбай'});
+      const member = await club.holder(
+        gym,
+        {validDays: 2},
+        {firstName: 'Айгерім', lastName: 'Мұхамеджанова-Сәтбаева'},
+      );
+      const app = await open(member, look);
+      await inspect(app, 'home', gym.name, '8');
+      await app.tap(t.scanner.title);
+      await inspect(app, 'scanner', t.scanner.hint);
+      await app.tap(t.common.back);
+
+      async function verdict(name, code, words) {
+        await scan(app, code, t.scanner.title);
+        await inspect(app, name, words);
+        await app.tap(new RegExp(`^(${t.common.done}|${t.common.toHome})$`));
+      }
+      await verdict('admitted', gym.payload, t.verdict.admitted);
+      await verdict('already', gym.payload, t.verdict.already_checked_in);
+      await verdict('foreign', 'hello', t.verdict.not_club_code);
+      await verdict('invalid', `${gym.payload}x`, t.verdict.code_invalid);
+      await verdict('wrong-branch', other.payload, t.verdict.buyHere);
+      await app.page.route(`${club.url}/checkins`, route => route.abort(), {
+        times: 1,
+      });
+      await verdict('unknown', gym.payload, t.verdict.unknown);
+      await scan(app, (await club.doorCode('club')).payload, t.scanner.title);
+      await inspect(app, 'sheet', t.choice.title, other.name);
+      club.travel(1, '23:00');
+      await app.tap(/^Бостандык/);
+      await inspect(app, 'closed', t.verdict.branch_closed);
+      await app.tap(t.common.toHome);
+      club.travel(5, '10:00');
+      await club.order(member, await club.product(gym));
+      await verdict('unpaid', gym.payload, t.verdict.no_valid_pass);
+
+      await member.scan(other);
+      await (await club.holder(gym)).scan(gym);
+      const desk = await open(gym.admin, look);
+      await inspect(desk, 'desk', t.desk.undo);
+      await desk.tap(/Айгерім/);
+      await inspect(desk, 'desk-member', t.desk.passesHere);
+      await desk.tap(t.desk.checkIn);
+      await desk.tap(t.desk.nameMatches);
+      await inspect(desk, 'desk-verdict', t.verdict.no_valid_pass);
+      await desk.page.reload();
+      await desk.tab(t.nav.ownBranch);
+      await desk.tap(t.code.title);
+      await inspect(desk, 'code', t.code.print);
+
+      const blocked = await open(member, {...look, permissions: []});
+      await blocked.tap(t.scanner.title);
+      await inspect(blocked, 'camera-blocked', t.camera.blocked.title);
+      await inspect(await open(null, look), 'sign-in', t.signIn.getCode);
+    });
+  }
+}
+
+test('the other screens in Kazakh', async ({club, open}) => {
+  test.slow();
+  const t = textsIn('kk');
+  const look = {language: 'kk', viewport: {width: 320, height: 640}};
+  const gym = await club.branch({name: 'Бостандык'});
+  const coach = await club.coach(gym);
+  const member = await club.holder(gym);
+  await member.call('POST /groups/:id/join', {params: await club.group(coach)});
+  await club.book(member, coach, 2, '13:00');
+  await member.scan(gym);
+
+  /** Each walk starts from a tab, taps some buttons, and ends at a text. */
+  async function tour(person, walks) {
+    const app = await open(person, look);
+    for (const [name, [tab, ...steps]] of Object.entries(walks)) {
+      await app.page.reload();
+      await app.tab(tab);
+      for (const step of steps.slice(0, -1)) {
+        await app.tap(new RegExp(step));
+      }
+      await inspect(app, name, steps.at(-1));
+    }
+  }
+  await tour(member, {
+    calendar: [t.nav.calendar, t.calendar.youCame],
+    history: [t.nav.history, t.history.source.gym_qr],
+    map: [t.nav.branches, t.branch.home],
+    branch: [t.nav.home, t.home.aboutBranch, t.branch.route],
+    group: [
+      t.nav.home,
+      t.home.aboutBranch,
+      t.group.audience.adults,
+      t.group.leave,
+    ],
+    coach: [t.nav.coaches, 'Ерлан', t.booking.pickTime],
+    book: [t.nav.home, t.home.bookHint, t.booking.terms],
+    pay: [t.nav.home, t.buy.action, 'Старт', t.buy.cash],
+    notices: [t.nav.home, t.notices.title, t.notices.when],
+    profile: [t.nav.home, t.profile.title, t.profile.delete],
+  });
+  await tour(coach, {
+    attendance: [t.nav.coachDay, '17:00', t.coaching.markAbsent],
+    slots: [t.nav.coachDay, t.coaching.slotsTitle, t.coaching.decline],
+  });
+  await tour(await club.owner(), {
+    club: [t.nav.club, t.club.newStaff],
+    hours: [t.nav.club, `^${gym.name}$`, t.hours.title, t.hours.copyMonday],
+    product: [t.nav.club, `^${gym.name}$`, 'Старт', t.settings.onSale],
+  });
+});

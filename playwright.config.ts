@@ -1,0 +1,24 @@
+import {defineConfig} from '@playwright/test';
+import {availableParallelism} from 'node:os';
+import {findChromium} from './e2e/testing/chromium';
+
+// Workers inherit it, so a missing browser is installed once.
+process.env.CHROME_PATH ??= findChromium();
+
+export default defineConfig({
+  testDir: 'e2e',
+  fullyParallel: true,
+  forbidOnly: true,
+  workers: Math.min(3, availableParallelism()),
+  timeout: 120_000,
+  expect: {timeout: 20_000},
+  reporter: 'list',
+  use: {
+    viewport: {width: 390, height: 844},
+    permissions: ['camera'],
+    // Far from the club's own zone, so that any use of it shows.
+    timezoneId: 'America/Los_Angeles',
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+  },
+});
