@@ -113,15 +113,29 @@ export const idListField = z
   .max(100, failsWith('too_many'))
   .transform(ids => [...new Set(ids)]);
 
-const dayHoursField = z.union([
-  z.literal('closed'),
-  z
-    .object({open: timeField, close: closingTimeField})
-    .refine(({open, close}) => open !== close, {
-      ...failsWith('hours_equal'),
-      path: ['close'],
-    }),
-]);
+const openingField = z
+  .object({open: timeField, close: closingTimeField})
+  .refine(({open, close}) => open !== close, {
+    ...failsWith('hours_equal'),
+    path: ['close'],
+  });
+
+/** The times are read after the union, which would report a bad one against the whole day. */
+const dayHoursField = z
+  .union(
+    [z.literal('closed'), z.object({open: z.string(), close: z.string()})],
+    failsWith('required'),
+  )
+  .transform((day, context) => {
+    if (day === 'closed') {
+      return day;
+    }
+    const {data, error} = openingField.safeParse(day);
+    error?.issues.forEach(({path, message}) =>
+      context.addIssue({code: 'custom', path, message}),
+    );
+    return data ?? z.NEVER;
+  });
 
 export const hoursField = z.record(
   z.enum(WEEKDAYS.map(weekday => `${weekday}` as const)),

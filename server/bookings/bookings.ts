@@ -1,5 +1,6 @@
 import {DAY, HOUR} from '@boxing-club/contract/club-time';
 import type {IndividualBooking} from '@boxing-club/contract/models';
+import {compiledOnce} from '../database/compiled';
 import {isoMoment, type Query} from '../database/queries';
 import type {Db} from '../database/store';
 import type {Tables} from '../database/tables';
@@ -44,6 +45,20 @@ export const bookingById = async (db: Db, id: string): Promise<BookingRecord> =>
     await selectBookings(db).where('bookings.id', '=', id).executeTakeFirst(),
   );
 
+const bookingRows = (whose: 'userId' | 'coachId') =>
+  compiledOnce(
+    (db, {id, from, until}: {id: string; from: number; until: number}) =>
+      selectBookings(db)
+        .where(`bookings.${whose}`, '=', id)
+        .where('startsAt', '>=', from)
+        .where('startsAt', '<', until),
+  );
+
+const BOOKING_ROWS = {
+  userId: bookingRows('userId'),
+  coachId: bookingRows('coachId'),
+};
+
 /** A member's or a coach's bookings that start in this time and were not called off. */
 export async function bookingsBetween(
   db: Db,
@@ -52,11 +67,7 @@ export async function bookingsBetween(
   from: number,
   until: number,
 ): Promise<BookingRecord[]> {
-  const bookings = await selectBookings(db)
-    .where(`bookings.${whose}`, '=', id)
-    .where('startsAt', '>=', from)
-    .where('startsAt', '<', until)
-    .execute();
+  const bookings = await BOOKING_ROWS[whose](db, {id, from, until});
   return bookings.filter(
     ({status}) => status !== 'declined' && status !== 'cancelled',
   );

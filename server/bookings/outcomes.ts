@@ -21,6 +21,7 @@ import {
 
 const NO_SHOW_AFTER = 30 * MINUTE;
 
+/** A stored notice names nobody: it would outlive the purge of their account. */
 export const tellOf = (
   scope: Scope,
   booking: BookingRecord,
@@ -28,7 +29,7 @@ export const tellOf = (
   topic: Topic,
 ): Promise<void> =>
   notify(scope, userId, topic, {
-    subject: booking.coachName,
+    subject: '',
     branch: booking.branchName,
     moment: booking.startsAt,
   });

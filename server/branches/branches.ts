@@ -1,5 +1,6 @@
 import type {WeekHours} from '@boxing-club/contract/hours';
 import type {Branch} from '@boxing-club/contract/models';
+import {compiledOnce} from '../database/compiled';
 import {compareNames} from '../database/queries';
 import type {Db} from '../database/store';
 import type {Tables} from '../database/tables';
@@ -20,15 +21,15 @@ const branchFrom = (row: Tables['branches']): BranchRecord => ({
   active: row.active === 1,
 });
 
+const branchRows = compiledOnce((db, {id}: {id: string}) =>
+  db.selectFrom('branches').selectAll().where('id', '=', id),
+);
+
 export async function findBranch(
   db: Db,
   id: string,
 ): Promise<BranchRecord | undefined> {
-  const row = await db
-    .selectFrom('branches')
-    .selectAll()
-    .where('id', '=', id)
-    .executeTakeFirst();
+  const [row] = await branchRows(db, {id});
   return row && branchFrom(row);
 }
 

@@ -1,6 +1,6 @@
 import {allCoaches, worksAt} from '../coaches/coaches';
 import {groupViews} from '../groups/groups';
-import {adminOf, clubAdmin, pathId} from '../http/access';
+import {adminOf, clubAdmin, pathBranch} from '../http/access';
 import {Refusal, found} from '../http/refusal';
 import type {Routes} from '../http/route';
 import {productsAt} from '../products/products';
@@ -28,10 +28,9 @@ export const branchRoutes: Routes = (route, {store}) => {
 
   route(
     'GET /branches/:id/catalog',
-    adminOf(pathId),
+    adminOf(pathBranch),
     async ({caller, params: {id}}) => {
       const {db} = store.read();
-      found(await findBranch(db, id));
       return {
         products: await productsAt(db, id),
         groups: await groupViews(db, caller.id, {branchId: id}),
@@ -43,7 +42,7 @@ export const branchRoutes: Routes = (route, {store}) => {
     store.write(({db}) => createBranch(db, body)),
   );
 
-  route('PATCH /branches/:id', adminOf(pathId), ({caller, params, body}) =>
+  route('PATCH /branches/:id', adminOf(pathBranch), ({caller, params, body}) =>
     store.write(async scope => {
       const {active} = found(await findBranch(scope.db, params.id));
       // The desk keeps the branch's profile; opening or closing a gym is the owner's call.

@@ -13,7 +13,7 @@ import {
 } from '../passes/passes';
 import {bookingTraining, groupTraining, meetsOn} from '../trainings/trainings';
 import type {Entry} from './ladder';
-import {visitView, type VisitRow} from './visits';
+import {saveVisit, visitView, type VisitRow} from './visits';
 
 /** A check-in belongs to a group's session that starts no further from it than this. */
 export const GROUP_REACH = 3 * HOUR;
@@ -99,7 +99,7 @@ export async function admit(
     undoneAt: null,
     undoneBy: null,
   };
-  await db.insertInto('checkIns').values(visit).execute();
+  await saveVisit(db, visit);
   if (booking) {
     // The booking took its session when it was requested.
     await setBookingStatus(db, booking.id, 'done');

@@ -14,7 +14,7 @@ import {admissionOf, admit, type Arrival} from './admission';
 import {recordRefusal} from './door-log';
 import {explain} from './explanation';
 import {climbLadder, type DoorFacts, type Ticket} from './ladder';
-import {visitOfAttempt, visitsOf} from './visits';
+import {visitsOf, visitsOfAttempt} from './visits';
 
 /** The source comes from which secret matched, never from the client. */
 async function sourceOf(
@@ -57,7 +57,9 @@ export async function checkIn(
 ): Promise<Admission | Refusal> {
   const {db, now} = scope;
   const {member, branchId, attemptId} = arrival;
-  const earlier = attemptId && (await visitOfAttempt(db, member.id, attemptId));
+  const [earlier] = attemptId
+    ? await visitsOfAttempt(db, {userId: member.id, attemptId})
+    : [];
   if (earlier) {
     return admissionOf(scope, member, earlier);
   }

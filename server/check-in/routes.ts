@@ -1,4 +1,10 @@
-import {adminOf, bodyBranch, doorStaffOf, linked, pathId} from '../http/access';
+import {
+  adminOf,
+  bodyBranch,
+  doorStaffOf,
+  linked,
+  pathBranch,
+} from '../http/access';
 import {found, unlessRefused} from '../http/refusal';
 import type {Routes} from '../http/route';
 import {findAccount} from '../members/accounts';
@@ -50,7 +56,7 @@ export const checkInRoutes: Routes = (route, {store}) => {
     },
   );
 
-  route('GET /branches/:id/door', adminOf(pathId), ({params}) =>
+  route('GET /branches/:id/door', adminOf(pathBranch), ({params}) =>
     doorToday(store.read(), params.id),
   );
 

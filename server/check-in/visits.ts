@@ -1,5 +1,6 @@
 import type {CheckIn} from '@boxing-club/contract/models';
 import type {ReplyOf} from '@boxing-club/contract/endpoints';
+import {compiledOnce} from '../database/compiled';
 import {isoMoment, type Query} from '../database/queries';
 import type {Db} from '../database/store';
 import type {Tables} from '../database/tables';
@@ -26,29 +27,33 @@ export const visitView = (visit: NamedVisit): CheckIn => ({
   at: isoMoment(visit.at),
 });
 
+const visitRows = compiledOnce(
+  (db, {userId, from, until}: {userId: string; from: number; until: number}) =>
+    selectVisits(db)
+      .where('userId', '=', userId)
+      .where('at', '>=', from)
+      .where('at', '<', until)
+      .orderBy('at'),
+);
+
 /** At any branch, oldest first. */
 export const visitsOf = (
   db: Db,
   userId: string,
   from: number,
   until: number = Number.MAX_SAFE_INTEGER,
-): Promise<VisitRow[]> =>
-  selectVisits(db)
-    .where('userId', '=', userId)
-    .where('at', '>=', from)
-    .where('at', '<', until)
-    .orderBy('at')
-    .execute();
+): Promise<VisitRow[]> => visitRows(db, {userId, from, until});
 
-export const visitOfAttempt = (
-  db: Db,
-  userId: string,
-  attemptId: string,
-): Promise<VisitRow | undefined> =>
-  selectVisits(db)
-    .where('userId', '=', userId)
-    .where('attemptId', '=', attemptId)
-    .executeTakeFirst();
+export const visitsOfAttempt = compiledOnce(
+  (db, {userId, attemptId}: {userId: string; attemptId: string}) =>
+    selectVisits(db)
+      .where('userId', '=', userId)
+      .where('attemptId', '=', attemptId),
+);
+
+export const saveVisit = compiledOnce((db, visit: VisitRow) =>
+  db.insertInto('checkIns').values(visit),
+);
 
 /** The cursor is the last id of the page before, so a new check-in shifts no page. */
 export async function historyPage(

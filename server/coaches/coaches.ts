@@ -33,9 +33,15 @@ export async function findCoach(
 export async function allCoaches(db: Db): Promise<CoachRecord[]> {
   const rows = await db
     .selectFrom('coaches')
-    .innerJoin('users', 'users.id', 'coaches.userId')
-    .selectAll('coaches')
-    .where('users.deletedAt', 'is', null)
+    .selectAll()
+    .where(
+      ({selectFrom}) =>
+        selectFrom('users')
+          .select('deletedAt')
+          .whereRef('users.id', '=', 'coaches.userId'),
+      'is',
+      null,
+    )
     .execute();
   return rows
     .map(coachFrom)

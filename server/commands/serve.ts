@@ -23,6 +23,8 @@ export async function runUntilStopped(
     await stopAsked;
   } finally {
     setTimeout(() => app.server.closeAllConnections(), GRACE_MS).unref();
+    // A kept-alive connection would otherwise linger after its last answer.
+    setInterval(() => app.server.closeIdleConnections(), 100).unref();
     await stopSweeping();
     await app.close();
   }

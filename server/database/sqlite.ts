@@ -18,6 +18,8 @@ export function openSqliteFile(file: string): Database.Database {
   sqlite.pragma('synchronous = FULL');
   // Purged personal data must not linger in free pages.
   sqlite.pragma('secure_delete = ON');
+  // A savepoint's journal would otherwise go through a temporary file.
+  sqlite.pragma('temp_store = MEMORY');
   return sqlite;
 }
 

@@ -1,5 +1,6 @@
 import type {Weekday} from '@boxing-club/contract/club-time';
 import type {Group} from '@boxing-club/contract/models';
+import {compiledOnce} from '../database/compiled';
 import type {Db} from '../database/store';
 import type {Flag, Tables} from '../database/tables';
 import {found} from '../http/refusal';
@@ -62,17 +63,20 @@ export async function groupsWhere(
 export const groupById = async (db: Db, id: string): Promise<GroupRecord> =>
   found((await groupsWhere(db, {id}))[0]);
 
+const seatRows = compiledOnce((db, {userId}: {userId: string}) =>
+  selectGroups(db)
+    .innerJoin('seats', 'seats.groupId', 'groups.id')
+    .select('seats.joinedAt')
+    .where('seats.userId', '=', userId)
+    .where('groups.active', '=', 1),
+);
+
 /** The active groups in which the member has a seat. */
 export async function groupsOfMember(
   db: Db,
   userId: string,
 ): Promise<Array<GroupRecord & {joinedAt: number}>> {
-  const rows = await selectGroups(db)
-    .innerJoin('seats', 'seats.groupId', 'groups.id')
-    .select('seats.joinedAt')
-    .where('seats.userId', '=', userId)
-    .where('groups.active', '=', 1)
-    .execute();
+  const rows = await seatRows(db, {userId});
   return rows.map(row => ({...groupFrom(row), joinedAt: row.joinedAt}));
 }
 

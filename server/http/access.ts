@@ -1,5 +1,6 @@
 // The vocabulary in which each route states who may call it.
 import {clubDate} from '@boxing-club/contract/club-time';
+import {findBranch} from '../branches/branches';
 import type {Scope} from '../database/store';
 import type {Account} from '../members/accounts';
 import {coachTrainingsOn} from '../trainings/coach-day';
@@ -19,6 +20,9 @@ export type Access = 'anyone' | 'signed-in' | Rule;
 type Locator = (ask: Ask) => unknown;
 
 export const pathId: Locator = ({params}) => params.id;
+
+export const pathBranch: Locator = async ({scope, params}) =>
+  found(await findBranch(scope.db, params.id ?? '')).id;
 
 export const bodyBranch: Locator = ({body}) =>
   (body as {branchId?: unknown} | null | undefined)?.branchId;
@@ -67,11 +71,15 @@ export const deskOf =
     caller.staffBranchIds.length > 0 &&
     caller.staffBranchIds.includes((await locate(ask)) as string);
 
-export const adminOf = (locate: Locator): Rule =>
-  either(clubAdmin, deskOf(locate));
-
 export const administers = (caller: Account, branchId: string): boolean =>
   caller.clubAdmin || caller.staffBranchIds.includes(branchId);
+
+/** The branch's own admin, or a club admin. */
+export const adminOf =
+  (locate: Locator): Rule =>
+  async (caller, ask) =>
+    (caller.clubAdmin || caller.staffBranchIds.length > 0) &&
+    administers(caller, (await locate(ask)) as string);
 
 /** An admin of the branch, or a coach with a session there today. */
 export const doorStaffOf = (locate: Locator): Rule =>

@@ -1,4 +1,4 @@
-import {administers, doorStaffOf, pathId} from '../http/access';
+import {administers, doorStaffOf, pathBranch} from '../http/access';
 import type {Routes} from '../http/route';
 import {userView} from './accounts';
 import {deleteAccount} from './deletion';
@@ -19,7 +19,7 @@ export const memberRoutes: Routes = (route, {store}) => {
 
   route(
     'GET /branches/:id/members',
-    doorStaffOf(pathId),
+    doorStaffOf(pathBranch),
     ({caller, params, query}) =>
       administers(caller, params.id)
         ? findForDesk(store.read(), params.id, query.phone)

@@ -6,7 +6,7 @@ import {
   either,
   linked,
   memberNamed,
-  pathId,
+  pathBranch,
 } from '../http/access';
 import type {Routes} from '../http/route';
 import {refreshPayment} from '../payments/links';
@@ -67,7 +67,7 @@ export const orderRoutes: Routes = (route, club) => {
 
   route(
     'GET /branches/:id/orders',
-    adminOf(pathId),
+    adminOf(pathBranch),
     async ({params, query: {deskCode}}) => {
       const scope = store.read();
       const orders = deskCode
@@ -79,7 +79,7 @@ export const orderRoutes: Routes = (route, club) => {
     },
   );
 
-  route('GET /branches/:id/refunds', adminOf(pathId), async ({params}) => {
+  route('GET /branches/:id/refunds', adminOf(pathBranch), async ({params}) => {
     const {db, now} = store.read();
     const orders = await refundsDueAt(db, params.id);
     return orders.map(order => deskOrderView(order, now));

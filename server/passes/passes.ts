@@ -1,5 +1,6 @@
 import {clubDate} from '@boxing-club/contract/club-time';
 import type {Pass} from '@boxing-club/contract/models';
+import {compiledOnce} from '../database/compiled';
 import {everyBranchId, type Query} from '../database/queries';
 import type {Db, Scope} from '../database/store';
 import type {Tables} from '../database/tables';
@@ -37,18 +38,25 @@ export async function passesOf(db: Db, userId: string): Promise<PassRecord[]> {
   return passes.sort(NEWEST_FIRST);
 }
 
+const unendedPasses = compiledOnce(
+  (db, {userId, date}: {userId: string; date: string}) =>
+    selectPasses(db).where('userId', '=', userId).where('endsAt', '>=', date),
+);
+
 /** The member's passes that have a session for `date`, at any branch, in spending order. */
 export async function livePassesOf(
   db: Db,
   userId: string,
   date: string,
 ): Promise<PassRecord[]> {
-  const passes = await selectPasses(db)
-    .where('userId', '=', userId)
-    .where('endsAt', '>=', date)
-    .execute();
+  const passes = await unendedPasses(db, {userId, date});
   return passes.filter(pass => pass.status === 'active').sort(FIRST_TO_END);
 }
+
+const setSessionsLeft = compiledOnce(
+  (db, {id, sessionsLeft}: {id: string; sessionsLeft: number}) =>
+    db.updateTable('passes').set({sessionsLeft}).where('id', '=', id),
+);
 
 /** Takes one session from a live pass, under the member's lock. */
 export async function takeSession(
@@ -59,16 +67,16 @@ export async function takeSession(
     return pass;
   }
   const sessionsLeft = pass.sessionsLeft - 1;
-  const changes =
-    sessionsLeft > 0
-      ? {sessionsLeft}
-      : {sessionsLeft, status: 'used_up' as const};
+  await setSessionsLeft(db, {id: pass.id, sessionsLeft});
+  if (sessionsLeft > 0) {
+    return {...pass, sessionsLeft};
+  }
   await db
     .updateTable('passes')
-    .set(changes)
+    .set({status: 'used_up'})
     .where('id', '=', pass.id)
     .execute();
-  return {...pass, ...changes};
+  return {...pass, sessionsLeft, status: 'used_up'};
 }
 
 /** Revives a used-up pass, but never extends it. */

@@ -1,5 +1,5 @@
 import {clubDate} from '@boxing-club/contract/club-time';
-import {adminOf, pathId} from '../http/access';
+import {adminOf, pathBranch} from '../http/access';
 import type {Routes} from '../http/route';
 import {countLivePasses, livePassesOf, passView, passesOf} from './passes';
 
@@ -16,7 +16,11 @@ export const passRoutes: Routes = (route, {store}) => {
     };
   });
 
-  route('GET /branches/:id/live-passes', adminOf(pathId), async ({params}) => ({
-    count: await countLivePasses(store.read(), params.id),
-  }));
+  route(
+    'GET /branches/:id/live-passes',
+    adminOf(pathBranch),
+    async ({params}) => ({
+      count: await countLivePasses(store.read(), params.id),
+    }),
+  );
 };

@@ -1,6 +1,6 @@
 import {branchView, findBranch} from '../branches/branches';
 import {findCoach} from '../coaches/coaches';
-import {adminOf, clubAdmin, pathId} from '../http/access';
+import {adminOf, clubAdmin, pathBranch} from '../http/access';
 import {CACHE_FOR_EVER} from '../http/headers';
 import {found} from '../http/refusal';
 import {outsideContract, type Routes} from '../http/route';
@@ -28,7 +28,7 @@ export const photoRoutes: Routes = (route, {store}, app) => {
 
   route(
     'POST /branches/:id/photos',
-    adminOf(pathId),
+    adminOf(pathBranch),
     async ({params, request}) => {
       const jpeg = await uploadedPhoto(request);
       return store.write(async ({db}) => {
@@ -39,15 +39,18 @@ export const photoRoutes: Routes = (route, {store}, app) => {
     },
   );
 
-  route('DELETE /branches/:id/photos/:photoId', adminOf(pathId), ({params}) =>
-    store.write(async ({db}) => {
-      await db
-        .deleteFrom('photos')
-        .where('id', '=', params.photoId)
-        .where('branchId', '=', params.id)
-        .execute();
-      return branchView(db, found(await findBranch(db, params.id)));
-    }),
+  route(
+    'DELETE /branches/:id/photos/:photoId',
+    adminOf(pathBranch),
+    ({params}) =>
+      store.write(async ({db}) => {
+        await db
+          .deleteFrom('photos')
+          .where('id', '=', params.photoId)
+          .where('branchId', '=', params.id)
+          .execute();
+        return branchView(db, found(await findBranch(db, params.id)));
+      }),
   );
 
   route('POST /coaches/:id/photo', clubAdmin, async ({params, request}) => {

@@ -1,4 +1,5 @@
 import {DAY, HOUR} from '@boxing-club/contract/club-time';
+import {compiledOnce} from '../database/compiled';
 import type {Db, Scope, Store} from '../database/store';
 import {Refusal} from '../http/refusal';
 import {accountFrom, selectAccounts, type Account} from '../members/accounts';
@@ -20,6 +21,13 @@ export async function startSession(
   return token;
 }
 
+const sessionRows = compiledOnce((db, {tokenHash}: {tokenHash: string}) =>
+  selectAccounts(db)
+    .innerJoin('sessions', 'sessions.userId', 'users.id')
+    .select('sessions.lastUsedAt')
+    .where('sessions.tokenHash', '=', tokenHash),
+);
+
 /** Roles are read with the session, so a change holds from the next request. */
 export async function accountOfToken(
   store: Store,
@@ -27,11 +35,7 @@ export async function accountOfToken(
 ): Promise<Account> {
   const {db, now} = store.read();
   const tokenHash = digest(token);
-  const row = await selectAccounts(db)
-    .innerJoin('sessions', 'sessions.userId', 'users.id')
-    .select('sessions.lastUsedAt')
-    .where('sessions.tokenHash', '=', tokenHash)
-    .executeTakeFirst();
+  const [row] = await sessionRows(db, {tokenHash});
   if (!row || now - row.lastUsedAt >= SESSION_LIFE) {
     throw new Refusal('signed_out');
   }

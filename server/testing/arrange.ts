@@ -8,6 +8,7 @@ import {
 } from '@boxing-club/contract/club-time';
 import type {Endpoint, SentOf} from '@boxing-club/contract/endpoints';
 import type {Order} from '@boxing-club/contract/models';
+import {setTimeout as sleep} from 'node:timers/promises';
 import {weekHours} from '../demo/made-up-club';
 import {about, clientOf} from './client';
 import {
@@ -231,6 +232,14 @@ export function arrangements({
 
     paymentOf: (order: {id: string}) =>
       kaspi.payments.find(payment => payment.orderId === order.id)!,
+    /** Polls as the app does. The clock must be running, or moved past the provider's interval. */
+    async untilPaid(member: Person, order: {id: string}) {
+      while (
+        (await member.call('GET /orders/:id', about(order))).status !== 'paid'
+      ) {
+        await sleep(100);
+      }
+    },
     markPaid: (order: {id: string}) =>
       (club.paymentOf(order).status = 'Processed'),
     markCancelled: (order: {id: string}) =>

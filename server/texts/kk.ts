@@ -40,18 +40,18 @@ export const KAZAKH: Texts = {
     },
     booking_confirmed: {
       title: 'Жаттығу расталды',
-      body: ({subject, branch, date, time}) =>
-        `${branch}, ${date}, ${time}. Жаттықтырушы: ${subject}.`,
+      body: ({branch, date, time}) =>
+        `${branch}, ${date}, ${time}. Жаттықтырушы сізді күтеді.`,
     },
     booking_declined: {
       title: 'Жаттығу болмайды',
-      body: ({subject, branch, date, time}) =>
-        `${branch}, ${date}, ${time}. Жаттықтырушы: ${subject}. Сабақ шегерілген жоқ.`,
+      body: ({branch, date, time}) =>
+        `${branch}, ${date}, ${time}. Сабақ шегерілген жоқ.`,
     },
     booking_missed: {
       title: 'Жаттығуға келмедіңіз',
-      body: ({subject, branch, date, time}) =>
-        `${branch}, ${date}, ${time}. Жаттықтырушы: ${subject}. Келгеніңіз белгіленбеген.`,
+      body: ({branch, date, time}) =>
+        `${branch}, ${date}, ${time}. Келгеніңіз белгіленбеген.`,
     },
     group_soon: {
       title: 'Жақында топтық жаттығу',

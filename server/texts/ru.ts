@@ -41,18 +41,18 @@ export const RUSSIAN: Texts = {
     },
     booking_confirmed: {
       title: 'Тренировка подтверждена',
-      body: ({subject, branch, date, time}) =>
-        `${branch}, ${date}, ${time}. Тренер: ${subject}.`,
+      body: ({branch, date, time}) =>
+        `${branch}, ${date}, ${time}. Тренер ждёт вас.`,
     },
     booking_declined: {
       title: 'Тренировка не состоится',
-      body: ({subject, branch, date, time}) =>
-        `${branch}, ${date}, ${time}. Тренер: ${subject}. Занятие не списано.`,
+      body: ({branch, date, time}) =>
+        `${branch}, ${date}, ${time}. Занятие не списано.`,
     },
     booking_missed: {
       title: 'Тренировка пропущена',
-      body: ({subject, branch, date, time}) =>
-        `${branch}, ${date}, ${time}. Тренер: ${subject}. Отметки о приходе нет.`,
+      body: ({branch, date, time}) =>
+        `${branch}, ${date}, ${time}. Отметки о приходе нет.`,
     },
     group_soon: {
       title: 'Скоро тренировка в группе',

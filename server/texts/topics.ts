@@ -19,7 +19,7 @@ export const TOPICS = {
 export type Topic = keyof typeof TOPICS;
 
 export interface MessageFacts {
-  /** The product's title, or the coach's name. */
+  /** The product's title, or in a reminder the coach's name. */
   subject: string;
   branch: string;
   moment: number;

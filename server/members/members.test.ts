@@ -1,0 +1,166 @@
+import {DAY, MINUTE} from '@boxing-club/contract/club-time';
+import {sql} from 'kysely';
+import {expect, test} from 'vitest';
+import {about, clubForThisFile, expectOutcome} from '../testing/test-club';
+
+const club = await clubForThisFile();
+
+const search = (staff, gym, phone) =>
+  staff.call('GET /branches/:id/members', {...about(gym), query: {phone}});
+
+test('consent is the moment at which the profile is first whole', async () => {
+  const member = await club.signIn(club.newPhone());
+  const edit = body => member.call('PATCH /me', {body});
+  expect(
+    (await edit({firstName: ' Әлия ', lastName: 'Ким', roles: ['club_admin']}))
+      .consentAt,
+  ).toBeNull();
+  const consentAt = new Date(club.now()).toISOString();
+  await edit({birthDate: '17/5/1995'});
+  club.pass(DAY);
+  await edit({remindersOn: false});
+  await edit({});
+  expect(await member.call('GET /me')).toMatchObject({
+    firstName: 'Әлия',
+    birthDate: '1995-05-17',
+    roles: ['member'],
+    remindersOn: false,
+    consentAt,
+  });
+  const refusal = await expectOutcome(
+    member.attempt('PATCH /me', {body: {homeBranchId: 'nowhere'}}),
+    'invalid_input',
+  );
+  expect(refusal).toMatchObject({field: 'homeBranchId', problem: 'unknown_id'});
+});
+
+test('the desk finds a member by any part of the number, with what they hold at this branch only', async () => {
+  const [gym, other] = [await club.branch(), await club.branch()];
+  const member = await club.member({}, '+77478529631');
+  await club.sell(member, gym, {title: 'here'});
+  await club.sell(member, other);
+  const order = await club.order(member, await club.product(gym));
+  await club.order(member, await club.product(other));
+  for (const part of [
+    '9631',
+    '852 96',
+    '+7 747',
+    '8 747 85',
+    '8 (747) 852-96-31',
+    '7478529631',
+    '+77478529631',
+  ]) {
+    expect(await search(gym.admin, gym, part), part).toMatchObject([
+      {
+        userId: member.id,
+        phone: member.phone,
+        passes: [{title: 'here'}],
+        orders: [{id: order.id}],
+      },
+    ]);
+  }
+  expect(await search(gym.admin, gym, '9632')).toEqual([]);
+  await expectOutcome(
+    gym.admin.attempt('GET /branches/:id/members', {
+      ...about(gym),
+      query: {phone: '%7_'},
+    }),
+    'invalid_input',
+  );
+});
+
+test('a search gives 20 rows at most, and a coach sees only the end of a number', async () => {
+  const gym = await club.branch();
+  const coach = await club.coach(gym);
+  await club.group(coach);
+  for (let count = 10; count < 32; count++) {
+    await club.signIn(`+770864200${count}`);
+  }
+  const member = await club.member({}, '+77089998642');
+  await club.sell(member, gym);
+  const rows = await search(coach, gym, '8642');
+  expect(rows).toHaveLength(20);
+  expect(rows[0]).toEqual({
+    userId: member.id,
+    memberName: 'Әсел Тестова',
+    phone: '+7 ••• ••• 86 42',
+    passes: [],
+    orders: [],
+  });
+});
+
+test('deleting an account ends all that it holds at once, and the number starts afresh', async () => {
+  const gym = await club.branch();
+  const [member, coach] = [await club.holder(gym), await club.coach(gym)];
+  const [group, booking] = [
+    await club.group(coach),
+    await club.book(member, coach, 2, '13:00'),
+  ];
+  const order = await club.order(member, await club.product(gym));
+  await member.call('POST /groups/:id/join', about(group));
+  await member.scan(gym);
+  await member.call('DELETE /me');
+
+  await expectOutcome(member.attempt('GET /me'), 'signed_out');
+  expect((await coach.call('GET /bookings/:id', about(booking))).status).toBe(
+    'cancelled',
+  );
+  expect((await gym.admin.call('GET /orders/:id', about(order))).status).toBe(
+    'cancelled',
+  );
+  expect(await gym.admin.call('GET /groups/:id/members', about(group))).toEqual(
+    [],
+  );
+  expect(
+    await gym.admin.call('GET /branches/:id/live-passes', about(gym)),
+  ).toEqual({count: 0});
+  expect(await search(gym.admin, gym, member.phone)).toEqual([]);
+  expect(
+    (await gym.admin.call('GET /branches/:id/door', about(gym))).visits,
+  ).toMatchObject([{memberName: '', phone: ''}]);
+  club.pass(MINUTE);
+  const again = await club.signIn(member.phone);
+  expect([again.id === member.id, await again.balance()]).toEqual([false, 0]);
+});
+
+test('after 30 days no table holds their personal data, and their visits and orders remain', async () => {
+  const gym = await club.branch();
+  const coach = await club.coach(gym, {displayName: 'Құпия'});
+  await coach.call('PATCH /me', {
+    body: {lastName: 'Құпия', birthDate: '1961-04-12'},
+  });
+  await coach.call('POST /notifications/token', {body: {token: 'Құпия'}});
+  await club.group(coach);
+  await club.sell(coach, gym);
+  await club.book(await club.holder(gym), coach, 2, '13:00');
+  await coach.scan(gym);
+  await coach.call('DELETE /me');
+  const {db} = club.inside.store.read();
+  async function everythingAfter(time) {
+    club.pass(time);
+    await club.sweep();
+    const tables = await db.introspection.getTables();
+    return JSON.stringify(
+      await Promise.all(
+        tables.map(({name}) =>
+          sql`select * from ${sql.table(name)}`.execute(db),
+        ),
+      ),
+    );
+  }
+  expect(await everythingAfter(30 * DAY - 1)).toContain(coach.phone);
+  expect(
+    (await everythingAfter(1)).match(
+      `Құпия|1961-04-12|${coach.phone.slice(2)}`,
+    )?.[0],
+  ).toBeUndefined();
+  for (const table of ['checkIns', 'orders'] as const) {
+    expect(
+      await db
+        .selectFrom(table)
+        .select('id')
+        .where('userId', '=', coach.id)
+        .execute(),
+    ).toHaveLength(1);
+  }
+});

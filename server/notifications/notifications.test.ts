@@ -1,0 +1,103 @@
+import {SECOND} from '@boxing-club/contract/club-time';
+import {expect, test} from 'vitest';
+import {about, clubForThisFile} from '../testing/test-club';
+
+const club = await clubForThisFile();
+
+const remindersOf = async member =>
+  (await member.call('GET /me/notifications')).reminders;
+
+test('notices come newest first, in the language asked for, unread until marked', async () => {
+  const gym = await club.branch({name: 'Медеу'});
+  const [member, coach] = [await club.holder(gym), await club.coach(gym)];
+  await member.call('POST /me/notifications/read');
+  club.pass(SECOND);
+  await club.book(member, coach, 2, '13:00');
+  const inLanguage = async language =>
+    (
+      await member.call('GET /me/notifications', {
+        headers: {'accept-language': language},
+      })
+    ).items;
+  const date = club.date(2).split('-').reverse().join('.');
+  expect(await inLanguage('en-US')).toMatchObject([
+    {
+      type: 'booking',
+      read: false,
+      title: 'Тренировка подтверждена',
+      body: `Медеу, ${date}, 13:00. Тренер ждёт вас.`,
+    },
+    {type: 'payment', read: true},
+  ]);
+  expect((await inLanguage('kk-KZ,ru;q=0.8'))[0]!.title).toBe(
+    'Жаттығу расталды',
+  );
+  expect((await coach.call('GET /me/notifications')).items).toMatchObject([
+    {title: 'Новая заявка'},
+  ]);
+});
+
+test('reminders keep their ids, stay until the session begins, and follow cancellations', async () => {
+  const gym = await club.branch();
+  const [member, coach] = [
+    await club.holder(gym, {validDays: 10}, {remindersOn: false}),
+    await club.coach(gym),
+  ];
+  const [group, booking] = [
+    await club.group(coach, {weekdays: [1]}),
+    await club.book(member, coach, 3, '13:00'),
+  ];
+  await member.call('POST /groups/:id/join', about(group));
+  const before = await remindersOf(member);
+  expect(before.slice(0, 5).map(({sentAt}) => Date.parse(sentAt))).toEqual([
+    club.moment(1, '15:00'),
+    club.moment(3, '11:00'),
+    club.moment(7, '10:00'),
+    club.moment(8, '15:00'),
+    club.moment(15, '15:00'),
+  ]);
+  club.travel(1, '16:59');
+  expect(await remindersOf(member)).toEqual(before);
+  club.travel(1, '17:00');
+  expect(await remindersOf(member)).toEqual(before.slice(1));
+  await member.call('POST /groups/:id/leave', about(group));
+  await member.call('POST /bookings/:id/cancel', about(booking));
+  expect(await remindersOf(member)).toEqual([before[2]]);
+});
+
+test('there are 50 reminders at most, and none for a pass bought in its last days', async () => {
+  const gym = await club.branch();
+  const [member, coach] = [
+    await club.holder(gym, {validDays: 2}),
+    await club.coach(gym),
+  ];
+  expect(await remindersOf(member)).toEqual([]);
+  for (const startTime of ['12:00', '15:00', '18:00']) {
+    await member.call(
+      'POST /groups/:id/join',
+      about(
+        await club.group(coach, {weekdays: [1, 2, 3, 4, 5, 6, 7], startTime}),
+      ),
+    );
+  }
+  expect(new Set((await remindersOf(member)).map(({id}) => id)).size).toBe(50);
+});
+
+test('a push token moves to whoever registered it last, and ends with their sign-in', async () => {
+  const [first, second] = [await club.member(), await club.member()];
+  const tokens = () =>
+    club.inside.store
+      .read()
+      .db.selectFrom('pushTokens')
+      .select('token')
+      .execute();
+  for (const member of [first, second, second]) {
+    await member.call('POST /notifications/token', {
+      body: {token: 'one phone'},
+    });
+  }
+  await first.call('POST /auth/sign-out');
+  expect(await tokens()).toEqual([{token: 'one phone'}]);
+  await second.call('POST /auth/sign-out');
+  expect(await tokens()).toEqual([]);
+});

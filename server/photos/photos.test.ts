@@ -1,0 +1,117 @@
+import {MAX_PHOTO_BYTES} from '@boxing-club/contract/club-rules';
+import sharp from 'sharp';
+import {expect, test} from 'vitest';
+import {photoForm} from '../testing/every-call';
+import {about, clubForThisFile, expectOutcome} from '../testing/test-club';
+
+const club = await clubForThisFile();
+
+const picture = (width = 40, height = 30) =>
+  sharp({create: {width, height, channels: 3, background: 'red'}});
+const upload = (gym, file: Buffer, field?) =>
+  gym.admin.attempt('POST /branches/:id/photos', {
+    ...about(gym),
+    body: photoForm(file, field),
+  });
+const SMALL = await picture().jpeg().toBuffer();
+
+test('a phone photo is turned upright, made small, stripped, and served to anyone for good', async () => {
+  const sideways = picture(4000, 3000)
+    .withMetadata({orientation: 6})
+    .withExifMerge({IFD0: {Make: 'Phone'}});
+  const {photoUrls} = await expectOutcome(
+    upload(await club.branch(), await sideways.jpeg().toBuffer()),
+    'ok',
+  );
+  const {body, headers} = await club.stranger.fetch(photoUrls[0]);
+  const {width, height, format, exif, orientation} =
+    await sharp(body).metadata();
+  expect([width, height, format, exif, orientation]).toEqual([
+    960,
+    1280,
+    'jpeg',
+    undefined,
+    undefined,
+  ]);
+  expect([headers.get('content-type'), headers.get('cache-control')]).toEqual([
+    'image/jpeg',
+    expect.stringContaining('immutable'),
+  ]);
+});
+
+test.each(['png', 'webp', 'avif'] as const)('%s is taken too', async format => {
+  await expectOutcome(
+    upload(await club.branch(), await picture().toFormat(format).toBuffer()),
+    'ok',
+  );
+});
+
+test.each([
+  ['text', Buffer.from('not a picture')],
+  ['an empty file', Buffer.alloc(0)],
+  [
+    'a drawing that can hold scripts',
+    Buffer.from(
+      '<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>',
+    ),
+  ],
+  ['half a JPEG', SMALL.subarray(0, SMALL.length / 2)],
+])('%s is refused', async (_name, file) => {
+  expect(
+    await expectOutcome(upload(await club.branch(), file), 'invalid_input'),
+  ).toMatchObject({field: 'photo', problem: 'not_a_picture'});
+});
+
+test('a request with no photo in it says so', async () => {
+  const gym = await club.branch();
+  for (const answer of [
+    upload(gym, SMALL, 'file'),
+    gym.admin.attempt('POST /branches/:id/photos', about(gym)),
+  ]) {
+    expect(await expectOutcome(answer, 'invalid_input')).toMatchObject({
+      field: 'photo',
+      problem: 'required',
+    });
+  }
+});
+
+test.each([
+  [0, 'ok'],
+  [1, 'too_large'],
+  [5_000_000, 'too_large'],
+])('a file %i bytes over 20 MB is %s', async (over, outcome) => {
+  await expectOutcome(
+    upload(await club.branch(), Buffer.concat([SMALL], MAX_PHOTO_BYTES + over)),
+    outcome,
+  );
+});
+
+test('a branch keeps ten photos in order, and removes only its own', async () => {
+  const [gym, other] = [await club.branch(), await club.branch()];
+  const urls: string[] = [];
+  while (urls.length < 10) {
+    urls.push((await upload(gym, SMALL)).body.photoUrls.at(-1));
+  }
+  await expectOutcome(upload(gym, SMALL), 'too_many_photos');
+  const remove = at =>
+    at.admin.call('DELETE /branches/:id/photos/:photoId', {
+      params: {id: at.id, photoId: urls[0]!.split('/')[2]},
+    });
+  await remove(other);
+  await expectOutcome(club.stranger.fetch(urls[0]!), 'ok');
+  expect((await remove(gym)).photoUrls).toEqual(urls.slice(1));
+  await expectOutcome(club.stranger.fetch(urls[0]!), 'not_found');
+});
+
+test("a coach's new photo replaces the old one", async () => {
+  const {coachId: id} = await club.coach(await club.branch());
+  const set = async () =>
+    (
+      await (
+        await club.owner()
+      ).call('POST /coaches/:id/photo', {params: {id}, body: photoForm(SMALL)})
+    ).photoUrl!;
+  const [old, current] = [await set(), await set()];
+  await expectOutcome(club.stranger.fetch(old), 'not_found');
+  await expectOutcome(club.stranger.fetch(current), 'ok');
+});

@@ -1,0 +1,75 @@
+import {expect, test} from 'vitest';
+import {
+  OWNER_PHONE,
+  about,
+  clubForThisFile,
+  expectOutcome,
+} from '../testing/test-club';
+
+const club = await clubForThisFile();
+const owner = await club.owner();
+
+const appoint = (phone, roles, staffBranchIds: string[] = []) =>
+  owner.attempt('PUT /staff', {body: {phone, roles, staffBranchIds}});
+
+test('a number gets its role before it has signed in, and loses it from the next request', async () => {
+  const [gym, phone] = [await club.branch(), club.newPhone()];
+  await expectOutcome(
+    appoint(phone, ['branch_admin'], ['nowhere']),
+    'invalid_input',
+  );
+  await appoint(phone, ['branch_admin', 'coach'], [gym.id]);
+  expect(await owner.call('GET /staff')).toContainEqual(
+    expect.objectContaining({phone, roles: ['member', 'branch_admin']}),
+  );
+  const admin = await club.signIn(phone);
+  await admin.call('GET /branches/:id/door', about(gym));
+  await appoint(phone, ['member'], [gym.id]);
+  await expectOutcome(
+    admin.attempt('GET /branches/:id/door', about(gym)),
+    'forbidden',
+  );
+  expect(JSON.stringify(await owner.call('GET /staff'))).not.toContain(phone);
+});
+
+test('the last club admin can be neither demoted nor deleted', async () => {
+  await expectOutcome(appoint(OWNER_PHONE, ['member']), 'last_club_admin');
+  await expectOutcome(owner.attempt('DELETE /me'), 'last_club_admin');
+  const second = await club.member();
+  await appoint(second.phone, ['club_admin']);
+  await expectOutcome(second.attempt('DELETE /me'), 'ok');
+  await expectOutcome(owner.attempt('DELETE /me'), 'last_club_admin');
+});
+
+test("the coach role follows the coach's record, which cannot leave groups behind", async () => {
+  const gym = await club.branch();
+  const coach = await club.coach(gym);
+  const group = await club.group(coach);
+  const remove = () =>
+    owner.attempt('PATCH /coaches/:id', {
+      params: {id: coach.coachId},
+      body: {active: false},
+    });
+  const body = {
+    phone: coach.phone,
+    displayName: 'Again',
+    bio: '',
+    branchIds: [gym.id],
+  };
+  await expectOutcome(owner.attempt('POST /coaches', {body}), 'coach_exists');
+  expect((await coach.call('GET /me')).roles).toEqual(['member', 'coach']);
+  await expectOutcome(remove(), 'coach_has_groups');
+  await owner.call('PATCH /groups/:id', {
+    ...about(group),
+    body: {active: false},
+  });
+  await expectOutcome(remove(), 'ok');
+  expect(await coach.call('GET /me')).toMatchObject({
+    roles: ['member'],
+    coachId: null,
+  });
+  expect(await gym.admin.call('GET /coaches')).toEqual([]);
+  expect(await owner.call('GET /coaches')).toMatchObject([
+    {id: coach.coachId, active: false},
+  ]);
+});

@@ -1,0 +1,310 @@
+// One working request for every call of the contract, and who makes it. The
+// access test sends each as the wrong people; the benchmark times each.
+import {clubDate, shiftDate} from '@boxing-club/contract/club-time';
+import type {ENDPOINTS} from '@boxing-club/contract/endpoints';
+import type {Group, Product} from '@boxing-club/contract/models';
+import sharp from 'sharp';
+import {everyDay, type Arrangements} from './arrange';
+import {about, type Client, type Sent} from './client';
+import type {Gym, Person, Trainer} from './people';
+
+/** The gym is open round the clock, and the group meets every day. */
+export interface Scene {
+  club: Arrangements;
+  owner: Person;
+  gym: Gym;
+  coach: Trainer;
+  group: Group;
+  product: Product;
+  today: string;
+  /** Someone new each time, with a live pass at the gym. */
+  nextMember(): Promise<Person>;
+}
+
+export type ApiCall = keyof typeof ENDPOINTS;
+type Prepared<E extends ApiCall> = [by: Client, sent?: Sent<E>];
+type Recipe<E extends ApiCall> = (
+  scene: Scene,
+  member: Person,
+) => Prepared<E> | Promise<Prepared<E>>;
+
+export async function setScene(
+  club: Arrangements,
+  now: number,
+): Promise<Scene> {
+  const gym = await club.branch({hours: everyDay('00:00', '24:00')});
+  const times = [
+    '08:00',
+    '09:00',
+    '10:00',
+    '11:00',
+    '12:00',
+    '13:00',
+    '14:00',
+    '15:00',
+  ];
+  const coach = await club.coach(gym, {times});
+  return {
+    ...{club, gym, coach, today: clubDate(now)},
+    owner: await club.owner(),
+    group: await club.group(coach, {
+      weekdays: [1, 2, 3, 4, 5, 6, 7],
+      capacity: 1000,
+    }),
+    product: await club.product(gym),
+    nextMember: () => club.holder(gym),
+  };
+}
+
+export function photoForm(file: Buffer, field = 'photo'): FormData {
+  const form = new FormData();
+  form.set(field, new Blob([new Uint8Array(file)]), 'photo.jpg');
+  return form;
+}
+
+const smallPhoto = async () =>
+  photoForm(
+    await sharp({
+      create: {width: 60, height: 40, channels: 3, background: 'red'},
+    })
+      .jpeg()
+      .toBuffer(),
+  );
+
+async function freeSlot({coach: {coachId, branchId}}: Scene, member: Person) {
+  const slots = await member.call('GET /coaches/:id/free-slots', {
+    params: {id: coachId},
+    query: {branchId},
+  });
+  return {coachId, branchId, startsAt: slots.at(-1)!.startsAt};
+}
+
+const booked = async (scene: Scene, member: Person) =>
+  about(
+    await member.call('POST /bookings', {body: await freeSlot(scene, member)}),
+  );
+
+async function seated({group}: Scene, member: Person) {
+  await member.call('POST /groups/:id/join', about(group));
+  return about(group);
+}
+
+async function refundDue({club, gym}: Scene, member: Person) {
+  const trial = await club.product(gym, {kind: 'trial'});
+  const late = await club.order(member, trial, 'mobile');
+  await gym.admin.call(
+    'POST /orders/:id/confirm',
+    about(await club.order(member, trial)),
+  );
+  club.markPaid(late);
+  await club.untilPaid(member, late);
+  return about(late);
+}
+
+const groupKey = ({group, today}: Scene, days = 0) => ({
+  kind: 'group' as const,
+  id: group.id,
+  date: shiftDate(today, days),
+});
+const byMember = (_: Scene, member: Person): [Client] => [member];
+const byStranger = ({club}: Scene): [Client] => [club.stranger];
+const byDesk = ({gym}: Scene): [Client, {params: {id: string}}] => [
+  gym.admin,
+  about(gym),
+];
+
+export const EVERY_CALL: {[E in ApiCall]: Recipe<E>} = {
+  'GET /health': byStranger,
+  'GET /club': byStranger,
+  'POST /auth/code': ({club}) => [
+    club.stranger,
+    {body: {phone: club.newPhone()}},
+  ],
+  'POST /auth/verify': async ({club}) => {
+    const phone = club.newPhone();
+    await club.stranger.call('POST /auth/code', {body: {phone}});
+    return [club.stranger, {body: {phone, code: club.lastCode(phone)}}];
+  },
+  'POST /auth/sign-out': byMember,
+  'GET /me': byMember,
+  'PATCH /me': (_, member) => [member, {body: {firstName: 'Мадина'}}],
+  'DELETE /me': byMember,
+  'GET /me/pass': byMember,
+  'GET /me/checkins': byMember,
+  'GET /me/calendar': ({today}, member) => [
+    member,
+    {query: {month: today.slice(0, 7)}},
+  ],
+  'GET /me/next-training': byMember,
+  'GET /me/orders': byMember,
+  'GET /me/notifications': byMember,
+  'POST /me/notifications/read': byMember,
+  'POST /notifications/token': (_, member) => [
+    member,
+    {body: {token: member.id}},
+  ],
+
+  'GET /branches/:id/door': byDesk,
+  'POST /checkins': ({gym}, member) => [
+    member,
+    {body: {branchId: gym.id, secret: gym.secret, attemptId: member.id}},
+  ],
+  'POST /checkins/manual': ({gym}, member) => [
+    gym.admin,
+    {body: {branchId: gym.id, userId: member.id}},
+  ],
+  'POST /checkins/:id/undo': async ({gym}, member) => [
+    gym.admin,
+    about((await member.scan(gym)).body.checkIn),
+  ],
+  'GET /codes/:id': byDesk,
+  'POST /codes/:id/rotate': ({owner}) => [owner, about({id: 'club'})],
+
+  'GET /branches': byMember,
+  'GET /branches/:id': ({gym}, member) => [member, about(gym)],
+  'POST /branches': ({owner, gym: {lat, lng, hours}}) => [
+    owner,
+    {body: {name: 'Жаңа зал', lat, lng, hours}},
+  ],
+  'PATCH /branches/:id': ({gym}) => [
+    gym.admin,
+    {...about(gym), body: {hours: gym.hours}},
+  ],
+  'POST /branches/:id/photos': async ({gym}) => {
+    const [first] = (await gym.admin.call('GET /branches/:id', about(gym)))
+      .photoUrls;
+    const photoId = first?.split('/').pop() ?? 'none';
+    await gym.admin.call('DELETE /branches/:id/photos/:photoId', {
+      params: {id: gym.id, photoId},
+    });
+    return [gym.admin, {...about(gym), body: await smallPhoto()}];
+  },
+  'DELETE /branches/:id/photos/:photoId': async ({gym}) => {
+    const {photoUrls} = await gym.admin.call('POST /branches/:id/photos', {
+      ...about(gym),
+      body: await smallPhoto(),
+    });
+    return [
+      gym.admin,
+      {params: {id: gym.id, photoId: photoUrls.at(-1)!.split('/').pop()!}},
+    ];
+  },
+  'GET /branches/:id/products': ({gym}, member) => [member, about(gym)],
+  'GET /branches/:id/members': ({gym}, member) => [
+    gym.admin,
+    {...about(gym), query: {phone: member.phone.slice(-7)}},
+  ],
+  'GET /branches/:id/orders': byDesk,
+  'GET /branches/:id/refunds': byDesk,
+  'GET /branches/:id/catalog': byDesk,
+  'GET /branches/:id/live-passes': byDesk,
+
+  'POST /products': ({gym, product}) => [gym.admin, {body: product}],
+  'PATCH /products/:id': ({gym, product}) => [
+    gym.admin,
+    {...about(product), body: {priceKzt: 25_000}},
+  ],
+  'POST /orders': ({product}, member) => [
+    member,
+    {body: {productId: product.id, method: 'cash'}},
+  ],
+  'GET /orders/:id': async ({club, product}, member) => [
+    member,
+    about(await club.order(member, product)),
+  ],
+  'POST /orders/:id/confirm': async ({club, gym, product}, member) => [
+    gym.admin,
+    about(await club.order(member, product)),
+  ],
+  'POST /orders/:id/refunded': async (scene, member) => [
+    scene.gym.admin,
+    await refundDue(scene, member),
+  ],
+
+  'GET /coaches': byMember,
+  'GET /coaches/:id': ({coach}, member) => [member, about({id: coach.coachId})],
+  'GET /coaches/:id/free-slots': ({coach: {coachId, branchId}}, member) => [
+    member,
+    {params: {id: coachId}, query: {branchId}},
+  ],
+  'GET /coach/trainings': ({coach, today}) => [coach, {query: {date: today}}],
+  'GET /coach/bookings': ({coach}) => [coach],
+  'GET /coach/attendance': scene => [scene.coach, {query: groupKey(scene)}],
+  'PUT /coach/absence': async (scene, member) => {
+    await seated(scene, member);
+    return [
+      scene.coach,
+      {body: {...groupKey(scene, 1), userId: member.id, absent: true}},
+    ];
+  },
+  'POST /coaches': ({owner, gym}, {phone}) => [
+    owner,
+    {body: {phone, displayName: 'Асқар', bio: '', branchIds: [gym.id]}},
+  ],
+  'PATCH /coaches/:id': ({owner, coach}) => [
+    owner,
+    {params: {id: coach.coachId}, body: {bio: 'Тренер'}},
+  ],
+  'POST /coaches/:id/photo': async ({owner, coach}) => [
+    owner,
+    {params: {id: coach.coachId}, body: await smallPhoto()},
+  ],
+  'PUT /coaches/:id/slots': async ({coach}) => {
+    const it = about({id: coach.coachId});
+    return [coach, {...it, body: await coach.call('GET /coaches/:id', it)}];
+  },
+
+  'GET /groups/:id': ({group}, member) => [member, about(group)],
+  'PATCH /groups/:id': ({gym, group}) => [
+    gym.admin,
+    {...about(group), body: {durationMin: 60}},
+  ],
+  'POST /groups/:id/join': ({group}, member) => [member, about(group)],
+  'POST /groups/:id/leave': async (scene, member) => [
+    member,
+    await seated(scene, member),
+  ],
+  'GET /groups/:id/members': ({gym, group}) => [gym.admin, about(group)],
+  'DELETE /groups/:id/members/:userId': async (scene, member) => [
+    scene.gym.admin,
+    {params: {...(await seated(scene, member)).params, userId: member.id}},
+  ],
+  'POST /groups': ({gym, group}) => [gym.admin, {body: group}],
+
+  'POST /bookings': async (scene, member) => [
+    member,
+    {body: await freeSlot(scene, member)},
+  ],
+  'GET /bookings/:id': async (scene, member) => [
+    member,
+    await booked(scene, member),
+  ],
+  'POST /bookings/:id/cancel': async (scene, member) => [
+    member,
+    await booked(scene, member),
+  ],
+  'POST /bookings/:id/accept': async (scene, member) => [
+    scene.coach,
+    await booked(scene, member),
+  ],
+  'POST /bookings/:id/decline': async (scene, member) => [
+    scene.coach,
+    await booked(scene, member),
+  ],
+
+  'GET /staff': ({owner}) => [owner],
+  'PUT /staff': ({owner, gym}, {phone}) => [
+    owner,
+    {body: {phone, roles: ['branch_admin'], staffBranchIds: [gym.id]}},
+  ],
+};
+
+export const API_CALLS = Object.keys(EVERY_CALL) as ApiCall[];
+
+export async function prepareCall(
+  scene: Scene,
+  call: ApiCall,
+): Promise<{by: Client; sent: Sent<any> | undefined}> {
+  const [by, sent] = await EVERY_CALL[call](scene, await scene.nextMember());
+  return {by, sent};
+}
