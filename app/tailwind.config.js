@@ -13,6 +13,8 @@ const STEPS = [0, 0.5, 1, 1.5, 2, 3, 4, 5, 6, 8, 10, 11, 12, 14, 16, 20, 24];
 module.exports = {
   content: ['./App.tsx', './src/**/*.tsx', '!./src/**/*.test.tsx'],
   presets: [require('nativewind/preset')],
+  // Words of the source that only look like classes.
+  blocklist: ['filter', 'fixed', 'outline'],
   corePlugins: {preflight: false},
   theme: {
     colors: {
@@ -22,7 +24,10 @@ module.exports = {
     },
     spacing: Object.fromEntries(STEPS.map(step => [step, `${step * 4}px`])),
     borderRadius: {field: '16px', card: '24px', panel: '32px', full: '9999px'},
-    fontFamily: {regular: ['Onest-Regular'], strong: ['Onest-SemiBold']},
+    fontFamily: {
+      regular: ['Onest-Regular', 'sans-serif'],
+      strong: ['Onest-SemiBold', 'sans-serif'],
+    },
     extend: {maxWidth: {column: '450px'}},
   },
   plugins: [

@@ -26,6 +26,8 @@ module.exports = {
     filename: '[name].[contenthash].js',
     assetModuleFilename: '[name].[contenthash][ext]',
     clean: true,
+    // scripts/set-up.mjs tells a fresh build by its files' times.
+    compareBeforeEmit: false,
   },
   resolve: {
     extensions: ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.js'],

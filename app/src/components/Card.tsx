@@ -4,6 +4,7 @@ import type {ReactNode} from 'react';
 import {Pressable, View} from 'react-native';
 import {ClubText, type Tone} from './ClubText';
 import {Glyph} from './Glyph';
+import {WordRoom} from './WordRoom';
 
 const SURFACE = 'rounded-card border border-edge bg-card p-4';
 
@@ -40,21 +41,23 @@ export function LinkCard({
       disabled={disabled}
       onPress={() => onPress()}
       className={`flex-row items-center gap-3 active:opacity-70 ${SURFACE} ${disabled ? 'opacity-40' : ''}`}>
-      {icon ? (
-        <View className="h-11 w-11 items-center justify-center rounded-full bg-page">
-          <Glyph icon={icon} filled size={22} />
-        </View>
-      ) : (
-        lead
-      )}
-      <View className="flex-1 gap-0.5">
-        <ClubText kind="label">{title}</ClubText>
-        {lines.filter(Boolean).map((line, index) => (
-          <ClubText key={index} kind="small" tone="muted">
-            {line}
-          </ClubText>
-        ))}
-        {children}
+      <View className="flex-1 flex-row flex-wrap items-center gap-3">
+        {icon ? (
+          <View className="h-11 w-11 items-center justify-center rounded-full bg-page">
+            <Glyph icon={icon} filled size={22} />
+          </View>
+        ) : (
+          lead
+        )}
+        <WordRoom>
+          <ClubText kind="label">{title}</ClubText>
+          {lines.filter(Boolean).map((line, index) => (
+            <ClubText key={index} kind="small" tone="muted">
+              {line}
+            </ClubText>
+          ))}
+          {children}
+        </WordRoom>
       </View>
       <Glyph icon={ArrowRight2} color="muted" size={18} />
     </Pressable>

@@ -24,6 +24,9 @@ export function FloatingTabs({
   icons,
 }: Props): ReactNode {
   const roomy = useWindowDimensions().width >= ROOMY_WIDTH;
+  if (state.routes.length === 1) {
+    return null;
+  }
   return (
     <View
       role="tablist"

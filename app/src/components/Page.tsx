@@ -24,6 +24,7 @@ export interface PageProps {
 }
 
 const GUTTER = 20;
+const FILL = {flex: 1};
 
 /** One scrolling column, clear of the system bars and the keyboard. */
 export function Page({
@@ -39,7 +40,7 @@ export function Page({
   const bottom = {paddingBottom: insets.bottom + clearance + GUTTER};
   const top = {paddingTop: header ? 0 : insets.top};
   return (
-    <KeyboardAvoidingView behavior="padding" className="flex-1">
+    <KeyboardAvoidingView behavior="padding" style={FILL}>
       <View className="flex-1 bg-page" style={top}>
         {header}
         <OfflineBanner />

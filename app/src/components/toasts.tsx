@@ -6,17 +6,12 @@ import {announce} from '../device/announce';
 import {ClubText} from './ClubText';
 
 const LOOK: ToastConfig = {
-  success: ({text1, text2, isVisible}) =>
+  success: ({text1, isVisible}) =>
     isVisible && (
-      <View className="mx-5 self-stretch rounded-card bg-ink px-5 py-3">
-        <ClubText kind="label" tone="inverse">
+      <View className="mx-5 rounded-card bg-ink px-5 py-3">
+        <ClubText kind="label" tone="inverse" centred>
           {text1}
         </ClubText>
-        {text2 && (
-          <ClubText kind="small" tone="inverse">
-            {text2}
-          </ClubText>
-        )}
       </View>
     ),
 };
@@ -26,12 +21,12 @@ export function ToastHost(): ReactNode {
   // Toasts only inform, so taps go through to the header under them.
   return (
     <View pointerEvents="none" className="absolute inset-x-0 top-0">
-      <Toast config={LOOK} topOffset={top + 12} />
+      <Toast config={LOOK} topOffset={top + 12} visibilityTime={3000} />
     </View>
   );
 }
 
-export function flashNotice(title: string, body?: string): void {
-  Toast.show({text1: title, text2: body});
-  announce([title, body].filter(Boolean).join('. '));
+export function flashNotice(text: string): void {
+  Toast.show({text1: text});
+  announce(text);
 }

@@ -1,6 +1,6 @@
 import type {Notice, User} from '@boxing-club/contract/models';
 import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
-import type {ReactNode} from 'react';
+import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {lazyPart} from '../components/lazyPart';
 import {Page} from '../components/Page';
@@ -20,12 +20,13 @@ const NAVIGATORS = {
   staff: lazyPart(() => import('./StaffNavigator').then(m => m.StaffNavigator)),
 };
 
-const toastNotice = ({title, body}: Notice): void => flashNotice(title, body);
+const toastNotice = ({title}: Notice): void => flashNotice(title);
 
 function Areas({user}: {user: User}): ReactNode {
   const {t} = useTranslation();
   const {page} = usePalette();
   const staffChoice = useArea(choices => choices.area);
+  const [atDoor, setAtDoor] = useState(false);
   useNoticeSync(toastNotice);
 
   // Staff need no home branch: a new club's owner has none to choose from.
@@ -37,6 +38,9 @@ function Areas({user}: {user: User}): ReactNode {
       <NavigationContainer
         key={area}
         linking={browserHistory}
+        onStateChange={state =>
+          setAtDoor(state?.routes[state.index]?.name === 'Door')
+        }
         documentTitle={{formatter: () => t('appName')}}
         theme={{
           ...DefaultTheme,
@@ -44,7 +48,8 @@ function Areas({user}: {user: User}): ReactNode {
         }}>
         <Navigator />
       </NavigationContainer>
-      <ToastHost />
+      {/* Nothing may cover the scanner or the verdict. */}
+      {!atDoor && <ToastHost />}
     </>
   );
 }

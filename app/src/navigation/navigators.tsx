@@ -1,9 +1,11 @@
 // What the areas' navigators are built from.
+import {SECOND} from '@boxing-club/contract/club-time';
 import {
   createBottomTabNavigator,
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import {useQueryClient} from '@tanstack/react-query';
 import type {Icon} from 'iconsax-react-native';
 import type {ComponentType, ReactNode} from 'react';
 import {FloatingTabs} from '../components/FloatingTabs';
@@ -39,10 +41,22 @@ const tabBarWith =
     <FloatingTabs {...bar} icons={icons} />
   );
 
+/** Tabs stay mounted, so what they show is read again on return if this old. */
+const OLD_READ = 30 * SECOND;
+
 export function TabSet({tabs}: {tabs: TabEntry[]}): ReactNode {
+  const queries = useQueryClient();
+  const rereadOld = (): void =>
+    void queries.invalidateQueries(
+      {predicate: ({state}) => Date.now() - state.dataUpdatedAt > OLD_READ},
+      {cancelRefetch: false},
+    );
   const icons = Object.fromEntries(tabs.map(({name, icon}) => [name, icon]));
   return (
-    <Tabs.Navigator screenOptions={NO_HEADER} tabBar={tabBarWith(icons)}>
+    <Tabs.Navigator
+      screenOptions={NO_HEADER}
+      screenListeners={{focus: rereadOld}}
+      tabBar={tabBarWith(icons)}>
       {tabs.map(({name, title, component}) => (
         <Tabs.Screen
           key={name}

@@ -4,7 +4,11 @@ import {DAY, SECOND} from '@boxing-club/contract/club-time';
 import type {Endpoint} from '@boxing-club/contract/endpoints';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {createAsyncStoragePersister} from '@tanstack/query-async-storage-persister';
-import {QueryClient, type QueryKey} from '@tanstack/react-query';
+import {
+  QueryClient,
+  type InfiniteData,
+  type QueryKey,
+} from '@tanstack/react-query';
 import {
   persistQueryClient,
   type PersistedClient,
@@ -51,6 +55,14 @@ export function createQueries(): QueryClient {
   return queries;
 }
 
+/** Every stored page is read again at each launch, so only the first is kept. */
+function firstPageOnly(data: unknown): unknown {
+  const {pages, pageParams} = data as Partial<InfiniteData<unknown>>;
+  return pages
+    ? {pages: pages.slice(0, 1), pageParams: pageParams?.slice(0, 1)}
+    : data;
+}
+
 /** A read that has since failed is stored as its last good reply. */
 const lastGoodReplies = (stored: PersistedClient): string =>
   JSON.stringify({
@@ -61,6 +73,7 @@ const lastGoodReplies = (stored: PersistedClient): string =>
         ...query,
         state: {
           ...query.state,
+          data: firstPageOnly(query.state.data),
           status: 'success',
           error: null,
           fetchFailureReason: null,

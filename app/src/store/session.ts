@@ -1,6 +1,7 @@
 import type {User} from '@boxing-club/contract/models';
 import type {QueryClient} from '@tanstack/react-query';
 import {create} from 'zustand';
+import {pushChannel} from '../device/pushChannel';
 import {readToken, saveToken, wipeToken} from '../device/tokenVault';
 import {
   createQueries,
@@ -35,7 +36,7 @@ async function enter(token: string, queries: QueryClient): Promise<void> {
 
 async function forgetAccount(): Promise<void> {
   await forgetStoredReads();
-  const {pushChannel} = await import('../device/pushChannel');
+
   await pushChannel.clear();
 }
 

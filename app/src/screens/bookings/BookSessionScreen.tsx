@@ -63,6 +63,7 @@ function SlotChoice({
           day ? (
             <>
               <Chips
+                inRow
                 label={t('fact.date')}
                 options={days.map(value => ({value, label: dayInWords(value)}))}
                 chosen={day}

@@ -4,12 +4,13 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Card, FactRow} from '../../components/Card';
 import {ConfirmButton} from '../../components/ConfirmButton';
+import {Remark} from '../../components/Remark';
 import {LargeFigure} from '../../components/ResultCard';
 import {flashNotice} from '../../components/toasts';
 import {useConfirmCash, useMarkRefunded} from '../../hooks/desk';
 import {factLine, personName, tenge} from '../../text/phrases';
 
-/** An order that waits for cash, or money that the club owes back. */
+/** An order at the desk: cash to take, money to return, or why neither is due. */
 export function CashOrderCard({order}: {order: DeskOrder}): ReactNode {
   const {t} = useTranslation();
   const confirming = useConfirmCash();
@@ -21,7 +22,7 @@ export function CashOrderCard({order}: {order: DeskOrder}): ReactNode {
     await (order.refundDue ? refunding : confirming).mutateAsync({
       id: order.id,
     });
-    flashNotice(t(`till.${job}.done`), summary);
+    flashNotice(t(`till.${job}.done`));
   }
 
   return (
@@ -35,18 +36,32 @@ export function CashOrderCard({order}: {order: DeskOrder}): ReactNode {
       {order.deskCode && (
         <FactRow label={t('order.deskCode')} value={order.deskCode} />
       )}
-      <ConfirmButton
-        small
-        label={t(`till.${job}.action`)}
-        question={{
-          title: t(`till.${job}.title`),
-          warning: (
-            <LargeFigure figure={tenge(order.amountKzt)} caption={summary} />
-          ),
-          confirmLabel: t(`till.${job}.confirm`),
-          onConfirm: settle,
-        }}
-      />
+      {order.providerRef && (
+        <FactRow label={t('till.payment')} value={order.providerRef} />
+      )}
+      {!order.refundDue && order.status !== 'awaiting_cash' ? (
+        <Remark
+          tone="caution"
+          text={t(
+            order.status === 'paid'
+              ? 'till.paidAlready'
+              : `order.status.${order.status}`,
+          )}
+        />
+      ) : (
+        <ConfirmButton
+          small
+          label={t(`till.${job}.action`)}
+          question={{
+            title: t(`till.${job}.title`),
+            warning: (
+              <LargeFigure figure={tenge(order.amountKzt)} caption={summary} />
+            ),
+            confirmLabel: t(`till.${job}.confirm`),
+            onConfirm: settle,
+          }}
+        />
+      )}
     </Card>
   );
 }

@@ -15,6 +15,7 @@ import {PillButton} from '../../components/PillButton';
 import {Remark} from '../../components/Remark';
 import {Section} from '../../components/Section';
 import {Empty, Loaded} from '../../components/states';
+import {WordRoom} from '../../components/WordRoom';
 import {useDoorLog, useUndoCheckIn} from '../../hooks/desk';
 import {timeOf} from '../../text/dates';
 import {factLine, personName} from '../../text/phrases';
@@ -30,7 +31,7 @@ function VisitRow({visit}: {visit: DoorVisit}): ReactNode {
   return (
     <Card>
       <View className="flex-row flex-wrap items-center justify-between gap-2">
-        <View className="min-w-[160px] flex-1 gap-1">
+        <WordRoom>
           <ClubText kind="label">{who}</ClubText>
           <Remark
             tone="good"
@@ -40,7 +41,7 @@ function VisitRow({visit}: {visit: DoorVisit}): ReactNode {
               visit.passTitle,
             )}
           />
-        </View>
+        </WordRoom>
         <ConfirmButton
           small
           look="outline"

@@ -51,7 +51,7 @@ function Till({branchId}: {branchId: string}): ReactNode {
               title={t(deskCode ? 'till.noSuchCode' : 'till.empty')}
             />
           ) : (
-            <Section title={t('till.waiting')}>
+            <Section title={t(deskCode ? 'order.title' : 'till.waiting')}>
               {orders.map(order => (
                 <CashOrderCard key={order.id} order={order} />
               ))}

@@ -8,6 +8,7 @@ import {Card} from '../../components/Card';
 import {PillButton} from '../../components/PillButton';
 import {Remark} from '../../components/Remark';
 import {ToggleRow} from '../../components/ToggleRow';
+import {WordRoom} from '../../components/WordRoom';
 import {FormTime} from '../../components/form/fields';
 import {weekdayName} from '../../text/dates';
 
@@ -35,15 +36,15 @@ function DayFields({weekday}: {weekday: Weekday}): ReactNode {
       {day === 'closed' ? (
         <Remark text={t('hours.closed')} />
       ) : (
-        <View className="flex-row gap-3">
+        <View className="flex-row flex-wrap gap-3">
           {(['open', 'close'] as const).map(end => (
-            <View key={end} className="flex-1">
+            <WordRoom key={end}>
               <FormTime
                 name={`${name}.${end}`}
                 label={t(`hours.${end}`)}
                 spokenLabel={`${weekdayName(weekday)}: ${t(`hours.${end}`)}`}
               />
-            </View>
+            </WordRoom>
           ))}
         </View>
       )}
