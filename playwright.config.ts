@@ -7,6 +7,11 @@ process.env.CHROME_PATH ??= findChromium();
 
 export default defineConfig({
   testDir: 'e2e',
+  projects: [
+    {name: 'app'},
+    {name: 'pictures', testMatch: 'pictures.ts'},
+    {name: 'photos', testMatch: 'hard-photos.ts'},
+  ],
   fullyParallel: true,
   forbidOnly: true,
   workers: Math.min(3, availableParallelism()),

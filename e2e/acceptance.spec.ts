@@ -37,6 +37,8 @@ test('2 cash order', async ({club, open}) => {
   await expect(desk.page.getByRole('dialog')).toContainText(/24\s000\s₸/);
   await desk.tap('Да, выдать абонемент');
   await expect(app.passCard).toContainText('12занятий осталось');
+  await desk.sees('Заказ уже оплачен');
+  await expect(desk.button('Принять оплату')).toHaveCount(0);
 });
 
 for (const [choice, outcome, passes] of [

@@ -3,7 +3,7 @@ import {mkdtempSync, renameSync, rmSync, writeFileSync} from 'node:fs';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import QRCode from 'qrcode';
-import sharp from 'sharp';
+import sharp, {type SharpOptions} from 'sharp';
 import {QUIET_FLAGS} from './chromium';
 
 const [WIDTH, HEIGHT] = [640, 480];
@@ -13,8 +13,8 @@ export function createCamera() {
   const file = join(folder, 'view.y4m');
 
   /** One grey frame of raw video. It shows from the next time the camera opens. */
-  async function showPicture(picture) {
-    const light = await sharp(picture)
+  async function showPicture(picture: Buffer | SharpOptions) {
+    const light = await sharp(picture as Buffer)
       .flatten({background: 'white'})
       .resize(WIDTH, HEIGHT, {fit: 'contain', background: '#888'})
       .greyscale()
@@ -40,7 +40,7 @@ export function createCamera() {
       ],
     },
     showPicture,
-    showCode: async text =>
+    showCode: async (text: string) =>
       showPicture(await QRCode.toBuffer(text, {scale: 8, margin: 24})),
     showNothing: () =>
       showPicture({

@@ -10,7 +10,6 @@ export {expect};
 
 export const test = base.extend({
   camera: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright reads the pattern
     async ({}, provide) => {
       const camera = createCamera();
       await camera.showNothing();
@@ -34,7 +33,6 @@ export const test = base.extend({
   },
 
   /** The address of a fresh `boxing-club demo`. */
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads the pattern
   demoUrl: async ({}, provide) => {
     const folder = mkdtempSync(join(tmpdir(), 'club-demo-'));
     const demo = await startCommand('demo', {DEMO_DATA_DIR: folder});
