@@ -94,7 +94,7 @@ test('the log holds no secret, code, token or phone number', async () => {
   ).rejects.toThrow('payment_down');
   await club.server.stop('SIGTERM');
 
-  const log = club.server.output().replace(/"(time|pid)":\d+/g, '');
+  const log = club.server.output().replace(/"(time|pid|hostname)":[^,]+/g, '');
   expect(log).toMatch(/POST \/checkins[^]*HTTP 503[^]*StatusCode -999/);
   const signature = new URL(posterUrl, club.url).searchParams.get('signature');
   const {KASPI_API_KEY, KASPI_DEVICE_TOKEN} = club.settings;

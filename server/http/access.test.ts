@@ -1,12 +1,8 @@
 import {SECOND} from '@boxing-club/contract/club-time';
 import {ENDPOINTS} from '@boxing-club/contract/endpoints';
 import {afterAll, expect, test} from 'vitest';
-import {
-  API_CALLS,
-  prepareCall,
-  setScene,
-  type ApiCall,
-} from '../testing/every-call';
+import {API_CALLS, prepareCall, type ApiCall} from '../testing/every-call';
+import {setScene} from '../testing/scene';
 import {
   about,
   expectOutcome,

@@ -1,7 +1,7 @@
 import {MAX_PHOTO_BYTES} from '@boxing-club/contract/club-rules';
 import sharp from 'sharp';
 import {expect, test} from 'vitest';
-import {photoForm} from '../testing/every-call';
+import {photoForm} from '../testing/client';
 import {about, clubForThisFile, expectOutcome} from '../testing/test-club';
 
 const club = await clubForThisFile();

@@ -82,3 +82,9 @@ export function clientOf(origin: () => string, token?: string): Client {
 
 /** The `:id` of a path. */
 export const about = ({id}: {id: string}) => ({params: {id}});
+
+export function photoForm(file: Buffer, field = 'photo'): FormData {
+  const form = new FormData();
+  form.set(field, new Blob([new Uint8Array(file)]), 'photo.jpg');
+  return form;
+}

@@ -1,25 +1,11 @@
 // One working request for every call of the contract, and who makes it. The
 // access test sends each as the wrong people; the benchmark times each.
-import {clubDate, shiftDate} from '@boxing-club/contract/club-time';
+import {shiftDate} from '@boxing-club/contract/club-time';
 import type {ENDPOINTS} from '@boxing-club/contract/endpoints';
-import type {Group, Product} from '@boxing-club/contract/models';
 import sharp from 'sharp';
-import {everyDay, type Arrangements} from './arrange';
-import {about, type Client, type Sent} from './client';
-import type {Gym, Person, Trainer} from './people';
-
-/** The gym is open round the clock, and the group meets every day. */
-export interface Scene {
-  club: Arrangements;
-  owner: Person;
-  gym: Gym;
-  coach: Trainer;
-  group: Group;
-  product: Product;
-  today: string;
-  /** Someone new each time, with a live pass at the gym. */
-  nextMember(): Promise<Person>;
-}
+import {about, photoForm, type Client, type Sent} from './client';
+import type {Person} from './people';
+import type {Scene} from './scene';
 
 export type ApiCall = keyof typeof ENDPOINTS;
 type Prepared<E extends ApiCall> = [by: Client, sent?: Sent<E>];
@@ -27,40 +13,6 @@ type Recipe<E extends ApiCall> = (
   scene: Scene,
   member: Person,
 ) => Prepared<E> | Promise<Prepared<E>>;
-
-export async function setScene(
-  club: Arrangements,
-  now: number,
-): Promise<Scene> {
-  const gym = await club.branch({hours: everyDay('00:00', '24:00')});
-  const times = [
-    '08:00',
-    '09:00',
-    '10:00',
-    '11:00',
-    '12:00',
-    '13:00',
-    '14:00',
-    '15:00',
-  ];
-  const coach = await club.coach(gym, {times});
-  return {
-    ...{club, gym, coach, today: clubDate(now)},
-    owner: await club.owner(),
-    group: await club.group(coach, {
-      weekdays: [1, 2, 3, 4, 5, 6, 7],
-      capacity: 1000,
-    }),
-    product: await club.product(gym),
-    nextMember: () => club.holder(gym),
-  };
-}
-
-export function photoForm(file: Buffer, field = 'photo'): FormData {
-  const form = new FormData();
-  form.set(field, new Blob([new Uint8Array(file)]), 'photo.jpg');
-  return form;
-}
 
 const smallPhoto = async () =>
   photoForm(

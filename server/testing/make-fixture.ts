@@ -3,9 +3,10 @@
 import Database from 'better-sqlite3';
 import {sqliteFileIn} from '../database/sqlite';
 import {about} from './client';
-import {API_CALLS, prepareCall, setScene} from './every-call';
+import {API_CALLS, prepareCall} from './every-call';
 import {FIXTURE_MEMBER, dataDirWithFixtureKey, fixtureFile} from './fixture';
 import {startClub} from './running-club';
+import {setScene} from './scene';
 
 const {dataDir, remove} = await dataDirWithFixtureKey();
 const club = await startClub({DATABASE_URL: '', DATA_DIR: dataDir});

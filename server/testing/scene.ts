@@ -1,0 +1,45 @@
+import {clubDate} from '@boxing-club/contract/club-time';
+import type {Group, Product} from '@boxing-club/contract/models';
+import {everyDay, type Arrangements} from './arrange';
+import type {Gym, Person, Trainer} from './people';
+
+/** The gym is open round the clock, and the group meets every day. */
+export interface Scene {
+  club: Arrangements;
+  owner: Person;
+  gym: Gym;
+  coach: Trainer;
+  group: Group;
+  product: Product;
+  today: string;
+  /** Someone new each time, with a live pass at the gym. */
+  nextMember(): Promise<Person>;
+}
+
+export async function setScene(
+  club: Arrangements,
+  now: number,
+): Promise<Scene> {
+  const gym = await club.branch({hours: everyDay('00:00', '24:00')});
+  const times = [
+    '08:00',
+    '09:00',
+    '10:00',
+    '11:00',
+    '12:00',
+    '13:00',
+    '14:00',
+    '15:00',
+  ];
+  const coach = await club.coach(gym, {times});
+  return {
+    ...{club, gym, coach, today: clubDate(now)},
+    owner: await club.owner(),
+    group: await club.group(coach, {
+      weekdays: [1, 2, 3, 4, 5, 6, 7],
+      capacity: 1000,
+    }),
+    product: await club.product(gym),
+    nextMember: () => club.holder(gym),
+  };
+}
