@@ -59,9 +59,12 @@ export function CodeStep({
   }
 
   function complaint(): string | null {
-    const triesLeft = refusalIn(verifying.error)?.triesLeft;
+    const {triesLeft, retryAfterSec = 0} = refusalIn(verifying.error) ?? {};
     if (incomplete) {
       return problemInWords('code_format');
+    }
+    if (triesLeft === 0) {
+      return t('reason.locked_out', {wait: waitInWords(retryAfterSec)});
     }
     return triesLeft
       ? t('signIn.triesLeft', {count: triesLeft})

@@ -65,11 +65,17 @@ test('wrong codes count down, and the lock says how long it lasts', async () => 
   expect(
     screen.getByText('Неверный код. Осталась 1 попытка.'),
   ).toBeOnTheScreen();
-  server.answers['POST /auth/verify'] = refuse('locked_out', {
+  server.answers['POST /auth/verify'] = refuse('code_wrong', {
+    triesLeft: 0,
     retryAfterSec: 900,
   });
   await type('Код из SMS', '222222');
   expect(screen.getByText(/Повторите через 15 мин/)).toBeOnTheScreen();
+  server.answers['POST /auth/verify'] = refuse('locked_out', {
+    retryAfterSec: 600,
+  });
+  await type('Код из SMS', '333333');
+  expect(screen.getByText(/Повторите через 10 мин/)).toBeOnTheScreen();
 });
 
 test("a gateway's 502 is its own message, not Offline", async () => {
