@@ -76,6 +76,7 @@ async function answer(config) {
   const call = {
     ...route(config.method, config.url),
     token: config.headers.Authorization,
+    signal: config.signal,
   };
   const {body, query, reply} = TABLE[call.endpoint];
   call.body = body && held(body, JSON.parse(config.data), call.endpoint);

@@ -25,7 +25,7 @@ export function useRead<E extends Endpoint>(
 ): Read<E> {
   return useQuery({
     queryKey: readKey(endpoint, input),
-    queryFn: () => callClub(endpoint, input),
+    queryFn: ({signal}) => callClub(endpoint, input, signal),
     ...options,
   });
 }

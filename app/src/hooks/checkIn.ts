@@ -11,6 +11,9 @@ export function useSendScan(): (
 ) => Promise<Verdict> {
   const queries = useQueryClient();
   return async body => {
+    // Android runs five calls to a host at once, and on a weak signal stalled
+    // reads would fill them. They are all asked again after the verdict.
+    void queries.cancelQueries();
     const verdict = await verdictOf(callClub('POST /checkins', {body}));
     if (isAdmission(verdict)) {
       showAdmission(queries, verdict);

@@ -15,8 +15,12 @@ type VisitPages = InfiniteData<ReplyOf<'GET /me/checkins'>>;
 
 const visitPages = infiniteQueryOptions({
   queryKey: readKey('GET /me/checkins'),
-  queryFn: ({pageParam}) =>
-    callClub('GET /me/checkins', {query: {cursor: pageParam ?? undefined}}),
+  queryFn: ({pageParam, signal}) =>
+    callClub(
+      'GET /me/checkins',
+      {query: {cursor: pageParam ?? undefined}},
+      signal,
+    ),
   initialPageParam: null as string | null,
   getNextPageParam: page => page.next,
 });

@@ -54,6 +54,7 @@ function send<E extends Endpoint>(
   endpoint: E,
   input: CallInput<E>,
   token: string | null,
+  signal?: AbortSignal,
 ): Promise<AxiosResponse> {
   const [method, path = ''] = endpoint.split(' ');
   const parts: Record<string, unknown> = input;
@@ -63,6 +64,7 @@ function send<E extends Endpoint>(
       encodeURIComponent(String(parts[name])),
     ),
     params: parts.query,
+    signal,
     data: input.form ?? parts.body ?? (method === 'POST' ? {} : undefined),
     timeout: input.form ? UPLOAD_TIMEOUT : TIMEOUT,
     headers: {
@@ -73,13 +75,20 @@ function send<E extends Endpoint>(
   });
 }
 
-/** Makes one call, once. It rejects with `CallFailed` alone. */
+/** Makes one call, once. Unless it is aborted, it rejects with `CallFailed`. */
 export async function callClub<E extends Endpoint>(
   endpoint: E,
   input: CallInput<E>,
+  signal?: AbortSignal,
 ): Promise<ReplyOf<E>> {
   const {token} = useSession.getState();
-  const reply = await send(endpoint, input, token).catch(() => null);
+  const reply = await send(endpoint, input, token, signal).catch(error => {
+    // A call that the app itself gave up says nothing about the connection.
+    if (axios.isCancel(error)) {
+      throw error;
+    }
+    return null;
+  });
   const refusal: RefusalBody | null =
     typeof reply?.data?.reason === 'string' ? reply.data : null;
   const unanswered = !reply || (reply.status >= 500 && !refusal);

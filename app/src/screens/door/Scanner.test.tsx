@@ -1,7 +1,9 @@
 import {act, screen} from '@testing-library/react-native';
 import {Platform, Vibration} from 'react-native';
 import {phone} from '../../../testing/native/phone';
-import {server} from '../../../testing/standIn';
+import {admission} from '../../../testing/records';
+import {server, SILENCE} from '../../../testing/standIn';
+import {useConnection} from '../../store/connection';
 import {
   button,
   launchSignedIn,
@@ -125,6 +127,24 @@ test('offline, a scan is neither sent nor queued, and scanning comes back by its
   await pass(3000);
   expect(phone.camera.isActive).toBe(true);
   expect(server.sent('POST /checkins')).toEqual([]);
+});
+
+test('a scan gives up stalled reads, which then never count as Offline', async () => {
+  server.answers['GET /me/next-training'] = SILENCE;
+  await openScanner();
+  server.answers['GET /me/next-training'] = {training: null};
+  server.answers['POST /checkins'] = () =>
+    new Promise(resolve => setTimeout(resolve, 9000, admission()));
+  await pass(5000);
+  await scan(GYM_CODE);
+  expect(
+    server.sent('GET /me/next-training').map(call => call.signal.aborted),
+  ).toEqual([true]);
+  await pass(5000);
+  expect(useConnection.getState().offline).toBe(false);
+  await pass(4000);
+  expect(screen.getByText('Проходите!')).toBeOnTheScreen();
+  expect(server.sent('GET /me/next-training')).toHaveLength(2);
 });
 
 test('a stored balance of nothing does not block a scan', async () => {
