@@ -85,7 +85,7 @@ export async function buildServer(setup: ClubSetup): Promise<ClubServer> {
   );
   acceptBodies(app);
   logRequests(app);
-  await sendHeaders(app, setup);
+  sendHeaders(app, setup);
   await guardRoutes(app, club);
   await app.register(multipart);
   await app.register(swagger, {

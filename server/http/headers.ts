@@ -1,5 +1,5 @@
 import {CLOCK_HEADER} from '@boxing-club/contract/club-rules';
-import helmet from '@fastify/helmet';
+import helmet from 'helmet';
 import type {FastifyInstance, FastifyReply} from 'fastify';
 import type {ClubSetup} from '../club';
 import type {Clock} from '../database/store';
@@ -41,11 +41,12 @@ export function stampReply(reply: FastifyReply, clock: Clock): void {
   }
 }
 
-export async function sendHeaders(
+export function sendHeaders(
   app: FastifyInstance,
   {settings, clock}: ClubSetup,
-): Promise<void> {
-  await app.register(helmet, {
+): void {
+  // Made once: Fastify's own plugin for it parses the policy anew on each request.
+  const secure = helmet({
     contentSecurityPolicy: {
       useDefaults: false,
       directives: contentPolicy(Boolean(settings.GOOGLE_MAPS_WEB_KEY)),
@@ -53,6 +54,9 @@ export async function sendHeaders(
     // A Maps key is restricted by the page's origin; paths still stay private.
     referrerPolicy: {policy: 'strict-origin'},
   });
+  app.addHook('onRequest', (request, reply, done) =>
+    secure(request.raw, reply.raw, () => done()),
+  );
   app.addHook('onSend', (_request, reply, payload, done) => {
     stampReply(reply, clock);
     done(null, payload);
