@@ -17,7 +17,7 @@ const PLACES = [
 
 const onPath = (name: string) => which.sync(name, {nothrow: true});
 
-const installed = (): string | undefined =>
+const installed = (): string | null | undefined =>
   [...NAMES.map(onPath), ...PLACES, chromium.executablePath()].find(
     path => path && existsSync(path),
   );

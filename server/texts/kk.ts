@@ -41,7 +41,7 @@ export const KAZAKH: Texts = {
     booking_confirmed: {
       title: 'Жаттығу расталды',
       body: ({branch, date, time}) =>
-        `${branch}, ${date}, ${time}. Жаттықтырушы сізді күтеді.`,
+        `${branch}, ${date}, ${time}. Бапкер сізді күтеді.`,
     },
     booking_declined: {
       title: 'Жаттығу болмайды',
@@ -56,12 +56,12 @@ export const KAZAKH: Texts = {
     group_soon: {
       title: 'Жақында топтық жаттығу',
       body: ({subject, branch, time}) =>
-        `${branch}, басталуы: ${time}. Жаттықтырушы: ${subject}.`,
+        `${branch}, басталуы: ${time}. Бапкер: ${subject}.`,
     },
     booking_soon: {
       title: 'Жақында жеке жаттығу',
       body: ({subject, branch, time}) =>
-        `${branch}, басталуы: ${time}. Жаттықтырушы: ${subject}.`,
+        `${branch}, басталуы: ${time}. Бапкер: ${subject}.`,
     },
     pass_ending: {
       title: 'Абонемент аяқталып келеді',
