@@ -187,7 +187,7 @@ test('11 offline', async ({club, open}) => {
   await member.scan(gym);
   const app = await open(member);
   await expect(app.passCard).toContainText('7');
-  await app.page.waitForLoadState('networkidle');
+  await app.fetchedAhead();
 
   await app.page.context().setOffline(true);
   await app.sees(

@@ -13,7 +13,7 @@ test('the web scanner reads hard photos', async ({club, open, camera}) => {
   expect(folder, 'QR_PHOTOS must name a folder of PNG files').toBeTruthy();
   const photos = readdirSync(folder).filter(name => name.endsWith('.png'));
   const app = await open(await club.holder(await club.branch()));
-  await app.page.waitForLoadState('networkidle');
+  await app.fetchedAhead();
 
   const missed = [];
   for (const name of photos) {

@@ -64,8 +64,9 @@ export const test = base.extend({
           faults.push(request.url()),
       );
       const page = await context.newPage();
+      const screen = screenOf(page);
       await page.goto(url);
-      return screenOf(page);
+      return screen;
     });
     await Promise.all(contexts.map(context => context.close()));
     expect(faults).toEqual([]);

@@ -10,9 +10,20 @@ export function screenOf(page) {
       .filter({visible: true});
   const control = (role, name) =>
     page.getByRole(role, {name, exact: typeof name === 'string'});
+  const fetching = new Set();
+  let calendarAskedFor = false;
+  page.on('request', request => {
+    fetching.add(request);
+    calendarAskedFor ||= request.url().includes('/app/calendar.');
+  });
+  page.on('requestfinished', request => fetching.delete(request));
+  page.on('requestfailed', request => fetching.delete(request));
   return {
     page,
     text,
+    /** Until Home has fetched ahead. The calendar is in its last batch. */
+    fetchedAhead: () =>
+      expect.poll(() => calendarAskedFor && fetching.size === 0).toBe(true),
     button: name => control('button', name),
     /** The last match, which is the sheet's when one is open. */
     tap: name => control('button', name).last().click(),

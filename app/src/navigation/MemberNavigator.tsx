@@ -15,7 +15,9 @@ import {lazyScreen, lazyTab, NO_HEADER, Stack, TabSet} from './navigators';
 import {accountScreens, BranchPicker, Notices, Profile} from './sharedScreens';
 
 const CalendarTab = lazyTab(() =>
-  import('../screens/calendar/CalendarScreen').then(m => m.CalendarScreen),
+  import(
+    /* webpackChunkName: 'calendar' */ '../screens/calendar/CalendarScreen'
+  ).then(m => m.CalendarScreen),
 );
 const History = lazyTab(() =>
   import('../screens/history/HistoryScreen').then(m => m.HistoryScreen),
@@ -62,21 +64,21 @@ async function fetchAhead(): Promise<void> {
     import('../device/CodeCamera').then(m => m.warmUpScanner()),
     preloadSheet(),
   ]);
-  for (const screen of [
-    History,
-    Branch,
-    CalendarTab,
-    Buy,
-    Order,
-    Group,
-    Profile,
-    Notices,
-    BranchesMap,
-    Coaches,
-    Coach,
-  ]) {
-    await screen.preload();
-  }
+  await Promise.all(
+    [
+      History,
+      Branch,
+      CalendarTab,
+      Buy,
+      Order,
+      Group,
+      Profile,
+      Notices,
+      BranchesMap,
+      Coaches,
+      Coach,
+    ].map(screen => screen.preload()),
+  );
 }
 
 function MemberTabs(): ReactNode {
