@@ -1,5 +1,6 @@
 // The club's numbers that both the server and the app need.
 import {DAY, HOUR, MINUTE, shiftDate} from './club-time';
+import type {IndividualBooking, Order} from './models';
 
 export const SIGN_IN_CODE_LENGTH = 6;
 /** A second check-in at a branch within this time deducts nothing. */
@@ -14,6 +15,18 @@ export const MAX_PHOTO_BYTES = 20 * 1024 * 1024;
 export const MAX_BRANCH_PHOTOS = 10;
 /** The desk finds a member by at least this many digits of their number. */
 export const MIN_SEARCH_DIGITS = 3;
+
+/** A booking that is still to happen. */
+export const OPEN_STATUSES: IndividualBooking['status'][] = [
+  'requested',
+  'confirmed',
+];
+
+/** An order that still waits for money. */
+export const WAITING_STATUSES: Order['status'][] = [
+  'awaiting_cash',
+  'awaiting_mobile',
+];
 
 export const LANGUAGES = ['ru', 'kk'] as const;
 export type Language = (typeof LANGUAGES)[number];

@@ -25,6 +25,10 @@ export const clubTime = (moment: number): string =>
 export const clubTimeWithSeconds = (moment: number): string =>
   wallClock(moment).slice(11, 19);
 
+/** `17.05.1995`, as people write it. */
+export const dateInDigits = (date: string): string =>
+  date.split('-').reverse().join('.');
+
 export const minutesOfDay = (time: string): number =>
   Number(time.slice(0, 2)) * 60 + Number(time.slice(3, 5));
 

@@ -1,3 +1,4 @@
+import {OPEN_STATUSES} from '@boxing-club/contract/club-rules';
 import {DAY, HOUR} from '@boxing-club/contract/club-time';
 import type {IndividualBooking} from '@boxing-club/contract/models';
 import {compiledOnce} from '../database/compiled';
@@ -12,9 +13,6 @@ export type BookingStatus = IndividualBooking['status'];
 
 export type BookingRecord = Tables['bookings'] &
   Named & {branchName: string; coachName: string; coachUserId: string};
-
-/** Still to happen. */
-export const OPEN_STATUSES: BookingStatus[] = ['requested', 'confirmed'];
 
 /** A booking covers a check-in from this long before its start, until its end. */
 export const COVER_LEAD = 3 * HOUR;

@@ -1,6 +1,9 @@
 // How a booking ends. Its session was taken with the request, and goes back only
 // on the one change out of an open status, so it can never go back twice.
-import {cancellationIsFree} from '@boxing-club/contract/club-rules';
+import {
+  OPEN_STATUSES,
+  cancellationIsFree,
+} from '@boxing-club/contract/club-rules';
 import {MINUTE} from '@boxing-club/contract/club-time';
 import {visitsOf} from '../check-in/visits';
 import type {Db, Scope} from '../database/store';
@@ -11,7 +14,6 @@ import type {Topic} from '../texts/topics';
 import {endOf} from '../trainings/trainings';
 import {
   COVER_LEAD,
-  OPEN_STATUSES,
   bookingById,
   isOpen,
   selectBookings,

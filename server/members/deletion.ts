@@ -1,5 +1,5 @@
+import {OPEN_STATUSES} from '@boxing-club/contract/club-rules';
 import {DAY} from '@boxing-club/contract/club-time';
-import {OPEN_STATUSES} from '../bookings/bookings';
 import {eraseCoach, retireCoach} from '../coaches/editing';
 import type {Scope} from '../database/store';
 import {cancelOrders, waitingOrdersOf} from '../orders/orders';

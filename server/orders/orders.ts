@@ -1,3 +1,4 @@
+import {WAITING_STATUSES} from '@boxing-club/contract/club-rules';
 import type {Order} from '@boxing-club/contract/models';
 import {
   everyBranchId,
@@ -18,8 +19,6 @@ export type OrderRecord = Tables['orders'] & {
   linkDiesAt: number | null;
 };
 
-const WAITING: Array<Order['status']> = ['awaiting_cash', 'awaiting_mobile'];
-
 export const selectOrders = (db: Db): Query<'orders', OrderRecord> =>
   db
     .selectFrom('orders')
@@ -37,7 +36,7 @@ export const orderById = async (db: Db, id: string): Promise<OrderRecord> =>
   found(await selectOrders(db).where('orders.id', '=', id).executeTakeFirst());
 
 export const isWaiting = (order: OrderRecord, now: number): boolean =>
-  WAITING.includes(order.status) && order.expiresAt > now;
+  WAITING_STATUSES.includes(order.status) && order.expiresAt > now;
 
 export const hasLiveLink = (order: OrderRecord, now: number): boolean =>
   isWaiting(order, now) && order.linkDiesAt !== null && order.linkDiesAt > now;
@@ -45,7 +44,7 @@ export const hasLiveLink = (order: OrderRecord, now: number): boolean =>
 export const orderView = (order: OrderRecord, now: number): Order => ({
   ...order,
   status:
-    WAITING.includes(order.status) && !isWaiting(order, now)
+    WAITING_STATUSES.includes(order.status) && !isWaiting(order, now)
       ? 'expired'
       : order.status,
   paymentUrl: hasLiveLink(order, now) ? order.linkUrl : null,
@@ -106,7 +105,7 @@ export const tellBuyer = (
 export async function expireOrders(scope: Scope): Promise<void> {
   const {db, now} = scope;
   const overdue = await selectOrders(db)
-    .where('status', 'in', WAITING)
+    .where('status', 'in', WAITING_STATUSES)
     .where('orders.branchId', 'in', everyBranchId(db))
     .where('expiresAt', '<=', now)
     .execute();

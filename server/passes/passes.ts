@@ -43,14 +43,19 @@ const unendedPasses = compiledOnce(
     selectPasses(db).where('userId', '=', userId).where('endsAt', '>=', date),
 );
 
+/** Those that have a session for `date`, in spending order. */
+export const liveAmong = (passes: PassRecord[], date: string): PassRecord[] =>
+  passes
+    .filter(pass => pass.status === 'active' && pass.endsAt >= date)
+    .sort(FIRST_TO_END);
+
 /** The member's passes that have a session for `date`, at any branch, in spending order. */
 export async function livePassesOf(
   db: Db,
   userId: string,
   date: string,
 ): Promise<PassRecord[]> {
-  const passes = await unendedPasses(db, {userId, date});
-  return passes.filter(pass => pass.status === 'active').sort(FIRST_TO_END);
+  return liveAmong(await unendedPasses(db, {userId, date}), date);
 }
 
 const setSessionsLeft = compiledOnce(

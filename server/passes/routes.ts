@@ -1,15 +1,16 @@
 import {clubDate} from '@boxing-club/contract/club-time';
 import {adminOf, pathBranch} from '../http/access';
 import type {Routes} from '../http/route';
-import {countLivePasses, livePassesOf, passView, passesOf} from './passes';
+import {countLivePasses, liveAmong, passView, passesOf} from './passes';
 
 export const passRoutes: Routes = (route, {store}) => {
   route('GET /me/pass', 'signed-in', async ({caller}) => {
     const {db, now} = store.read();
-    const live = await livePassesOf(db, caller.id, clubDate(now));
+    const passes = await passesOf(db, caller.id);
+    const live = liveAmong(passes, clubDate(now));
     const shown =
       live.find(pass => pass.branchId === caller.homeBranchId) ?? live[0];
-    const passes = await passesOf(db, caller.id);
+
     return {
       pass: shown ? passView(shown, now) : null,
       passes: passes.map(pass => passView(pass, now)),

@@ -1,6 +1,10 @@
 // All that the server itself says to members. The app has its own translations.
 import {LANGUAGES, type Language} from '@boxing-club/contract/club-rules';
-import {clubDate, clubTime} from '@boxing-club/contract/club-time';
+import {
+  dateInDigits,
+  clubDate,
+  clubTime,
+} from '@boxing-club/contract/club-time';
 import type {FastifyRequest} from 'fastify';
 import {KAZAKH} from './kk';
 import {RUSSIAN} from './ru';
@@ -26,6 +30,6 @@ export function wordMessage(
   {subject, branch, moment}: MessageFacts,
 ): {title: string; body: string} {
   const {title, body} = TEXTS[language].messages[topic];
-  const date = clubDate(moment).split('-').reverse().join('.');
+  const date = dateInDigits(clubDate(moment));
   return {title, body: body({subject, branch, date, time: clubTime(moment)})};
 }

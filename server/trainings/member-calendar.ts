@@ -1,3 +1,4 @@
+import {OPEN_STATUSES} from '@boxing-club/contract/club-rules';
 import {
   DAY,
   clubDate,
@@ -7,7 +8,7 @@ import {
 } from '@boxing-club/contract/club-time';
 import type {ReplyOf} from '@boxing-club/contract/endpoints';
 import type {Training} from '@boxing-club/contract/views';
-import {OPEN_STATUSES, bookingsBetween} from '../bookings/bookings';
+import {bookingsBetween} from '../bookings/bookings';
 import {visitsOf} from '../check-in/visits';
 import type {Db, Scope} from '../database/store';
 import {groupsOfMember, stillMeets} from '../groups/groups';

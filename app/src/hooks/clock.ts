@@ -2,13 +2,13 @@ import {SECOND} from '@boxing-club/contract/club-time';
 import {useEffect, useReducer} from 'react';
 import {serverNow} from '../store/serverClock';
 
-/** The server's time, with a new render every `interval`. */
-export function useTickingNow(interval: number = SECOND): number {
+/** The server's time, with a new render every second. */
+export function useTickingNow(): number {
   const [, tick] = useReducer((ticks: number) => ticks + 1, 0);
   useEffect(() => {
-    const timer = setInterval(tick, interval);
+    const timer = setInterval(tick, SECOND);
     return () => clearInterval(timer);
-  }, [interval]);
+  }, []);
   return serverNow();
 }
 

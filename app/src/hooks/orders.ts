@@ -1,3 +1,4 @@
+import {WAITING_STATUSES} from '@boxing-club/contract/club-rules';
 import {SECOND} from '@boxing-club/contract/club-time';
 import type {Order} from '@boxing-club/contract/models';
 import {useQueryClient} from '@tanstack/react-query';
@@ -7,8 +8,8 @@ import {useRead, useWrite, type Read, type Write} from './calls';
 
 const POLL_INTERVAL = 3 * SECOND;
 
-export const isWaiting = (order: Order | undefined): boolean =>
-  order?.status === 'awaiting_cash' || order?.status === 'awaiting_mobile';
+const isWaiting = (order: Order | undefined): boolean =>
+  order !== undefined && WAITING_STATUSES.includes(order.status);
 
 export const useWaitingOrders = (): Read<'GET /me/orders'> =>
   useRead('GET /me/orders', {});

@@ -15,6 +15,15 @@ export const isLive = (pass: Pass): boolean =>
 export const livePasses = (passes: Pass[]): Pass[] =>
   passes.filter(isLive).sort((a, b) => daysBetween(b.endsAt, a.endsAt));
 
+/** The pass that the server chose for Home while it is live, else the next one. */
+export function passForHome(
+  passes: Pass[],
+  chosen: Pass | null | undefined,
+): Pass | undefined {
+  const live = livePasses(passes);
+  return live.find(({id}) => id === chosen?.id) ?? live[0];
+}
+
 export const endsSoon = (pass: Pass): boolean =>
   daysBetween(serverToday(), pass.endsAt) <= PASS_ENDING_DAYS;
 

@@ -9,7 +9,7 @@ import {
 } from '@tanstack/react-query';
 import {callClub} from '../services/api';
 import {readKey} from '../store/readCache';
-import {isLive, livePasses} from './passes';
+import {passForHome} from './passes';
 
 type VisitPages = InfiniteData<ReplyOf<'GET /me/checkins'>>;
 
@@ -41,11 +41,7 @@ export function showAdmission(
     known => {
       const others = known?.passes.filter(({id}) => id !== pass.id) ?? [];
       const passes = [pass, ...others];
-      const shown = passes.find(({id}) => id === known?.pass?.id);
-      return {
-        passes,
-        pass: shown && isLive(shown) ? shown : (livePasses(passes)[0] ?? null),
-      };
+      return {passes, pass: passForHome(passes, known?.pass) ?? null};
     },
   );
   queries.setQueryData(visitPages.queryKey, known => {

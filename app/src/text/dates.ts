@@ -7,7 +7,11 @@ import {
   weekdayOf,
   type Weekday,
 } from '@boxing-club/contract/club-time';
-import type {DayHours} from '@boxing-club/contract/hours';
+import {
+  hoursOn,
+  type DayHours,
+  type WeekHours,
+} from '@boxing-club/contract/hours';
 import {t} from 'i18next';
 import {serverToday} from '../store/serverClock';
 
@@ -30,10 +34,6 @@ export function dateInWords(date: string): string {
     year,
   });
 }
-
-/** `17.05.1995`, as people write it in a form. */
-export const dateInDigits = (date: string): string =>
-  date.split('-').reverse().join('.');
 
 /** `сегодня`, `завтра`, or `пт, 8 января`. */
 export function dayInWords(date: string): string {
@@ -61,6 +61,9 @@ export function hoursInWords(hours: DayHours): string {
     ? t('hours.roundTheClock')
     : `${hours.open}–${hours.close}`;
 }
+
+export const hoursToday = (hours: WeekHours): string =>
+  t('hours.today', {hours: hoursInWords(hoursOn(hours, serverToday()))});
 
 export const waitInWords = (seconds: number): string =>
   seconds > 90

@@ -1,5 +1,6 @@
 // The club's things in words.
 import type {Group, Pass, Product} from '@boxing-club/contract/models';
+import {spacedPhone} from '@boxing-club/contract/typed-input';
 import type {Training} from '@boxing-club/contract/views';
 import {t} from 'i18next';
 import {dateInWords, weekdayShort} from './dates';
@@ -11,6 +12,9 @@ export const factLine = (
 
 export const tenge = (amount: number): string =>
   `${String(amount).replace(/\B(?=(\d{3})+$)/g, '\u00a0')}\u00a0₸`;
+
+export const unbrokenPhone = (phone: string): string =>
+  spacedPhone(phone).replaceAll(' ', '\u00a0');
 
 export const sessionsInWords = (sessions: number | null): string =>
   sessions === null

@@ -1,3 +1,4 @@
+import {dateInDigits} from '@boxing-club/contract/club-time';
 import {ProfileInput} from '@boxing-club/contract/inputs';
 import {Gender} from '@boxing-club/contract/models';
 import type {ReactNode} from 'react';
@@ -8,7 +9,6 @@ import {FormPage} from '../../components/form/FormPage';
 import {FormChips, FormText} from '../../components/form/fields';
 import {useClubForm} from '../../components/form/useClubForm';
 import {signOut, useEditMe, useMe} from '../../hooks/account';
-import {dateInDigits} from '../../text/dates';
 
 /** Profile setup for a new member, and the same form for editing later. */
 export function ProfileFormScreen(): ReactNode {

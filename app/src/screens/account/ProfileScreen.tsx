@@ -1,3 +1,4 @@
+import {dateInDigits} from '@boxing-club/contract/club-time';
 import {spacedPhone} from '@boxing-club/contract/typed-input';
 import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
@@ -11,7 +12,6 @@ import {PillButton} from '../../components/PillButton';
 import {ServerButton} from '../../components/ServerButton';
 import {signOut, useDeleteMe, useMe} from '../../hooks/account';
 import {livePasses, usePasses} from '../../hooks/passes';
-import {dateInDigits} from '../../text/dates';
 import {balanceInWords, factLine} from '../../text/phrases';
 
 function DeletionWarning(): ReactNode {

@@ -1,4 +1,7 @@
-import {cancellationIsFree} from '@boxing-club/contract/club-rules';
+import {
+  OPEN_STATUSES,
+  cancellationIsFree,
+} from '@boxing-club/contract/club-rules';
 import type {IndividualBooking} from '@boxing-club/contract/models';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -41,12 +44,16 @@ function CancelButton({booking}: {booking: IndividualBooking}): ReactNode {
 export function BookingScreen({route}: OpenedWith<'Booking'>): ReactNode {
   const {t} = useTranslation();
   const read = useBooking(route.params.bookingId);
-  const isOpen =
-    read.data?.status === 'requested' || read.data?.status === 'confirmed';
+
   return (
     <InnerPage
       title={t('booking.title')}
-      actions={read.data && isOpen && <CancelButton booking={read.data} />}
+      actions={
+        read.data &&
+        OPEN_STATUSES.includes(read.data.status) && (
+          <CancelButton booking={read.data} />
+        )
+      }
       refreshable>
       <Loaded read={read}>
         {booking => (

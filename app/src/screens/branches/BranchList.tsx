@@ -1,4 +1,3 @@
-import {hoursOn} from '@boxing-club/contract/hours';
 import Home2 from 'iconsax-react-native/dist/esm/Home2';
 import Location from 'iconsax-react-native/dist/esm/Location';
 import type {ReactNode} from 'react';
@@ -7,8 +6,7 @@ import {LinkCard} from '../../components/Card';
 import {Empty} from '../../components/states';
 import {useMe} from '../../hooks/account';
 import {type NearBranch} from '../../hooks/nearness';
-import {serverToday} from '../../store/serverClock';
-import {hoursInWords} from '../../text/dates';
+import {hoursToday} from '../../text/dates';
 import {distanceInWords, factLine} from '../../text/phrases';
 
 interface Props {
@@ -29,7 +27,7 @@ export function BranchList({branches, disabled, onPress}: Props): ReactNode {
       icon={id === homeBranchId ? Home2 : Location}
       title={name}
       lines={[
-        t('hours.today', {hours: hoursInWords(hoursOn(hours, serverToday()))}),
+        hoursToday(hours),
         factLine(
           metres !== null && distanceInWords(metres),
           id === homeBranchId && t('branch.home'),

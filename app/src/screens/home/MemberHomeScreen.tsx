@@ -1,4 +1,3 @@
-import {hoursOn} from '@boxing-club/contract/hours';
 import type {BranchDetail} from '@boxing-club/contract/views';
 import {useNavigation} from '@react-navigation/native';
 import Calendar from 'iconsax-react-native/dist/esm/Calendar';
@@ -22,11 +21,11 @@ import {Loaded} from '../../components/states';
 import {useMe} from '../../hooks/account';
 import {useBranch, useBranches} from '../../hooks/branches';
 import {useWaitingOrders} from '../../hooks/orders';
-import {livePasses, usePasses} from '../../hooks/passes';
+import {passForHome, livePasses, usePasses} from '../../hooks/passes';
 import {useCalendarMonth, useNextTraining} from '../../hooks/trainings';
 import {useOffline} from '../../store/connection';
 import {serverToday} from '../../store/serverClock';
-import {hoursInWords} from '../../text/dates';
+import {hoursToday} from '../../text/dates';
 import {balanceInWords, factLine} from '../../text/phrases';
 import {PassCard} from './PassCard';
 import {WaitingOrderCard} from './WaitingOrderCard';
@@ -46,11 +45,7 @@ function BranchHeading({
             {branch.name}
           </ClubText>
           <ClubText kind="small" tone="muted">
-            {branch.active
-              ? t('hours.today', {
-                  hours: hoursInWords(hoursOn(branch.hours, serverToday())),
-                })
-              : t('branch.inactive')}
+            {branch.active ? hoursToday(branch.hours) : t('branch.inactive')}
           </ClubText>
         </View>
       )}
@@ -69,12 +64,11 @@ function PassSummary(): ReactNode {
   return (
     <Loaded read={read}>
       {({pass, passes}) => {
-        const live = livePasses(passes);
-        const shown = live.find(({id}) => id === pass?.id) ?? live[0];
+        const shown = passForHome(passes, pass);
         return (
           <>
             <PassCard pass={shown} />
-            {live
+            {livePasses(passes)
               .filter(other => other !== shown)
               .map(other => (
                 <Remark

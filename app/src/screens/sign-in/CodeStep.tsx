@@ -1,4 +1,4 @@
-import {readSignInCode, spacedPhone} from '@boxing-club/contract/typed-input';
+import {readSignInCode} from '@boxing-club/contract/typed-input';
 import {useRef, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -15,6 +15,7 @@ import {useDemoSignInCode} from '../../hooks/demo';
 import {refusalIn} from '../../services/api';
 import {waitInWords} from '../../text/dates';
 import {failureInWords, problemInWords} from '../../text/failures';
+import {unbrokenPhone} from '../../text/phrases';
 
 interface Props {
   phone: string;
@@ -75,7 +76,7 @@ export function CodeStep({
     <>
       <ClubText centred>
         {t('signIn.codeSent', {
-          phone: spacedPhone(phone).replaceAll(' ', '\u00a0'),
+          phone: unbrokenPhone(phone),
         })}
       </ClubText>
       <LabelledInput

@@ -13,7 +13,7 @@ import {type Write} from '../../hooks/calls';
 import {useDemoPeople} from '../../hooks/demo';
 import {useSession} from '../../store/session';
 import {problemInWords} from '../../text/failures';
-import {factLine} from '../../text/phrases';
+import {factLine, unbrokenPhone} from '../../text/phrases';
 
 interface Props {
   typed: string;
@@ -60,10 +60,7 @@ export function PhoneStep({typed, onType, sending, onSend}: Props): ReactNode {
               key={phone}
               small
               look="outline"
-              label={factLine(
-                t(`role.${role}`),
-                spacedPhone(phone).replaceAll(' ', '\u00a0'),
-              )}
+              label={factLine(t(`role.${role}`), unbrokenPhone(phone))}
               onPress={() => {
                 onType(spacedPhone(phone));
                 submit(phone);
