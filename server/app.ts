@@ -8,31 +8,32 @@ import {
   validatorCompiler,
 } from 'fastify-type-provider-zod';
 import {version} from '../package.json';
-import {bookingRoutes} from './bookings/routes';
-import {branchRoutes} from './branches/routes';
-import {checkInRoutes} from './check-in/routes';
-import {openClub, type Club, type ClubSetup} from './club';
-import {coachRoutes} from './coaches/routes';
-import {doorCodeRoutes} from './door-codes/routes';
-import {groupRoutes} from './groups/routes';
+import type {Club, ClubSetup} from './club';
+import {Refusal} from './errors/refusal';
 import {acceptBodies} from './http/bodies';
 import {answerError} from './http/errors';
 import {guardRoutes} from './http/guard';
 import {sendHeaders, stampReply} from './http/headers';
 import {logOptions, logRequests} from './http/logging';
-import {Refusal} from './http/refusal';
 import {routeAdder, type Routes} from './http/route';
-import {serviceRoutes} from './http/service-routes';
+import {bookingRoutes} from './http/routes/bookings';
+import {branchRoutes} from './http/routes/branches';
+import {coachRoutes} from './http/routes/coaches';
+import {checkInRoutes} from './http/routes/door';
+import {doorCodeRoutes} from './http/routes/door-codes';
+import {groupRoutes} from './http/routes/groups';
+import {notificationRoutes} from './http/routes/notices';
+import {orderRoutes} from './http/routes/orders';
+import {passRoutes} from './http/routes/passes';
+import {photoRoutes} from './http/routes/photos';
+import {productRoutes} from './http/routes/products';
+import {serviceRoutes} from './http/routes/service';
+import {signInRoutes} from './http/routes/sign-in';
+import {staffRoutes} from './http/routes/staff';
+import {trainingRoutes} from './http/routes/trainings';
+import {memberRoutes} from './http/routes/users';
 import {serveWebApp} from './http/web-app';
-import {memberRoutes} from './members/routes';
-import {notificationRoutes} from './notifications/routes';
-import {orderRoutes} from './orders/routes';
-import {passRoutes} from './passes/routes';
-import {photoRoutes} from './photos/routes';
-import {productRoutes} from './products/routes';
-import {signInRoutes} from './sign-in/routes';
-import {staffRoutes} from './staff/routes';
-import {trainingRoutes} from './trainings/routes';
+import {openClub} from './open-club';
 
 const SUBJECTS: Routes[] = [
   serviceRoutes,

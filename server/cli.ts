@@ -1,9 +1,9 @@
 import {version} from '../package.json';
 import {backUp} from './commands/backup';
 import {registerWithKaspi} from './commands/kaspi-register';
-import {OperatorError} from './commands/operator-error';
 import {serve} from './commands/serve';
 import {runDemo} from './demo/demo';
+import {OperatorError} from './errors/operator-error';
 
 const USAGE = `boxing-club ${version}
 

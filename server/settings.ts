@@ -1,7 +1,7 @@
-import {readPhone} from '@boxing-club/contract/typed-input';
 import {PROBLEMS} from '@boxing-club/contract/problems';
+import {readPhone} from '@boxing-club/contract/typed-input';
 import * as z from 'zod';
-import {OperatorError} from './commands/operator-error';
+import {OperatorError} from './errors/operator-error';
 
 /** Text that `read` turns into a value, or throws on. The text itself is never shown. */
 const readAs = <Value>(

@@ -48,3 +48,14 @@ export const weekdayOf = (date: string): Weekday =>
 /** `count` dates in a row, starting with `first`. */
 export const datesFrom = (first: string, count: number): string[] =>
   Array.from({length: count}, (_, index) => shiftDate(first, index));
+
+export interface Stretch {
+  startsAt: number;
+  durationMin: number;
+}
+
+export const endOf = ({startsAt, durationMin}: Stretch): number =>
+  startsAt + durationMin * MINUTE;
+
+export const overlap = (one: Stretch, other: Stretch): boolean =>
+  one.startsAt < endOf(other) && other.startsAt < endOf(one);

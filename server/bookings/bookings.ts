@@ -1,13 +1,12 @@
 import {OPEN_STATUSES} from '@boxing-club/contract/club-rules';
-import {DAY, HOUR} from '@boxing-club/contract/club-time';
+import {DAY, HOUR, endOf} from '@boxing-club/contract/club-time';
 import type {IndividualBooking} from '@boxing-club/contract/models';
 import {compiledOnce} from '../database/compiled';
 import {isoMoment, type Query} from '../database/queries';
 import type {Db} from '../database/store';
 import type {Tables} from '../database/tables';
-import {found} from '../http/refusal';
-import {NAME_COLUMNS, memberNameOf, type Named} from '../members/accounts';
-import {endOf} from '../trainings/trainings';
+import {found} from '../errors/refusal';
+import {NAME_COLUMNS, memberNameOf, type Named} from '../users/users';
 
 export type BookingStatus = IndividualBooking['status'];
 

@@ -4,14 +4,13 @@ import {
   OPEN_STATUSES,
   cancellationIsFree,
 } from '@boxing-club/contract/club-rules';
-import {MINUTE} from '@boxing-club/contract/club-time';
-import {visitsOf} from '../check-in/visits';
+import {MINUTE, endOf} from '@boxing-club/contract/club-time';
+import {visitsOf} from '../check-ins/check-ins';
 import type {Db, Scope} from '../database/store';
-import {Refusal} from '../http/refusal';
-import {notify} from '../notifications/notices';
+import {Refusal} from '../errors/refusal';
+import {notify} from '../notices/notices';
 import {returnSession} from '../passes/passes';
 import type {Topic} from '../texts/topics';
-import {endOf} from '../trainings/trainings';
 import {
   COVER_LEAD,
   bookingById,

@@ -4,7 +4,7 @@ import {compiledOnce} from '../database/compiled';
 import {compareNames} from '../database/queries';
 import type {Db} from '../database/store';
 import type {Tables} from '../database/tables';
-import {found} from '../http/refusal';
+import {found} from '../errors/refusal';
 import {photoUrl} from '../photos/photos';
 
 export interface BranchRecord extends Omit<

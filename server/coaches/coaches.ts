@@ -1,10 +1,8 @@
 import type {Coach, CoachSlot} from '@boxing-club/contract/models';
-import type {CoachDetail} from '@boxing-club/contract/views';
 import {compareNames} from '../database/queries';
 import type {Db} from '../database/store';
 import type {Tables} from '../database/tables';
-import {groupViews} from '../groups/groups';
-import {Refusal, found} from '../http/refusal';
+import {Refusal} from '../errors/refusal';
 import {photoUrl} from '../photos/photos';
 
 export type CoachRecord = Coach & Pick<Tables['coaches'], 'userId' | 'photoId'>;
@@ -65,13 +63,3 @@ export const slotsOf = (db: Db, coachId: string): Promise<CoachSlot[]> =>
     .orderBy('weekday')
     .orderBy('startTime')
     .execute();
-
-export const coachDetail = async (
-  db: Db,
-  coachId: string,
-  callerId: string,
-): Promise<CoachDetail> => ({
-  ...found(await findCoach(db, coachId)),
-  groups: await groupViews(db, callerId, {coachId, active: 1}),
-  slots: await slotsOf(db, coachId),
-});

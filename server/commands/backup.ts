@@ -2,9 +2,9 @@ import Database from 'better-sqlite3';
 import {copyFileSync, existsSync, mkdirSync, renameSync, rmSync} from 'node:fs';
 import {join} from 'node:path';
 import {sqliteFileIn} from '../database/sqlite';
+import {OperatorError} from '../errors/operator-error';
 import {keyFileIn} from '../secrets';
 import {StorageSettings, readSettings} from '../settings';
-import {OperatorError} from './operator-error';
 
 /** A backup is a whole data folder: restoring it is pointing `DATA_DIR` at a copy. */
 export function backUp(target?: string): void {

@@ -1,6 +1,6 @@
-import {listTradePoints, registerDevice} from '../payments/kaspi';
+import {OperatorError} from '../errors/operator-error';
+import {listTradePoints, registerDevice} from '../providers/kaspi';
 import {KaspiSettings, readSettings} from '../settings';
-import {OperatorError} from './operator-error';
 
 const DEVICE_ID = 'boxing-club';
 

@@ -2,8 +2,8 @@ import {once} from 'node:events';
 import {setFlagsFromString} from 'node:v8';
 import * as z from 'zod';
 import {buildServer, type ClubServer} from '../app';
+import {httpSmsSender} from '../providers/sms';
 import {Settings, SmsSettings, readSettings} from '../settings';
-import {httpSmsSender} from '../sign-in/sms';
 import {keepSweeping} from '../sweep/sweep';
 
 /** Longer than any call to a provider, and shorter than a service manager's patience. */

@@ -1,5 +1,5 @@
 import {sql} from 'kysely';
-import {OperatorError} from '../commands/operator-error';
+import {OperatorError} from '../errors/operator-error';
 import {readClubValue, writeClubValue} from './club-values';
 import {FIRST_RELEASE} from './migrations/001-first-release';
 import type {Store} from './store';

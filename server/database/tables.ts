@@ -1,5 +1,6 @@
 // The tables as queries see them. Columns are portable between SQLite and
 // PostgreSQL: moments are epoch milliseconds, dates are text, flags are 0 or 1.
+import type {Weekday} from '@boxing-club/contract/club-time';
 import type {
   Audience,
   CheckIn,
@@ -10,7 +11,6 @@ import type {
   PassKind,
   PayMethod,
 } from '@boxing-club/contract/models';
-import type {Weekday} from '@boxing-club/contract/club-time';
 import type {
   DoorReason,
   NoPassDetail,

@@ -3,7 +3,7 @@ import QRCode from 'qrcode';
 import {findBranch} from '../branches/branches';
 import {readClubValue, writeClubValue} from '../database/club-values';
 import type {Db} from '../database/store';
-import {found} from '../http/refusal';
+import {found} from '../errors/refusal';
 import {newSecret} from '../secrets';
 
 export interface PostedCode {

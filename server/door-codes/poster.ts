@@ -1,6 +1,6 @@
 import {join} from 'node:path';
-import {buffer} from 'node:stream/consumers';
 import QRCode from 'qrcode';
+import {buffer} from 'node:stream/consumers';
 import {TEXTS} from '../texts/texts';
 import {QR_OPTIONS, type PostedCode} from './door-codes';
 

@@ -4,7 +4,7 @@ import {findCoach, requireWorksAt} from '../coaches/coaches';
 import {newId} from '../database/ids';
 import type {Db} from '../database/store';
 import {flag, type Tables} from '../database/tables';
-import {Refusal, found} from '../http/refusal';
+import {Refusal, found} from '../errors/refusal';
 import {groupById} from './groups';
 import {atGroupLimit, seatedIn} from './seats';
 

@@ -3,7 +3,7 @@ import type {Group} from '@boxing-club/contract/models';
 import {compiledOnce} from '../database/compiled';
 import type {Db} from '../database/store';
 import type {Flag, Tables} from '../database/tables';
-import {found} from '../http/refusal';
+import {found} from '../errors/refusal';
 
 type GroupRow = Tables['groups'] & {
   coachName: string;

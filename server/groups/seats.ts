@@ -4,14 +4,14 @@ import type {Group} from '@boxing-club/contract/models';
 import type {GroupDetail, JoinRefusal} from '@boxing-club/contract/views';
 import {compareNames} from '../database/queries';
 import type {Db, Scope} from '../database/store';
-import {Refusal} from '../http/refusal';
+import {Refusal} from '../errors/refusal';
+import {livePassesOf} from '../passes/passes';
 import {
   freshCaller,
   memberNameOf,
   type Account,
   type UserRow,
-} from '../members/accounts';
-import {livePassesOf} from '../passes/passes';
+} from '../users/users';
 import {groupById, groupView, groupsOfMember, stillMeets} from './groups';
 
 export const atGroupLimit = async (db: Db, userId: string): Promise<boolean> =>

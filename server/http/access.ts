@@ -2,9 +2,9 @@
 import {clubDate} from '@boxing-club/contract/club-time';
 import {findBranch} from '../branches/branches';
 import type {Scope} from '../database/store';
-import type {Account} from '../members/accounts';
-import {coachTrainingsOn} from '../trainings/coach-day';
-import {found} from './refusal';
+import {found} from '../errors/refusal';
+import {coachTrainingsOn} from '../schedule/coach-day';
+import type {Account} from '../users/users';
 
 interface Ask {
   scope: Scope;

@@ -1,5 +1,5 @@
 import type {FastifyInstance} from 'fastify';
-import {badField} from './refusal';
+import {badField} from '../errors/refusal';
 
 /** An empty body is no body, whatever type a client's library labels it with. */
 export function acceptBodies(app: FastifyInstance): void {

@@ -1,7 +1,7 @@
 import {problemIn} from '@boxing-club/contract/problems';
 import {REASONS} from '@boxing-club/contract/refusals';
 import type {FastifyError, FastifyReply, FastifyRequest} from 'fastify';
-import {Refusal, badField} from './refusal';
+import {Refusal, badField} from '../errors/refusal';
 
 function refusalFor(error: FastifyError | Refusal): Refusal | null {
   if (error instanceof Refusal) {

@@ -3,10 +3,10 @@ import {MINUTE} from '@boxing-club/contract/club-time';
 import rateLimit from '@fastify/rate-limit';
 import type {FastifyInstance, FastifyRequest} from 'fastify';
 import type {Club} from '../club';
-import type {Account} from '../members/accounts';
-import {accountOfToken} from '../sign-in/sessions';
+import {Refusal} from '../errors/refusal';
+import {accountOfToken} from '../sign-in/tokens';
+import type {Account} from '../users/users';
 import type {Access} from './access';
-import {Refusal} from './refusal';
 
 declare module 'fastify' {
   interface FastifyContextConfig {

@@ -1,6 +1,6 @@
 import {CLOCK_HEADER} from '@boxing-club/contract/club-rules';
-import helmet from 'helmet';
 import type {FastifyInstance, FastifyReply} from 'fastify';
+import helmet from 'helmet';
 import type {ClubSetup} from '../club';
 import type {Clock} from '../database/store';
 

@@ -10,7 +10,7 @@ import {
 import {RefusalBody} from '@boxing-club/contract/refusals';
 import type {FastifyInstance, FastifyRequest, FastifySchema} from 'fastify';
 import type {Club} from '../club';
-import type {Account} from '../members/accounts';
+import type {Account} from '../users/users';
 import type {Access} from './access';
 import {callerOf} from './guard';
 

@@ -1,6 +1,6 @@
 import {mkdirSync, writeFileSync} from 'node:fs';
-import {brotliCompressSync} from 'node:zlib';
 import {afterAll, expect, onTestFinished, test} from 'vitest';
+import {brotliCompressSync} from 'node:zlib';
 import {newStorage} from '../testing/storage';
 import {expectOutcome, openTestClub} from '../testing/test-club';
 

@@ -1,7 +1,7 @@
 import type {DeskOrder} from '@boxing-club/contract/views';
 import type {Query} from '../database/queries';
 import type {Db, Scope} from '../database/store';
-import {PERSON_COLUMNS, personView, type Contact} from '../members/accounts';
+import {PERSON_COLUMNS, personView, type Contact} from '../users/users';
 import {orderView, selectOrders, type OrderRecord} from './orders';
 
 type DeskOrderRecord = OrderRecord & Contact;

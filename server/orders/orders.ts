@@ -8,8 +8,8 @@ import {
 } from '../database/queries';
 import type {Db, Scope} from '../database/store';
 import type {Tables} from '../database/tables';
-import {found} from '../http/refusal';
-import {notify} from '../notifications/notices';
+import {found} from '../errors/refusal';
+import {notify} from '../notices/notices';
 import type {Topic} from '../texts/topics';
 
 export type OrderRecord = Tables['orders'] & {

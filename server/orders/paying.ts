@@ -4,9 +4,9 @@ import {findBranch} from '../branches/branches';
 import {newId} from '../database/ids';
 import type {Scope} from '../database/store';
 import {flag} from '../database/tables';
-import {Refusal, found} from '../http/refusal';
-import {findAccount} from '../members/accounts';
+import {Refusal, found} from '../errors/refusal';
 import type {KeyedHash} from '../secrets';
+import {findAccount} from '../users/users';
 import {
   cancelOrders,
   isWaiting,

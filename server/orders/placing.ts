@@ -9,12 +9,12 @@ import {findBranch} from '../branches/branches';
 import type {Club} from '../club';
 import {newId} from '../database/ids';
 import type {Scope} from '../database/store';
-import {Refusal, found} from '../http/refusal';
-import {freshCaller} from '../members/accounts';
-import {issueLink, refreshPayment, saveLink} from '../payments/links';
+import {Refusal, found} from '../errors/refusal';
 import {findProduct} from '../products/products';
 import type {KeyedHash} from '../secrets';
+import {freshCaller} from '../users/users';
 import {orderByDeskCode} from './desk';
+import {issueLink, refreshPayment, saveLink} from './links';
 import {
   cancelOrders,
   hasLiveLink,

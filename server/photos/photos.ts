@@ -1,6 +1,6 @@
 import {MAX_BRANCH_PHOTOS} from '@boxing-club/contract/club-rules';
 import type {Db} from '../database/store';
-import {Refusal} from '../http/refusal';
+import {Refusal} from '../errors/refusal';
 import {newSecret} from '../secrets';
 
 export const photoUrl = (id: string): string => `/photos/${id}`;

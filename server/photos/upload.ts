@@ -1,6 +1,6 @@
 import {MAX_PHOTO_BYTES} from '@boxing-club/contract/club-rules';
 import type {FastifyRequest} from 'fastify';
-import {Refusal, badField} from '../http/refusal';
+import {Refusal, badField} from '../errors/refusal';
 
 const LONGEST_SIDE = 1280;
 /** Room for the multipart headers around a photo of the largest size. */

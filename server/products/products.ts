@@ -5,7 +5,7 @@ import {newId} from '../database/ids';
 import {withoutId} from '../database/queries';
 import type {Db} from '../database/store';
 import {flag, type Tables} from '../database/tables';
-import {found} from '../http/refusal';
+import {found} from '../errors/refusal';
 
 const productFrom = (row: Tables['products']): Product => ({
   ...row,

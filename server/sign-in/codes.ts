@@ -7,7 +7,7 @@ import {randomInt} from 'node:crypto';
 import type {Club} from '../club';
 import type {Db, Scope} from '../database/store';
 import type {Tables} from '../database/tables';
-import {Refusal, waitUntil} from '../http/refusal';
+import {Refusal, waitUntil} from '../errors/refusal';
 import {sameSecret, type KeyedHash} from '../secrets';
 import {TEXTS} from '../texts/texts';
 

@@ -1,11 +1,11 @@
 import type {CleanOf} from '@boxing-club/contract/endpoints';
 import type {StaffMember} from '@boxing-club/contract/views';
 import {requireBranches} from '../branches/branches';
-import {OperatorError} from '../commands/operator-error';
 import {compareNames} from '../database/queries';
 import type {Db, Scope} from '../database/store';
 import {flag} from '../database/tables';
-import {Refusal, found} from '../http/refusal';
+import {OperatorError} from '../errors/operator-error';
+import {Refusal, found} from '../errors/refusal';
 import {
   accountFrom,
   ensureAccount,
@@ -14,7 +14,7 @@ import {
   rolesOf,
   selectAccounts,
   type Account,
-} from '../members/accounts';
+} from '../users/users';
 
 const staffView = (account: Account): StaffMember => ({
   ...personView(account.id, account),

@@ -1,14 +1,14 @@
 import {SECOND} from '@boxing-club/contract/club-time';
 import {setTimeout as sleep} from 'node:timers/promises';
 import {settleAllBookings} from '../bookings/outcomes';
-import {forgetOldRefusals} from '../check-in/door-log';
 import type {Club} from '../club';
-import {purgeDeletedAccounts} from '../members/deletion';
+import {forgetOldRefusals} from '../door/door-log';
+import {askAboutDueLinks} from '../orders/links';
 import {expireOrders} from '../orders/orders';
 import {expirePasses} from '../passes/passes';
-import {askAboutDueLinks} from '../payments/links';
+import {purgeDeletedAccounts} from '../rules/account-deletion';
 import {forgetOldCodes} from '../sign-in/codes';
-import {forgetOldSessions} from '../sign-in/sessions';
+import {forgetOldSessions} from '../sign-in/tokens';
 
 const SWEEP_EVERY = 5 * SECOND;
 

@@ -3,9 +3,9 @@
 import {afterAll, beforeEach, expect} from 'vitest';
 import {buildServer, type ClubServer} from '../app';
 import type {Club} from '../club';
-import {askAboutDueLinks} from '../payments/links';
+import {askAboutDueLinks} from '../orders/links';
+import {httpSmsSender} from '../providers/sms';
 import {Settings, SmsSettings, readSettings} from '../settings';
-import {httpSmsSender} from '../sign-in/sms';
 import {sweep} from '../sweep/sweep';
 import {
   FIRST_MOMENT,

@@ -1,9 +1,9 @@
 // All that the server itself says to members. The app has its own translations.
 import {LANGUAGES, type Language} from '@boxing-club/contract/club-rules';
 import {
-  dateInDigits,
   clubDate,
   clubTime,
+  dateInDigits,
 } from '@boxing-club/contract/club-time';
 import type {FastifyRequest} from 'fastify';
 import {KAZAKH} from './kk';

@@ -1,0 +1,70 @@
+import {nextAdmission} from '@boxing-club/contract/hours';
+import type {DoorRefusal} from '@boxing-club/contract/refusals';
+import {findBranch, type BranchRecord} from '../branches/branches';
+import {isoMomentOrNull} from '../database/queries';
+import type {Scope} from '../database/store';
+import {found} from '../errors/refusal';
+import {orderView, waitingOrdersOf} from '../orders/orders';
+import {passView, passesOf} from '../passes/passes';
+import {admissionOf, type Arrival} from './admission';
+import type {Denial} from './ladder';
+
+type NoPassFacts = Pick<
+  Extract<DoorRefusal, {reason: 'no_valid_pass'}>,
+  'detail' | 'order' | 'pass'
+>;
+
+async function whyNoPass(
+  scope: Scope,
+  {member, branchId}: Arrival,
+): Promise<NoPassFacts> {
+  const {db, now} = scope;
+  const isHere = (row: {branchId: string}): boolean =>
+    row.branchId === branchId;
+  const unpaid = (await waitingOrdersOf(scope, member.id)).find(isHere);
+  if (unpaid) {
+    return {
+      detail: 'awaiting_payment',
+      order: orderView(unpaid, now),
+      pass: null,
+    };
+  }
+  const newest = (await passesOf(db, member.id)).find(isHere);
+  const pass = newest && passView(newest, now);
+  return pass?.status === 'used_up' || pass?.status === 'expired'
+    ? {detail: pass.status, order: null, pass}
+    : {detail: 'none', order: null, pass: null};
+}
+
+/** The facts that tell a refused member what to do next. */
+export async function explain(
+  scope: Scope,
+  arrival: Arrival,
+  branch: BranchRecord,
+  denial: Denial,
+): Promise<DoorRefusal> {
+  const {reason} = denial;
+  switch (reason) {
+    case 'code_invalid':
+      return {reason};
+    case 'already_checked_in':
+      return {
+        reason,
+        ...(await admissionOf(scope, arrival.member, denial.visit)),
+      };
+    case 'wrong_branch':
+      return {
+        reason,
+        branch,
+        passBranch: found(await findBranch(scope.db, denial.pass.branchId)),
+      };
+    case 'no_valid_pass':
+      return {reason, branch, ...(await whyNoPass(scope, arrival))};
+    case 'branch_closed': {
+      const opensAt = branch.active
+        ? nextAdmission(branch.hours, scope.now)
+        : null;
+      return {reason, branch, opensAt: isoMomentOrNull(opensAt)};
+    }
+  }
+}

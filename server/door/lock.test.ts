@@ -1,0 +1,36 @@
+import {expect, test} from 'vitest';
+import type {Work} from '../database/store';
+import {Refusal} from '../errors/refusal';
+import {clubForThisFile} from '../testing/test-club';
+import {freshCaller} from '../users/users';
+import {checkIn} from './check-in';
+
+const club = await clubForThisFile();
+const {store} = club.inside;
+
+async function admittedFromBurst(
+  run: (userId: string, work: Work<unknown>) => Promise<unknown>,
+) {
+  const gym = await club.branch();
+  const member = await freshCaller(
+    store.read().db,
+    (await club.holder(gym)).id,
+  );
+  const arrival = {member, branchId: gym.id, proof: {secret: gym.secret}};
+  const outcomes = await Promise.all(
+    Array.from({length: 50}, () =>
+      run(member.id, scope => checkIn(scope, arrival)),
+    ),
+  );
+  return outcomes.filter(outcome => !(outcome instanceof Refusal)).length;
+}
+
+test("the member's lock lets one of 50 simultaneous scans in", async () => {
+  expect(await admittedFromBurst(store.writeFor)).toBe(1);
+});
+
+test('the same burst gets in many times without the lock, so it is a real race', async () => {
+  expect(
+    await admittedFromBurst((_userId, work) => work(store.read())),
+  ).toBeGreaterThan(1);
+});

@@ -1,0 +1,86 @@
+import {DAY, clubDate} from '@boxing-club/contract/club-time';
+import type {IndividualBooking} from '@boxing-club/contract/models';
+import {
+  bookingById,
+  bookingView,
+  bookingsBetween,
+  isOpen,
+} from '../../bookings/bookings';
+import {
+  acceptBooking,
+  cancelBooking,
+  declineBooking,
+} from '../../bookings/outcomes';
+import {findCoach} from '../../coaches/coaches';
+import {isoMoment} from '../../database/queries';
+import type {Scope} from '../../database/store';
+import {found} from '../../errors/refusal';
+import {requestBooking} from '../../rules/booking-requests';
+import {freeSlots} from '../../schedule/free-slots';
+import {
+  adminOf,
+  anyCoach,
+  coachIdOf,
+  coachNamed,
+  either,
+  linked,
+  memberNamed,
+} from '../access';
+import type {Routes} from '../route';
+
+const DAYS_OFFERED = 28;
+
+export const bookingRoutes: Routes = (route, {store}) => {
+  const itsMember = memberNamed(linked('bookings', 'userId'));
+  const itsCoach = coachNamed(linked('bookings', 'coachId'));
+  const itsAdmin = adminOf(linked('bookings', 'branchId'));
+
+  const changing =
+    (change: (scope: Scope, id: string) => Promise<void>) =>
+    ({params}: {params: {id: string}}): Promise<IndividualBooking> =>
+      store.write(async scope => {
+        await change(scope, params.id);
+        return bookingView(await bookingById(scope.db, params.id));
+      });
+
+  route('GET /coaches/:id/free-slots', 'signed-in', async ({params, query}) => {
+    const scope = store.read();
+    const coach = found(await findCoach(scope.db, params.id));
+    const slots = await freeSlots(
+      scope,
+      coach,
+      query.branchId,
+      clubDate(scope.now),
+      DAYS_OFFERED,
+    );
+    return slots.map(slot => ({...slot, startsAt: isoMoment(slot.startsAt)}));
+  });
+
+  route('POST /bookings', 'signed-in', ({caller, body}) =>
+    store
+      .write(scope => requestBooking(scope, caller.id, body))
+      .then(bookingView),
+  );
+
+  route(
+    'GET /bookings/:id',
+    either(itsMember, either(itsCoach, itsAdmin)),
+    ({params}) => bookingById(store.read().db, params.id).then(bookingView),
+  );
+
+  route('POST /bookings/:id/cancel', itsMember, changing(cancelBooking));
+  route('POST /bookings/:id/accept', itsCoach, changing(acceptBooking));
+  route('POST /bookings/:id/decline', itsCoach, changing(declineBooking));
+
+  route('GET /coach/bookings', anyCoach, async ({caller}) => {
+    const {db, now} = store.read();
+    const bookings = await bookingsBetween(
+      db,
+      'coachId',
+      coachIdOf(caller),
+      now - DAY,
+      Number.MAX_SAFE_INTEGER,
+    );
+    return bookings.filter(isOpen).map(bookingView);
+  });
+};

@@ -1,0 +1,66 @@
+import type {PrintableCode} from '@boxing-club/contract/views';
+import type {FastifyReply} from 'fastify';
+import {
+  codeImage,
+  postedCode,
+  rotateCode,
+  type PostedCode,
+} from '../../door-codes/door-codes';
+import {drawPoster} from '../../door-codes/poster';
+import {adminOf, pathId} from '../access';
+import {codeOfLink, posterLink} from '../poster-links';
+import {outsideContract, type Routes} from '../route';
+
+export const doorCodeRoutes: Routes = (route, club, app) => {
+  const {store, assetsDir} = club;
+  // `club` is nobody's branch, so the club-wide code is a club admin's alone.
+  const itsAdmin = adminOf(pathId);
+
+  const printable = async (
+    code: PostedCode,
+    callerId: string,
+  ): Promise<PrintableCode> => ({
+    payload: code.payload,
+    image: await codeImage(code.payload),
+    posterUrl: posterLink(club, code, callerId),
+  });
+
+  const sendPoster = async (
+    reply: FastifyReply,
+    code: PostedCode,
+  ): Promise<Buffer> => {
+    const pdf = await drawPoster(code, assetsDir);
+    reply
+      .type('application/pdf')
+      .header(
+        'content-disposition',
+        `inline; filename="poster-${code.target}.pdf"`,
+      );
+    return pdf;
+  };
+
+  route('GET /codes/:id', itsAdmin, async ({caller, params}) =>
+    printable(await postedCode(store.read().db, params.id), caller.id),
+  );
+
+  route('POST /codes/:id/rotate', itsAdmin, async ({caller, params}) =>
+    printable(
+      await store.write(({db}) => rotateCode(db, params.id)),
+      caller.id,
+    ),
+  );
+
+  app.get<{Params: {id: string}}>(
+    '/codes/:id/poster',
+    outsideContract(itsAdmin),
+    async ({params}, reply) =>
+      sendPoster(reply, await postedCode(store.read().db, params.id)),
+  );
+
+  app.get<{Params: {id: string}}>(
+    '/posters/:id',
+    outsideContract('anyone'),
+    async ({params, query}, reply) =>
+      sendPoster(reply, await codeOfLink(club, params.id, query)),
+  );
+};

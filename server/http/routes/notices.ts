@@ -1,0 +1,57 @@
+import type {Notice} from '@boxing-club/contract/models';
+import {isoMoment} from '../../database/queries';
+import {noticesOf, type Message} from '../../notices/notices';
+import {remindersOf} from '../../schedule/reminders';
+import {digest} from '../../secrets';
+import {languageOf, wordMessage} from '../../texts/texts';
+import {TOPICS} from '../../texts/topics';
+import {bearerToken} from '../guard';
+import type {Routes} from '../route';
+
+export const notificationRoutes: Routes = (route, {store}) => {
+  route('GET /me/notifications', 'signed-in', async ({caller, request}) => {
+    const scope = store.read();
+    const language = languageOf(request);
+    const worded = ({id, topic, facts, sentAt}: Message): Notice => ({
+      id,
+      ...wordMessage(language, topic, facts),
+      type: TOPICS[topic],
+      sentAt: isoMoment(sentAt),
+      read: sentAt <= caller.noticesReadAt,
+    });
+    return {
+      items: (await noticesOf(scope.db, caller.id)).map(worded),
+      reminders: (await remindersOf(scope, caller.id)).map(worded),
+    };
+  });
+
+  route('POST /me/notifications/read', 'signed-in', ({caller}) =>
+    store.writeFor(caller.id, async ({db, now}) => {
+      await db
+        .updateTable('users')
+        .set({noticesReadAt: now})
+        .where('id', '=', caller.id)
+        .execute();
+      return {};
+    }),
+  );
+
+  // A token belongs to one sign-in and ends with it, so a phone never gets its last user's pushes.
+  route('POST /notifications/token', 'signed-in', ({body: {token}, request}) =>
+    store.write(async ({db}) => {
+      const row = {
+        token,
+        tokenHash: digest(token),
+        sessionHash: digest(bearerToken(request)),
+      };
+      await db
+        .deleteFrom('pushTokens')
+        .where(eb =>
+          eb.or({tokenHash: row.tokenHash, sessionHash: row.sessionHash}),
+        )
+        .execute();
+      await db.insertInto('pushTokens').values(row).execute();
+      return {};
+    }),
+  );
+};

@@ -1,0 +1,87 @@
+import type {Order} from '@boxing-club/contract/models';
+import {digitsIn} from '@boxing-club/contract/typed-input';
+import {
+  cashOrdersAt,
+  deskOrderView,
+  orderByDeskCode,
+  refundsDueAt,
+} from '../../orders/desk';
+import {refreshPayment} from '../../orders/links';
+import {
+  orderView,
+  samePurchase,
+  waitingOrdersOf,
+  type OrderRecord,
+} from '../../orders/orders';
+import {confirmCash, recordRefund} from '../../orders/paying';
+import {placeCashOrder, placeMobileOrder} from '../../orders/placing';
+import {
+  adminOf,
+  deskOf,
+  either,
+  linked,
+  memberNamed,
+  pathBranch,
+} from '../access';
+import type {Routes} from '../route';
+
+export const orderRoutes: Routes = (route, club) => {
+  const {store, keyed, clock} = club;
+  const itsBranch = linked('orders', 'branchId');
+  const shown = (order: OrderRecord): Order => orderView(order, clock());
+
+  route('POST /orders', 'signed-in', async ({caller, body}) => {
+    const wish = {...body, userId: caller.id};
+    return shown(
+      wish.method === 'cash'
+        ? await store.write(scope => placeCashOrder(scope, keyed, wish))
+        : await placeMobileOrder(club, wish),
+    );
+  });
+
+  route(
+    'GET /orders/:id',
+    either(memberNamed(linked('orders', 'userId')), adminOf(itsBranch)),
+    ({params}) => refreshPayment(club, params.id).then(shown),
+  );
+
+  route('GET /me/orders', 'signed-in', async ({caller}) => {
+    const orders = await waitingOrdersOf(store.read(), caller.id);
+    // An order whose link died is still asked about, but its successor stands for it here.
+    return orders
+      .filter(
+        order => order === orders.find(other => samePurchase(other, order)),
+      )
+      .map(shown);
+  });
+
+  route('POST /orders/:id/confirm', deskOf(itsBranch), ({caller, params}) =>
+    store
+      .write(scope => confirmCash(scope, keyed, params.id, caller.id))
+      .then(shown),
+  );
+
+  route('POST /orders/:id/refunded', adminOf(itsBranch), ({caller, params}) =>
+    store.write(scope => recordRefund(scope, params.id, caller.id)).then(shown),
+  );
+
+  route(
+    'GET /branches/:id/orders',
+    adminOf(pathBranch),
+    async ({params, query: {deskCode}}) => {
+      const scope = store.read();
+      const orders = deskCode
+        ? [await orderByDeskCode(scope.db, params.id, digitsIn(deskCode))]
+        : await cashOrdersAt(scope, params.id);
+      return orders.flatMap(order =>
+        order ? deskOrderView(order, scope.now) : [],
+      );
+    },
+  );
+
+  route('GET /branches/:id/refunds', adminOf(pathBranch), async ({params}) => {
+    const {db, now} = store.read();
+    const orders = await refundsDueAt(db, params.id);
+    return orders.map(order => deskOrderView(order, now));
+  });
+};

@@ -1,0 +1,28 @@
+import {findBranch} from '../../branches/branches';
+import {found} from '../../errors/refusal';
+import {trialIsUsed} from '../../orders/trials';
+import {createProduct, editProduct, productsAt} from '../../products/products';
+import {adminOf, bodyBranch, linked} from '../access';
+import type {Routes} from '../route';
+
+export const productRoutes: Routes = (route, {store, keyed}) => {
+  route('GET /branches/:id/products', 'signed-in', async ({caller, params}) => {
+    const {db} = store.read();
+    const branch = found(await findBranch(db, params.id));
+    const hadTrial = await trialIsUsed(db, keyed, caller.phone);
+    const products = branch.active ? await productsAt(db, branch.id) : [];
+    return products.filter(
+      ({active, kind}) => active && !(kind === 'trial' && hadTrial),
+    );
+  });
+
+  route('POST /products', adminOf(bodyBranch), ({body}) =>
+    store.write(({db}) => createProduct(db, body)),
+  );
+
+  route(
+    'PATCH /products/:id',
+    adminOf(linked('products', 'branchId')),
+    ({params, body}) => store.write(({db}) => editProduct(db, params.id, body)),
+  );
+};

@@ -1,0 +1,19 @@
+import {readClubValue} from '../../database/club-values';
+import {outsideContract, type Routes} from '../route';
+
+export const serviceRoutes: Routes = (route, club, app) => {
+  route('GET /health', 'anyone', async () => {
+    await readClubValue(club.store.read().db, 'formatVersion');
+    return {status: 'ok' as const};
+  });
+
+  route('GET /club', 'anyone', () => ({
+    mobilePayment: club.payments !== null,
+    webMapsKey: club.settings.GOOGLE_MAPS_WEB_KEY ?? null,
+    demo: club.demo,
+  }));
+
+  app.get('/openapi.json', outsideContract('anyone'), async () =>
+    app.swagger(),
+  );
+};

@@ -1,0 +1,126 @@
+import {clubDate, endOf} from '@boxing-club/contract/club-time';
+import type {CleanOf, ReplyOf} from '@boxing-club/contract/endpoints';
+import type {TrainingKey} from '@boxing-club/contract/inputs';
+import {COVER_LEAD} from '../bookings/bookings';
+import {selectDoorVisits} from '../check-ins/check-ins';
+import {isoMomentOrNull} from '../database/queries';
+import type {Db, Scope} from '../database/store';
+import {found} from '../errors/refusal';
+import {seatedIn} from '../groups/seats';
+import {coachTrainingsOn, type CoachSession} from '../schedule/coach-day';
+import {GROUP_REACH} from '../schedule/group-arrival';
+import {stretchOf} from '../schedule/trainings';
+import {memberNameOf, type Account, type Named} from '../users/users';
+
+type Attendance = ReplyOf<'GET /coach/attendance'>;
+export type Teacher = Pick<Account, 'id'> & {coachId: string};
+
+async function expectedAt(
+  db: Db,
+  {training, booking}: CoachSession,
+): Promise<Array<Named & {userId: string}>> {
+  if (booking) {
+    return [booking];
+  }
+  const members = await seatedIn(db, training.id);
+  return members
+    .filter(member => member.joinedAt < endOf(stretchOf(training)))
+    .map(member => ({...member, userId: member.id}));
+}
+
+/** Those expected, then whoever else came for the group or was let in for it by the coach. */
+export async function attendanceOf(
+  db: Db,
+  teacher: Teacher,
+  session: CoachSession,
+): Promise<Attendance> {
+  const {training, booking} = session;
+  const {kind, id, branchId} = training;
+  const stretch = stretchOf(training);
+  const expected = await expectedAt(db, session);
+  const visits = await selectDoorVisits(
+    db,
+    branchId,
+    stretch.startsAt - (booking ? COVER_LEAD : GROUP_REACH),
+  )
+    .where(
+      'at',
+      '<=',
+      Math.max(endOf(stretch), booking ? 0 : stretch.startsAt + GROUP_REACH),
+    )
+    .where(eb =>
+      eb.or([
+        ...expected.map(({userId}) => eb('checkIns.userId', '=', userId)),
+        ...(booking
+          ? []
+          : [
+              eb('groupId', '=', id),
+              eb.and({byUserId: teacher.id, groupId: null, bookingId: null}),
+            ]),
+      ]),
+    )
+    .execute();
+  const absences = await db
+    .selectFrom('absences')
+    .select('userId')
+    .where(eb =>
+      eb.and({kind, trainingId: id, date: clubDate(stretch.startsAt)}),
+    )
+    .execute();
+
+  const people = new Map(
+    [...expected, ...visits].map(person => [person.userId, person]),
+  );
+  const attendees = [...people].map(([userId, person]) => ({
+    userId,
+    memberName: memberNameOf(person),
+    checkedInAt: isoMomentOrNull(
+      visits.find(visit => visit.userId === userId)?.at ?? null,
+    ),
+    absent: absences.some(absence => absence.userId === userId),
+  }));
+  return {
+    training: {
+      ...training,
+      memberName: booking && memberNameOf(booking),
+      expected: attendees.length,
+      arrived: attendees.filter(
+        ({checkedInAt, absent}) => checkedInAt && !absent,
+      ).length,
+    },
+    attendees,
+  };
+}
+
+/** Another coach's session is not found. */
+export async function attendanceByKey(
+  scope: Scope,
+  teacher: Teacher,
+  {kind, id, date}: TrainingKey,
+): Promise<Attendance> {
+  const sessions = await coachTrainingsOn(scope, teacher.coachId, date);
+  const session = sessions.find(
+    ({training}) => training.kind === kind && training.id === id,
+  );
+  return attendanceOf(scope.db, teacher, found(session));
+}
+
+export async function markAbsence(
+  scope: Scope,
+  teacher: Teacher,
+  {userId, absent, ...key}: CleanOf<'PUT /coach/absence', 'body'>,
+): Promise<void> {
+  const {attendees} = await attendanceByKey(scope, teacher, key);
+  found(
+    attendees.find(attendee => attendee.userId === userId),
+    'userId',
+  );
+  const mark = {kind: key.kind, trainingId: key.id, date: key.date, userId};
+  await scope.db
+    .deleteFrom('absences')
+    .where(eb => eb.and(mark))
+    .execute();
+  if (absent) {
+    await scope.db.insertInto('absences').values(mark).execute();
+  }
+}

@@ -1,0 +1,56 @@
+import {endOf} from '@boxing-club/contract/club-time';
+import type {CleanOf} from '@boxing-club/contract/endpoints';
+import {isOpenThroughout} from '@boxing-club/contract/hours';
+import type {Branch} from '@boxing-club/contract/models';
+import {declineBookingsThat} from '../bookings/outcomes';
+import {branchView, findBranch, type BranchRecord} from '../branches/branches';
+import {newBranchId} from '../database/ids';
+import {withoutId} from '../database/queries';
+import type {Db, Scope} from '../database/store';
+import {flag, type Tables} from '../database/tables';
+import {found} from '../errors/refusal';
+import {newSecret} from '../secrets';
+
+const rowOf = (branch: BranchRecord): Tables['branches'] => ({
+  ...branch,
+  hours: JSON.stringify(branch.hours),
+  active: flag(branch.active),
+});
+
+export async function createBranch(
+  db: Db,
+  input: CleanOf<'POST /branches', 'body'>,
+): Promise<Branch> {
+  const branch = {
+    active: true,
+    ...input,
+    id: newBranchId(),
+    qrSecret: newSecret(),
+  };
+  await db.insertInto('branches').values(rowOf(branch)).execute();
+  return branchView(db, branch);
+}
+
+export async function editBranch(
+  scope: Scope,
+  id: string,
+  edits: CleanOf<'PATCH /branches/:id', 'body'>,
+): Promise<Branch> {
+  const {db} = scope;
+  const branch = {...found(await findBranch(db, id)), ...edits};
+  await db
+    .updateTable('branches')
+    .set(withoutId(rowOf(branch)))
+    .where('id', '=', id)
+    .execute();
+  await declineBookingsThat(
+    scope,
+    booking =>
+      booking.branchId === id &&
+      !(
+        branch.active &&
+        isOpenThroughout(branch.hours, booking.startsAt, endOf(booking))
+      ),
+  );
+  return branchView(db, branch);
+}

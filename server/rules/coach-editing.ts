@@ -1,0 +1,104 @@
+import type {CleanOf} from '@boxing-club/contract/endpoints';
+import type {Coach} from '@boxing-club/contract/models';
+import {declineBookingsThat} from '../bookings/outcomes';
+import {requireBranches} from '../branches/branches';
+import {findCoach, worksAt} from '../coaches/coaches';
+import {newId} from '../database/ids';
+import type {Db, Scope} from '../database/store';
+import {flag} from '../database/tables';
+import {Refusal, found} from '../errors/refusal';
+import {groupsWhere} from '../groups/groups';
+import {setCoachPhoto} from '../photos/photos';
+import {ensureAccount, findAccount} from '../users/users';
+
+export async function createCoach(
+  scope: Scope,
+  {
+    phone,
+    displayName,
+    bio,
+    branchIds,
+    active = true,
+  }: CleanOf<'POST /coaches', 'body'>,
+): Promise<Coach> {
+  const {db} = scope;
+  await requireBranches(db, branchIds, 'branchIds');
+  const userId = await ensureAccount(scope, phone);
+  if (await findCoach(db, userId, 'userId')) {
+    throw new Refusal('coach_exists');
+  }
+  const id = newId();
+  await db
+    .insertInto('coaches')
+    .values({
+      id,
+      userId,
+      displayName,
+      bio,
+      branchIds: JSON.stringify(branchIds),
+      active: flag(active),
+    })
+    .execute();
+  return found(await findCoach(db, id));
+}
+
+export async function editCoach(
+  scope: Scope,
+  id: string,
+  edits: CleanOf<'PATCH /coaches/:id', 'body'>,
+): Promise<Coach> {
+  const {db} = scope;
+  const coach = {...found(await findCoach(db, id)), ...edits};
+  const {displayName, bio, branchIds, active} = coach;
+  found(await findAccount(db, coach.userId));
+  await requireBranches(db, branchIds, 'branchIds');
+  const groups = await groupsWhere(db, {coachId: id, active: 1});
+  if (groups.some(group => !worksAt(coach, group.branchId))) {
+    throw new Refusal('coach_has_groups');
+  }
+  await db
+    .updateTable('coaches')
+    .set({
+      displayName,
+      bio,
+      branchIds: JSON.stringify(branchIds),
+      active: flag(active),
+    })
+    .where('id', '=', id)
+    .execute();
+  await db
+    .deleteFrom('coachSlots')
+    .where('coachId', '=', id)
+    .where('branchId', 'not in', branchIds)
+    .execute();
+  await declineBookingsThat(
+    scope,
+    booking => booking.coachId === id && !worksAt(coach, booking.branchId),
+  );
+  return coach;
+}
+
+/** For a coach who deletes their account. The groups keep their members for a new coach. */
+export async function retireCoach(
+  scope: Scope,
+  coachId: string,
+): Promise<void> {
+  await scope.db
+    .updateTable('groups')
+    .set({active: 0})
+    .where('coachId', '=', coachId)
+    .execute();
+  await editCoach(scope, coachId, {active: false});
+}
+
+export async function eraseCoach(db: Db, userId: string): Promise<void> {
+  const coach = await findCoach(db, userId, 'userId');
+  if (coach) {
+    await setCoachPhoto(db, coach, null);
+    await db
+      .updateTable('coaches')
+      .set({displayName: '', bio: ''})
+      .where('id', '=', coach.id)
+      .execute();
+  }
+}

@@ -1,0 +1,35 @@
+import type {CleanOf} from '@boxing-club/contract/endpoints';
+import type {User} from '@boxing-club/contract/models';
+import {findBranch} from '../branches/branches';
+import type {Scope} from '../database/store';
+import {flag} from '../database/tables';
+import {Refusal, found} from '../errors/refusal';
+import {groupsOfMember} from '../groups/groups';
+import {freshCaller, userView} from '../users/users';
+
+export async function editProfile(
+  {db, now}: Scope,
+  userId: string,
+  {remindersOn, ...edits}: CleanOf<'PATCH /me', 'body'>,
+): Promise<User> {
+  const before = await freshCaller(db, userId);
+  if (edits.homeBranchId) {
+    found(await findBranch(db, edits.homeBranchId), 'homeBranchId');
+  }
+  if (edits.gender && edits.gender !== 'f') {
+    const groups = await groupsOfMember(db, userId);
+    if (groups.some(group => group.audience === 'women')) {
+      throw new Refusal('in_womens_group');
+    }
+  }
+  const {firstName, lastName, birthDate} = {...before, ...edits};
+  const changes = {
+    ...edits,
+    remindersOn:
+      remindersOn === undefined ? before.remindersOn : flag(remindersOn),
+    consentAt:
+      before.consentAt ?? (firstName && lastName && birthDate ? now : null),
+  };
+  await db.updateTable('users').set(changes).where('id', '=', userId).execute();
+  return userView({...before, ...changes});
+}

@@ -1,0 +1,56 @@
+import {BOOKING_NOTICE} from '@boxing-club/contract/club-rules';
+import {
+  DAY,
+  clubMoment,
+  datesFrom,
+  endOf,
+  overlap,
+  weekdayOf,
+  type Stretch,
+} from '@boxing-club/contract/club-time';
+import {isOpenThroughout} from '@boxing-club/contract/hours';
+import type {Coach} from '@boxing-club/contract/models';
+import {bookingsBetween} from '../bookings/bookings';
+import {findBranch} from '../branches/branches';
+import {slotsOf, worksAt} from '../coaches/coaches';
+import type {Scope} from '../database/store';
+import {found} from '../errors/refusal';
+
+/** What can be booked with this coach at this branch on `days` dates from `first`. */
+export async function freeSlots(
+  {db, now}: Scope,
+  coach: Coach,
+  branchId: string,
+  first: string,
+  days: number,
+): Promise<Stretch[]> {
+  const branch = found(await findBranch(db, branchId), 'branchId');
+  if (!branch.active || !worksAt(coach, branchId)) {
+    return [];
+  }
+  const slots = await slotsOf(db, coach.id);
+  const from = clubMoment(first);
+  const taken = await bookingsBetween(
+    db,
+    'coachId',
+    coach.id,
+    from - DAY,
+    from + (days + 1) * DAY,
+  );
+  return datesFrom(first, days)
+    .flatMap(date => {
+      const weekday = weekdayOf(date);
+      return slots
+        .filter(slot => slot.branchId === branchId && slot.weekday === weekday)
+        .map(({startTime, durationMin}) => ({
+          startsAt: clubMoment(date, startTime),
+          durationMin,
+        }));
+    })
+    .filter(
+      slot =>
+        slot.startsAt - now >= BOOKING_NOTICE &&
+        isOpenThroughout(branch.hours, slot.startsAt, endOf(slot)) &&
+        !taken.some(booking => overlap(booking, slot)),
+    );
+}

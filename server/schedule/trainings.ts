@@ -1,0 +1,52 @@
+import {
+  clubMoment,
+  weekdayOf,
+  type Stretch,
+} from '@boxing-club/contract/club-time';
+import type {Training} from '@boxing-club/contract/views';
+import type {BookingRecord} from '../bookings/bookings';
+import {isoMoment} from '../database/queries';
+import type {GroupRecord} from '../groups/groups';
+
+export const stretchOf = ({startsAt, durationMin}: Training): Stretch => ({
+  startsAt: Date.parse(startsAt),
+  durationMin,
+});
+
+export const SOONEST_FIRST = (one: Training, other: Training): number =>
+  Date.parse(one.startsAt) - Date.parse(other.startsAt);
+
+export const meetsOn = (group: GroupRecord, date: string): boolean =>
+  group.weekdays.includes(weekdayOf(date));
+
+export function groupTraining(group: GroupRecord, date: string): Training {
+  const {id, branchId, branchName, coachName, durationMin, audience} = group;
+  const startsAt = isoMoment(clubMoment(date, group.startTime));
+  return {
+    kind: 'group',
+    id,
+    branchId,
+    branchName,
+    coachName,
+    startsAt,
+    durationMin,
+    audience,
+    status: null,
+  };
+}
+
+export function bookingTraining(booking: BookingRecord): Training {
+  const {id, branchId, branchName, coachName, durationMin, status} = booking;
+  const startsAt = isoMoment(booking.startsAt);
+  return {
+    kind: 'individual',
+    id,
+    branchId,
+    branchName,
+    coachName,
+    startsAt,
+    durationMin,
+    audience: null,
+    status,
+  };
+}

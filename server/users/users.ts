@@ -1,0 +1,133 @@
+import type {Role, User} from '@boxing-club/contract/models';
+import type {Person} from '@boxing-club/contract/views';
+import {newId} from '../database/ids';
+import {isoMoment, isoMomentOrNull, type Query} from '../database/queries';
+import type {Db, Scope} from '../database/store';
+import type {Flag, Tables} from '../database/tables';
+import {Refusal} from '../errors/refusal';
+import {indexPhone} from './phone-search';
+
+export type UserRow = Tables['users'];
+
+/** A user with their roles as they are now. */
+export interface Account extends UserRow {
+  clubAdmin: boolean;
+  staffBranchIds: string[];
+  coachId: string | null;
+}
+
+export interface AccountRow extends UserRow {
+  clubAdmin: Flag | null;
+  branchIds: string | null;
+  coachId: string | null;
+}
+
+export const selectAccounts = (db: Db): Query<'users', AccountRow> =>
+  db
+    .selectFrom('users')
+    .leftJoin('staff', 'staff.userId', 'users.id')
+    .leftJoin('coaches', join =>
+      join
+        .onRef('coaches.userId', '=', 'users.id')
+        .on('coaches.active', '=', 1),
+    )
+    .selectAll('users')
+    .select(['staff.clubAdmin', 'staff.branchIds', 'coaches.id as coachId'])
+    .where('users.deletedAt', 'is', null);
+
+export const accountFrom = (row: AccountRow): Account => ({
+  ...row,
+  clubAdmin: row.clubAdmin === 1,
+  staffBranchIds: JSON.parse(row.branchIds ?? '[]'),
+});
+
+export async function findAccount(
+  db: Db,
+  id: string,
+): Promise<Account | undefined> {
+  const row = await selectAccounts(db)
+    .where('users.id', '=', id)
+    .executeTakeFirst();
+  return row && accountFrom(row);
+}
+
+/** The caller as a write sees them: the account may have gone since the request began. */
+export async function freshCaller(db: Db, id: string): Promise<Account> {
+  const account = await findAccount(db, id);
+  if (!account) {
+    throw new Refusal('signed_out');
+  }
+  return account;
+}
+
+/** The id of the account with this number, which is made if there is none. */
+export async function ensureAccount(
+  {db, now}: Scope,
+  phone: string,
+): Promise<string> {
+  const known = await selectAccounts(db)
+    .where('phone', '=', phone)
+    .executeTakeFirst();
+  if (known) {
+    return known.id;
+  }
+  const id = newId();
+  await db
+    .insertInto('users')
+    .values({
+      id,
+      phone,
+      ...BLANK_PROFILE,
+      remindersOn: 1,
+      noticesReadAt: 0,
+      createdAt: now,
+    })
+    .execute();
+  await indexPhone(db, id, phone);
+  return id;
+}
+
+export const BLANK_PROFILE = {
+  firstName: '',
+  lastName: '',
+  birthDate: null,
+  gender: 'unspecified',
+  homeBranchId: null,
+} as const;
+
+export function rolesOf(account: Account): Role[] {
+  const held: Record<Role, boolean> = {
+    member: true,
+    coach: account.coachId !== null,
+    branch_admin: account.staffBranchIds.length > 0,
+    club_admin: account.clubAdmin,
+  };
+  return (Object.keys(held) as Role[]).filter(role => held[role]);
+}
+
+export const userView = (account: Account): User => ({
+  ...account,
+  roles: rolesOf(account),
+  remindersOn: account.remindersOn === 1,
+  createdAt: isoMoment(account.createdAt),
+  consentAt: isoMomentOrNull(account.consentAt),
+});
+
+export const NAME_COLUMNS = [
+  'users.firstName',
+  'users.lastName',
+  'users.deletedAt',
+] as const;
+export const PERSON_COLUMNS = [...NAME_COLUMNS, 'users.phone'] as const;
+
+export type Named = Pick<UserRow, 'firstName' | 'lastName' | 'deletedAt'>;
+export type Contact = Named & {phone: string};
+
+export const memberNameOf = (user: Named): string =>
+  user.deletedAt === null ? `${user.firstName} ${user.lastName}`.trim() : '';
+
+export const personView = (userId: string, user: Contact): Person => ({
+  userId,
+  memberName: memberNameOf(user),
+  phone: user.deletedAt === null ? user.phone : '',
+});
