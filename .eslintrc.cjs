@@ -1,4 +1,17 @@
+const FLOORS = require('./server/floors.cjs');
+
 const TESTS = ['**/*.test.*', '**/testing/**', 'e2e/**'];
+
+const inServer = name => `./server/${name}`;
+const floorZones = FLOORS.flatMap((floor, depth) =>
+  floor.map(name => ({
+    target: inServer(name),
+    from: ['testing', ...FLOORS.slice(0, depth + 1).flat()]
+      .filter(other => other !== name)
+      .map(inServer),
+    message: 'Import only from a lower floor of server/floors.cjs.',
+  })),
+);
 
 module.exports = {
   root: true,
@@ -27,6 +40,18 @@ module.exports = {
       rules: {
         '@typescript-eslint/no-explicit-any': 'error',
         '@typescript-eslint/explicit-module-boundary-types': 'error',
+      },
+    },
+    {
+      files: ['server/**/*.ts'],
+      excludedFiles: TESTS,
+      plugins: ['import'],
+      settings: {'import/resolver': {node: {extensions: ['.ts']}}},
+      rules: {
+        'import/no-restricted-paths': [
+          'error',
+          {basePath: __dirname, zones: floorZones},
+        ],
       },
     },
     {files: TESTS, env: {jest: true, node: true}},
