@@ -8,7 +8,7 @@ import {
 import {lazyPart} from './src/components/lazyPart';
 import {SignInScreen} from './src/screens/sign-in/SignInScreen';
 import {watchConnection} from './src/services/connectionWatch';
-import {resumeSession, useSession} from './src/store/session';
+import {resumeSignIn, useSignIn} from './src/store/signIn';
 import {restoreLanguage} from './src/text/language';
 
 const AccountNavigator = lazyPart(() =>
@@ -16,12 +16,12 @@ const AccountNavigator = lazyPart(() =>
 );
 
 export function App(): ReactNode {
-  const {token, queries} = useSession();
+  const {token, queries} = useSignIn();
   const [ready, setReady] = useState(false);
   const dark = useColorScheme() === 'dark';
 
   useEffect(() => {
-    void Promise.allSettled([restoreLanguage(), resumeSession()]).then(() =>
+    void Promise.allSettled([restoreLanguage(), resumeSignIn()]).then(() =>
       setReady(true),
     );
     return watchConnection();

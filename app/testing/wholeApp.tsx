@@ -6,13 +6,13 @@ import {AppState} from 'react-native';
 import {App} from '../App';
 import {saveToken} from '../src/device/tokenVault';
 import {setOffline} from '../src/store/connection';
-import {endSession, useSession} from '../src/store/session';
+import {endSignIn, useSignIn} from '../src/store/signIn';
 import {phone, resetPhone} from './native/phone';
 import {NOW, usualAnswers} from './records';
 import {server} from './standIn';
 
 /** Lets this much time pass, with all that it sets off. */
-export async function pass(milliseconds = 0) {
+export async function advanceClock(milliseconds = 0) {
   await act(() => jest.advanceTimersByTimeAsync(milliseconds));
   for (let turn = 0; turn < 6; turn++) {
     await act(() => jest.advanceTimersByTimeAsync(1));
@@ -21,7 +21,7 @@ export async function pass(milliseconds = 0) {
 
 export async function launch() {
   render(<App />);
-  await pass();
+  await advanceClock();
 }
 
 export async function launchSignedIn() {
@@ -31,9 +31,9 @@ export async function launchSignedIn() {
 
 /** Kills the app and starts it again: only what was stored is left. */
 export async function relaunch() {
-  await pass(2000);
+  await advanceClock(2000);
   await screen.unmountAsync();
-  useSession.setState({token: null});
+  useSignIn.setState({token: null});
   await launch();
 }
 
@@ -41,12 +41,12 @@ export const button = name => screen.getByRole('button', {name});
 
 export async function tap(name, role = 'button') {
   fireEvent.press(screen.getByRole(role, {name}));
-  await pass();
+  await advanceClock();
 }
 
 export async function type(label, text) {
   fireEvent.changeText(screen.getByLabelText(label), text);
-  await pass();
+  await advanceClock();
 }
 
 export async function moveApp(state) {
@@ -54,7 +54,7 @@ export async function moveApp(state) {
     ([event]) => event === 'change',
   );
   await act(async () => listeners.forEach(([, listener]) => listener(state)));
-  await pass();
+  await advanceClock();
 }
 
 export async function openScanner() {
@@ -65,7 +65,7 @@ export async function openScanner() {
 
 export async function scan(text) {
   await act(async () => phone.camera.scan(text));
-  await pass();
+  await advanceClock();
 }
 
 export async function everythingStored() {
@@ -78,7 +78,7 @@ beforeEach(async () => {
   jest.useFakeTimers({now: NOW});
   jest.clearAllMocks();
   server.reset(usualAnswers());
-  await endSession();
+  await endSignIn();
   await resetPhone();
   focusManager.setFocused(true);
   setOffline(false);

@@ -49,13 +49,13 @@ export const weekdayOf = (date: string): Weekday =>
 export const datesFrom = (first: string, count: number): string[] =>
   Array.from({length: count}, (_, index) => shiftDate(first, index));
 
-export interface Stretch {
+export interface TimeSpan {
   startsAt: number;
   durationMin: number;
 }
 
-export const endOf = ({startsAt, durationMin}: Stretch): number =>
+export const endOf = ({startsAt, durationMin}: TimeSpan): number =>
   startsAt + durationMin * MINUTE;
 
-export const overlap = (one: Stretch, other: Stretch): boolean =>
+export const overlap = (one: TimeSpan, other: TimeSpan): boolean =>
   one.startsAt < endOf(other) && other.startsAt < endOf(one);

@@ -44,10 +44,10 @@ import {
   CoachTraining,
   DeskOrder,
   DoorRefusalRow,
-  DoorVisit,
+  DoorCheckIn,
   FoundMember,
   GroupDetail,
-  Person,
+  UserContact,
   PrintableCode,
   StaffMember,
   Training,
@@ -157,7 +157,7 @@ export const ENDPOINTS = {
   /** Today's, newest first. */
   'GET /branches/:id/door': {
     reply: z.object({
-      visits: z.array(DoorVisit),
+      visits: z.array(DoorCheckIn),
       refusals: z.array(DoorRefusalRow),
     }),
   },
@@ -199,7 +199,7 @@ export const ENDPOINTS = {
   },
   'POST /groups/:id/join': {reply: GroupDetail},
   'POST /groups/:id/leave': {reply: GroupDetail},
-  'GET /groups/:id/members': {reply: z.array(Person)},
+  'GET /groups/:id/members': {reply: z.array(UserContact)},
   'DELETE /groups/:id/members/:userId': {reply: Nothing},
 
   /** A club admin also gets the inactive ones. */
@@ -288,7 +288,7 @@ export type SentOf<E extends Endpoint, Part extends 'query' | 'body'> = z.input<
 >;
 
 /** A query or body as the server's handler gets it. */
-export type CleanOf<
+export type ParsedOf<
   E extends Endpoint,
   Part extends 'query' | 'body',
 > = z.output<SchemaOf<E, Part>>;

@@ -72,18 +72,18 @@ export const GroupDetail = Group.extend({
 export type GroupDetail = z.infer<typeof GroupDetail>;
 
 /** A member as staff see them. Both texts are empty for a deleted account. */
-export const Person = z.object({
+export const UserContact = z.object({
   userId: z.string(),
   memberName: z.string(),
   phone: z.string(),
 });
-export type Person = z.infer<typeof Person>;
+export type UserContact = z.infer<typeof UserContact>;
 
-export const DeskOrder = Order.extend(Person.shape);
+export const DeskOrder = Order.extend(UserContact.shape);
 export type DeskOrder = z.infer<typeof DeskOrder>;
 
 /** Passes and waiting cash orders are those at the branch; a coach gets none. */
-export const FoundMember = Person.extend({
+export const FoundMember = UserContact.extend({
   passes: z.array(Pass),
   orders: z.array(DeskOrder),
 });
@@ -106,10 +106,10 @@ export const NoPassDetail = z.enum([
 ]);
 export type NoPassDetail = z.infer<typeof NoPassDetail>;
 
-export const DoorVisit = CheckIn.extend(Person.shape);
-export type DoorVisit = z.infer<typeof DoorVisit>;
+export const DoorCheckIn = CheckIn.extend(UserContact.shape);
+export type DoorCheckIn = z.infer<typeof DoorCheckIn>;
 
-export const DoorRefusalRow = Person.extend({
+export const DoorRefusalRow = UserContact.extend({
   id: z.string(),
   at: momentText,
   reason: DoorReason,
@@ -134,13 +134,13 @@ export const CoachTraining = Training.extend({
 });
 export type CoachTraining = z.infer<typeof CoachTraining>;
 
-export const Attendee = Person.omit({phone: true}).extend({
+export const Attendee = UserContact.omit({phone: true}).extend({
   checkedInAt: momentText.nullable(),
   absent: z.boolean(),
 });
 export type Attendee = z.infer<typeof Attendee>;
 
-export const StaffMember = Person.extend({
+export const StaffMember = UserContact.extend({
   roles: z.array(Role),
   staffBranchIds: z.array(z.string()),
   coachId: z.string().nullable(),

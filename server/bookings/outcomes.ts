@@ -5,7 +5,7 @@ import {
   cancellationIsFree,
 } from '@boxing-club/contract/club-rules';
 import {MINUTE, endOf} from '@boxing-club/contract/club-time';
-import {visitsOf} from '../check-ins/check-ins';
+import {checkInsOf} from '../check-ins/check-ins';
 import type {Db, Scope} from '../database/store';
 import {Refusal} from '../errors/refusal';
 import {notify} from '../notices/notices';
@@ -45,7 +45,7 @@ export async function memberCame(
   db: Db,
   booking: BookingRecord,
 ): Promise<boolean> {
-  const visits = await visitsOf(
+  const visits = await checkInsOf(
     db,
     booking.userId,
     booking.startsAt - COVER_LEAD,

@@ -5,32 +5,33 @@ import {isoMoment, type Query} from '../database/queries';
 import type {Db} from '../database/store';
 import type {Tables} from '../database/tables';
 import {found} from '../errors/refusal';
-import {PERSON_COLUMNS, type Contact} from '../users/users';
+import {CONTACT_COLUMNS, type ContactRow} from '../users/users';
 
-export type VisitRow = Tables['checkIns'];
-export type NamedVisit = VisitRow & Pick<CheckIn, 'branchName' | 'passTitle'>;
+export type CheckInRow = Tables['checkIns'];
+export type NamedCheckIn = CheckInRow &
+  Pick<CheckIn, 'branchName' | 'passTitle'>;
 
 const PAGE_SIZE = 30;
 
 /** An undone check-in keeps its row, and counts for nothing. */
-const selectVisits = (db: Db) =>
+const selectCheckIns = (db: Db) =>
   db.selectFrom('checkIns').selectAll('checkIns').where('undoneAt', 'is', null);
 
-export const selectNamedVisits = (db: Db): Query<'checkIns', NamedVisit> =>
-  selectVisits(db)
+export const selectNamedCheckIns = (db: Db): Query<'checkIns', NamedCheckIn> =>
+  selectCheckIns(db)
     .innerJoin('branches', 'branches.id', 'checkIns.branchId')
     .innerJoin('passes', 'passes.id', 'checkIns.passId')
     .select(['branches.name as branchName', 'passes.title as passTitle'])
     .orderBy('at', 'desc');
 
-export const visitView = (visit: NamedVisit): CheckIn => ({
+export const checkInView = (visit: NamedCheckIn): CheckIn => ({
   ...visit,
   at: isoMoment(visit.at),
 });
 
-const visitRows = compiledOnce(
+const checkInRows = compiledOnce(
   (db, {userId, from, until}: {userId: string; from: number; until: number}) =>
-    selectVisits(db)
+    selectCheckIns(db)
       .where('userId', '=', userId)
       .where('at', '>=', from)
       .where('at', '<', until)
@@ -38,21 +39,21 @@ const visitRows = compiledOnce(
 );
 
 /** At any branch, oldest first. */
-export const visitsOf = (
+export const checkInsOf = (
   db: Db,
   userId: string,
   from: number,
   until: number = Number.MAX_SAFE_INTEGER,
-): Promise<VisitRow[]> => visitRows(db, {userId, from, until});
+): Promise<CheckInRow[]> => checkInRows(db, {userId, from, until});
 
-export const visitsOfAttempt = compiledOnce(
+export const checkInsOfAttempt = compiledOnce(
   (db, {userId, attemptId}: {userId: string; attemptId: string}) =>
-    selectVisits(db)
+    selectCheckIns(db)
       .where('userId', '=', userId)
       .where('attemptId', '=', attemptId),
 );
 
-export const saveVisit = compiledOnce((db, visit: VisitRow) =>
+export const saveCheckIn = compiledOnce((db, visit: CheckInRow) =>
   db.insertInto('checkIns').values(visit),
 );
 
@@ -62,7 +63,7 @@ export async function historyPage(
   userId: string,
   cursor?: string,
 ): Promise<ReplyOf<'GET /me/checkins'>> {
-  let query = selectNamedVisits(db)
+  let query = selectNamedCheckIns(db)
     .where('checkIns.userId', '=', userId)
     .orderBy('checkIns.id', 'desc');
   if (cursor) {
@@ -77,20 +78,20 @@ export async function historyPage(
       .where(eb => eb('at', '<', at).or('checkIns.id', '<', cursor));
   }
   const visits = await query.limit(PAGE_SIZE + 1).execute();
-  const items = visits.slice(0, PAGE_SIZE).map(visitView);
+  const items = visits.slice(0, PAGE_SIZE).map(checkInView);
   return {
     items,
     next: visits.length > PAGE_SIZE ? (items.at(-1)?.id ?? null) : null,
   };
 }
 
-export const selectDoorVisits = (
+export const selectDoorCheckIns = (
   db: Db,
   branchId: string,
   from: number,
-): Query<'checkIns', NamedVisit & Contact> =>
-  selectNamedVisits(db)
+): Query<'checkIns', NamedCheckIn & ContactRow> =>
+  selectNamedCheckIns(db)
     .innerJoin('users', 'users.id', 'checkIns.userId')
-    .select(PERSON_COLUMNS)
+    .select(CONTACT_COLUMNS)
     .where('checkIns.branchId', '=', branchId)
     .where('at', '>=', from);

@@ -5,7 +5,7 @@ import {existsSync, writeFileSync} from 'node:fs';
 import {afterAll, expect, onTestFinished, test, vi} from 'vitest';
 import {about, clientOf} from '../testing/client';
 import {runCommand, startCommand} from '../testing/command';
-import {personOf} from '../testing/people';
+import {testUserOf} from '../testing/users';
 import {startClub} from '../testing/running-club';
 import {newStorage} from '../testing/storage';
 import {expectOutcome} from '../testing/test-club';
@@ -34,7 +34,7 @@ async function signIn(role: string) {
     body: {phone, code: code!},
   });
   expect([isNew, user.roles.at(-1)]).toEqual([false, role]);
-  return personOf(() => demo.url, token, user);
+  return testUserOf(() => demo.url, token, user);
 }
 
 async function scanAtHome() {

@@ -1,7 +1,11 @@
 import {clubDate, clubMoment} from '@boxing-club/contract/club-time';
 import type {Admission, Training} from '@boxing-club/contract/views';
 import {bookingById, setBookingStatus} from '../bookings/bookings';
-import {saveVisit, visitView, type VisitRow} from '../check-ins/check-ins';
+import {
+  saveCheckIn,
+  checkInView,
+  type CheckInRow,
+} from '../check-ins/check-ins';
 import {newId} from '../database/ids';
 import type {Db, Scope} from '../database/store';
 import {groupById, groupsOfMember, type GroupRecord} from '../groups/groups';
@@ -44,7 +48,7 @@ async function nearestGroup(
 
 async function trainingOf(
   db: Db,
-  {bookingId, groupId, at}: VisitRow,
+  {bookingId, groupId, at}: CheckInRow,
 ): Promise<Training | null> {
   if (bookingId) {
     return bookingTraining(await bookingById(db, bookingId));
@@ -58,12 +62,12 @@ async function trainingOf(
 export async function admissionOf(
   {db, now}: Scope,
   member: Named,
-  visit: VisitRow,
+  visit: CheckInRow,
   paidFrom?: PassRecord,
 ): Promise<Admission> {
   const pass = paidFrom ?? (await passById(db, visit.passId));
   return {
-    checkIn: visitView({
+    checkIn: checkInView({
       ...visit,
       branchName: pass.branchName,
       passTitle: pass.title,
@@ -82,7 +86,7 @@ export async function admit(
   const {db, now} = scope;
   const {member, branchId, attemptId = null, proof} = arrival;
   const group = await nearestGroup(scope, arrival);
-  const visit: VisitRow = {
+  const visit: CheckInRow = {
     id: newId(),
     userId: member.id,
     branchId,
@@ -97,7 +101,7 @@ export async function admit(
     undoneAt: null,
     undoneBy: null,
   };
-  await saveVisit(db, visit);
+  await saveCheckIn(db, visit);
   if (booking) {
     // The booking took its session when it was requested.
     await setBookingStatus(db, booking.id, 'done');

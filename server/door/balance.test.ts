@@ -11,13 +11,13 @@ import {about, openTestClub} from '../testing/test-club';
 const club = await openTestClub();
 afterAll(club.close);
 
-const gymIndex = fc.nat(1);
+const branchIndex = fc.nat(1);
 const act = fc.oneof(
   {
     weight: 2,
     arbitrary: fc.record({
       act: fc.constant('buy'),
-      gymIndex,
+      branchIndex,
       sessions: fc.integer({min: 1, max: 3}),
       validDays: fc.integer({min: 1, max: 4}),
     }),
@@ -26,14 +26,14 @@ const act = fc.oneof(
     weight: 5,
     arbitrary: fc.record({
       act: fc.constantFrom('scan', 'scan', 'desk', 'retry'),
-      gymIndex,
+      branchIndex,
     }),
   },
   {
     weight: 2,
     arbitrary: fc.record({
       act: fc.constant('book'),
-      gymIndex,
+      branchIndex,
       hoursOn: fc.constantFrom(3, 4, 24),
     }),
   },
@@ -41,7 +41,7 @@ const act = fc.oneof(
     weight: 3,
     arbitrary: fc.record({
       act: fc.constantFrom('undo', 'undo', 'accept', 'decline', 'cancel'),
-      gymIndex: fc.constant(0),
+      branchIndex: fc.constant(0),
       back: fc.nat(1),
     }),
   },
@@ -49,7 +49,7 @@ const act = fc.oneof(
     weight: 4,
     arbitrary: fc.record({
       act: fc.constant('wait'),
-      gymIndex,
+      branchIndex,
       minutes: fc.constantFrom(10, 179, 180, 200, 1440),
       sweep: fc.boolean(),
     }),
@@ -57,7 +57,7 @@ const act = fc.oneof(
 );
 
 test('sessions bought always equal those left plus those spent', async () => {
-  const gyms = [await club.branch(), await club.branch()];
+  const branches = [await club.branch(), await club.branch()];
   const times = Array.from(
     {length: 14},
     (_, index) => `${String(index + 7).padStart(2, '0')}:00`,
@@ -68,8 +68,8 @@ test('sessions bought always equal those left plus those spent', async () => {
     await club.newWeek(5);
     const member = await club.member();
     const coaches = [
-      await club.coach(gyms[0]!, {times}),
-      await club.coach(gyms[1]!, {times}),
+      await club.coach(branches[0]!, {times}),
+      await club.coach(branches[1]!, {times}),
     ];
     const visits: any[] = [];
     const bookings: any[] = [];
@@ -78,7 +78,10 @@ test('sessions bought always equal those left plus those spent', async () => {
     let attempts = 0;
 
     async function perform(step): Promise<any> {
-      const [gym, coach] = [gyms[step.gymIndex]!, coaches[step.gymIndex]!];
+      const [branch, coach] = [
+        branches[step.branchIndex]!,
+        coaches[step.branchIndex]!,
+      ];
       const [visit, booking] = [
         visits.at(-1 - step.back),
         bookings.at(-1 - step.back),
@@ -86,23 +89,23 @@ test('sessions bought always equal those left plus those spent', async () => {
       switch (step.act) {
         case 'buy':
           bought += step.sessions;
-          return void (await club.sell(member, gym, step));
+          return void (await club.sell(member, branch, step));
         case 'wait':
-          club.pass(step.minutes * MINUTE);
+          club.advanceClock(step.minutes * MINUTE);
           return step.sweep ? club.sweep() : undefined;
         case 'scan':
         case 'retry':
-          return member.scan(gym, {
+          return member.scan(branch, {
             attemptId: `${step.act === 'scan' ? ++attempts : attempts}`,
           });
         case 'desk':
-          return gym.admin.attempt('POST /checkins/manual', {
-            body: {userId: member.id, branchId: gym.id},
+          return branch.admin.attempt('POST /checkins/manual', {
+            body: {userId: member.id, branchId: branch.id},
           });
         case 'undo':
           return (
             visit &&
-            gyms
+            branches
               .find(({id}) => id === visit.branchId)!
               .admin.attempt('POST /checkins/:id/undo', about(visit))
           );
@@ -111,7 +114,7 @@ test('sessions bought always equal those left plus those spent', async () => {
             (Math.floor(club.now() / HOUR) + step.hoursOn) * HOUR,
           ).toISOString();
           return member.attempt('POST /bookings', {
-            body: {coachId: coach.coachId, branchId: gym.id, startsAt},
+            body: {coachId: coach.coachId, branchId: branch.id, startsAt},
           });
         }
         default: {

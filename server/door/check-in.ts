@@ -5,7 +5,7 @@ import type {Admission} from '@boxing-club/contract/views';
 import {bookingsAround, withinCover} from '../bookings/bookings';
 import {isOverdue, settleBookings} from '../bookings/outcomes';
 import {findBranch, type BranchRecord} from '../branches/branches';
-import {visitsOf, visitsOfAttempt} from '../check-ins/check-ins';
+import {checkInsOf, checkInsOfAttempt} from '../check-ins/check-ins';
 import type {Db, Scope} from '../database/store';
 import {clubSecret} from '../door-codes/door-codes';
 import {Refusal} from '../errors/refusal';
@@ -58,7 +58,7 @@ export async function checkIn(
   const {db, now} = scope;
   const {member, branchId, attemptId} = arrival;
   const [earlier] = attemptId
-    ? await visitsOfAttempt(db, {userId: member.id, attemptId})
+    ? await checkInsOfAttempt(db, {userId: member.id, attemptId})
     : [];
   if (earlier) {
     return admissionOf(scope, member, earlier);
@@ -68,12 +68,12 @@ export async function checkIn(
     return new Refusal('code_invalid');
   }
 
-  const visits = await visitsOf(db, member.id, now - REPEAT_WINDOW);
+  const visits = await checkInsOf(db, member.id, now - REPEAT_WINDOW);
   const verdict = climbLadder({
     now,
     branch,
     source: await sourceOf(db, branch, arrival),
-    lastVisit: visits.findLast(visit => visit.branchId === branchId),
+    lastCheckIn: visits.findLast(visit => visit.branchId === branchId),
     tickets: await ticketsOf(scope, member.id),
   });
   if (!('reason' in verdict)) {

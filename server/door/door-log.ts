@@ -2,15 +2,15 @@
 import {DAY, clubDate, clubMoment} from '@boxing-club/contract/club-time';
 import type {ReplyOf} from '@boxing-club/contract/endpoints';
 import type {DoorRefusal} from '@boxing-club/contract/refusals';
-import {selectDoorVisits, visitView} from '../check-ins/check-ins';
+import {selectDoorCheckIns, checkInView} from '../check-ins/check-ins';
 import {newId} from '../database/ids';
 import {everyBranchId, isoMoment} from '../database/queries';
 import type {Scope} from '../database/store';
-import {PERSON_COLUMNS, personView} from '../users/users';
+import {CONTACT_COLUMNS, contactView} from '../users/users';
 import type {Arrival} from './admission';
 
 const REFUSALS_KEPT = 90 * DAY;
-const MOST_VISITS = 1000;
+const MOST_CHECK_INS = 1000;
 const MOST_REFUSALS = 200;
 
 export async function recordRefusal(
@@ -31,15 +31,15 @@ export async function doorToday(
   branchId: string,
 ): Promise<ReplyOf<'GET /branches/:id/door'>> {
   const midnight = clubMoment(clubDate(now));
-  const visits = await selectDoorVisits(db, branchId, midnight)
+  const visits = await selectDoorCheckIns(db, branchId, midnight)
     .orderBy('checkIns.id', 'desc')
-    .limit(MOST_VISITS)
+    .limit(MOST_CHECK_INS)
     .execute();
   const refusals = await db
     .selectFrom('doorRefusals')
     .innerJoin('users', 'users.id', 'doorRefusals.userId')
     .selectAll('doorRefusals')
-    .select(PERSON_COLUMNS)
+    .select(CONTACT_COLUMNS)
     .where('branchId', '=', branchId)
     .where('at', '>=', midnight)
     .orderBy('at', 'desc')
@@ -48,12 +48,12 @@ export async function doorToday(
     .execute();
   return {
     visits: visits.map(row => ({
-      ...visitView(row),
-      ...personView(row.userId, row),
+      ...checkInView(row),
+      ...contactView(row.userId, row),
     })),
     refusals: refusals.map(row => ({
       ...row,
-      ...personView(row.userId, row),
+      ...contactView(row.userId, row),
       at: isoMoment(row.at),
     })),
   };

@@ -7,7 +7,7 @@ import {found} from '../errors/refusal';
 import {orderView, waitingOrdersOf} from '../orders/orders';
 import {passView, passesOf} from '../passes/passes';
 import {admissionOf, type Arrival} from './admission';
-import type {Denial} from './ladder';
+import type {LadderRefusal} from './ladder';
 
 type NoPassFacts = Pick<
   Extract<DoorRefusal, {reason: 'no_valid_pass'}>,
@@ -41,22 +41,22 @@ export async function explain(
   scope: Scope,
   arrival: Arrival,
   branch: BranchRecord,
-  denial: Denial,
+  refused: LadderRefusal,
 ): Promise<DoorRefusal> {
-  const {reason} = denial;
+  const {reason} = refused;
   switch (reason) {
     case 'code_invalid':
       return {reason};
     case 'already_checked_in':
       return {
         reason,
-        ...(await admissionOf(scope, arrival.member, denial.visit)),
+        ...(await admissionOf(scope, arrival.member, refused.visit)),
       };
     case 'wrong_branch':
       return {
         reason,
         branch,
-        passBranch: found(await findBranch(scope.db, denial.pass.branchId)),
+        passBranch: found(await findBranch(scope.db, refused.pass.branchId)),
       };
     case 'no_valid_pass':
       return {reason, branch, ...(await whyNoPass(scope, arrival))};

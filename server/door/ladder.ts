@@ -3,7 +3,7 @@ import {doorAdmits} from '@boxing-club/contract/hours';
 import type {CheckIn} from '@boxing-club/contract/models';
 import type {BookingRecord} from '../bookings/bookings';
 import type {BranchRecord} from '../branches/branches';
-import type {VisitRow} from '../check-ins/check-ins';
+import type {CheckInRow} from '../check-ins/check-ins';
 import {FIRST_TO_END, type PassRecord} from '../passes/passes';
 
 /** Something that admits the member now: a live pass, or a booking and the pass that paid for it. */
@@ -18,14 +18,14 @@ export interface DoorFacts {
   /** Null if the secret is neither the branch's nor the club's. */
   source: CheckIn['source'] | null;
   /** The member's latest check-in at this branch. */
-  lastVisit: VisitRow | undefined;
+  lastCheckIn: CheckInRow | undefined;
   /** At any branch, in the order in which they are used. */
   tickets: Ticket[];
 }
 
-export type Denial =
+export type LadderRefusal =
   | {reason: 'code_invalid'}
-  | {reason: 'already_checked_in'; visit: VisitRow}
+  | {reason: 'already_checked_in'; visit: CheckInRow}
   | {reason: 'wrong_branch'; pass: PassRecord}
   | {reason: 'no_valid_pass'}
   | {reason: 'branch_closed'};
@@ -43,17 +43,17 @@ export function climbLadder({
   now,
   branch,
   source,
-  lastVisit,
+  lastCheckIn,
   tickets,
-}: DoorFacts): Denial | Entry {
+}: DoorFacts): LadderRefusal | Entry {
   const here = tickets.find(({pass}) => pass.branchId === branch.id);
   const [firstToEnd] = tickets.map(({pass}) => pass).sort(FIRST_TO_END);
 
   if (!source) {
     return {reason: 'code_invalid'};
   }
-  if (lastVisit && now - lastVisit.at < REPEAT_WINDOW) {
-    return {reason: 'already_checked_in', visit: lastVisit};
+  if (lastCheckIn && now - lastCheckIn.at < REPEAT_WINDOW) {
+    return {reason: 'already_checked_in', visit: lastCheckIn};
   }
   if (!here && firstToEnd) {
     return {reason: 'wrong_branch', pass: firstToEnd};

@@ -5,13 +5,13 @@ import {
   withinCover,
 } from '../bookings/bookings';
 import {memberCame} from '../bookings/outcomes';
-import type {VisitRow} from '../check-ins/check-ins';
+import type {CheckInRow} from '../check-ins/check-ins';
 import type {Db, Scope} from '../database/store';
 import {Refusal, found} from '../errors/refusal';
 import {returnSession} from '../passes/passes';
 
 /** Other bookings that were `done` only because of this visit wait for one again. */
-async function reopenBookings(db: Db, visit: VisitRow): Promise<void> {
+async function reopenBookings(db: Db, visit: CheckInRow): Promise<void> {
   for (const booking of await bookingsAround(db, visit.userId, visit.at)) {
     if (
       booking.status === 'done' &&

@@ -1,4 +1,4 @@
-import type {CleanOf} from '@boxing-club/contract/endpoints';
+import type {ParsedOf} from '@boxing-club/contract/endpoints';
 import {findBranch} from '../branches/branches';
 import {findCoach, requireWorksAt} from '../coaches/coaches';
 import {newId} from '../database/ids';
@@ -8,7 +8,7 @@ import {Refusal, found} from '../errors/refusal';
 import {groupById} from './groups';
 import {atGroupLimit, seatedIn} from './seats';
 
-type GroupInput = CleanOf<'POST /groups', 'body'>;
+type GroupInput = ParsedOf<'POST /groups', 'body'>;
 
 async function checkedRow(
   db: Db,
@@ -54,7 +54,7 @@ export async function createGroup(db: Db, input: GroupInput): Promise<string> {
 export async function editGroup(
   db: Db,
   id: string,
-  edits: CleanOf<'PATCH /groups/:id', 'body'>,
+  edits: ParsedOf<'PATCH /groups/:id', 'body'>,
 ): Promise<void> {
   const before = await groupById(db, id);
   const row = await checkedRow(db, {...before, ...edits});

@@ -9,7 +9,7 @@ import {livePassesOf} from '../passes/passes';
 import {
   freshCaller,
   memberNameOf,
-  type Account,
+  type UserRecord,
   type UserRow,
 } from '../users/users';
 import {groupById, groupView, groupsOfMember, stillMeets} from './groups';
@@ -20,7 +20,7 @@ export const atGroupLimit = async (db: Db, userId: string): Promise<boolean> =>
 async function whyNot(
   {db, now}: Scope,
   group: Group,
-  member: Account,
+  member: UserRecord,
 ): Promise<JoinRefusal | null> {
   if (group.audience === 'women' && member.gender !== 'f') {
     return 'women_only';
@@ -42,7 +42,7 @@ async function whyNot(
 export async function groupDetail(
   scope: Scope,
   groupId: string,
-  member: Account,
+  member: UserRecord,
 ): Promise<GroupDetail> {
   const group = await groupView(
     scope.db,

@@ -15,7 +15,7 @@ const club = await openTestClub({
     app.get('/states-nothing', async () => ({leak: true})),
 });
 // Payments are asked about only as time passes.
-const ticking = setInterval(() => club.pass(SECOND), 200);
+const ticking = setInterval(() => club.advanceClock(SECOND), 200);
 afterAll(club.close);
 afterAll(() => clearInterval(ticking));
 
@@ -73,7 +73,7 @@ test.each(API_CALLS)(
       expect({
         member: await outcomeFor(await scene.nextMember()),
         otherCoach: await outcomeFor(elsewhere.coach),
-        otherAdmin: await outcomeFor(elsewhere.gym.admin),
+        otherAdmin: await outcomeFor(elsewhere.branch.admin),
       }).toEqual({
         member: 'forbidden',
         otherCoach: OTHER_COACH_GETS[call] ?? 'forbidden',
@@ -83,7 +83,7 @@ test.each(API_CALLS)(
     const answer = await expectOutcome(by.attempt(call, sent), 'ok');
     if (!call.includes('/codes/')) {
       expect(JSON.stringify(answer)).not.toMatch(
-        new RegExp(`qrSecret|memberIds|${scene.gym.secret}`),
+        new RegExp(`qrSecret|memberIds|${scene.branch.secret}`),
       );
     }
   },
@@ -106,18 +106,21 @@ test.each(API_CALLS.filter(call => call.includes(':id')))(
 );
 
 test("a poster is its branch's admins' alone, and the club-wide code a club admin's", async () => {
-  const poster = `/codes/${scene.gym.id}/poster`;
+  const poster = `/codes/${scene.branch.id}/poster`;
   await expectOutcome(club.stranger.fetch(poster), 'signed_out');
   for (const person of [
     await scene.nextMember(),
     scene.coach,
     elsewhere.coach,
-    elsewhere.gym.admin,
+    elsewhere.branch.admin,
   ]) {
     await expectOutcome(person.fetch(poster), 'forbidden');
   }
-  await expectOutcome(scene.gym.admin.fetch('/codes/club'), 'forbidden');
-  await expectOutcome(scene.gym.admin.fetch('/codes/club/poster'), 'forbidden');
+  await expectOutcome(scene.branch.admin.fetch('/codes/club'), 'forbidden');
+  await expectOutcome(
+    scene.branch.admin.fetch('/codes/club/poster'),
+    'forbidden',
+  );
 });
 
 test('a route that states no access is refused, even to a club admin', async () => {
@@ -131,22 +134,22 @@ test('the right to call is tested before the input', async () => {
 });
 
 test('a club admin confirms no cash, and a branch admin closes no gym', async () => {
-  const {gym, owner, product} = scene;
+  const {branch, owner, product} = scene;
   const order = await club.order(await scene.nextMember(), product);
   await expectOutcome(
     owner.attempt('POST /orders/:id/confirm', about(order)),
     'forbidden',
   );
   await expectOutcome(
-    gym.admin.attempt('PATCH /branches/:id', {
-      ...about(gym),
+    branch.admin.attempt('PATCH /branches/:id', {
+      ...about(branch),
       body: {active: false},
     }),
     'forbidden',
   );
   await expectOutcome(
-    gym.admin.attempt('PATCH /branches/:id', {
-      ...about(gym),
+    branch.admin.attempt('PATCH /branches/:id', {
+      ...about(branch),
       body: {active: true},
     }),
     'ok',

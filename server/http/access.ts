@@ -4,20 +4,23 @@ import {findBranch} from '../branches/branches';
 import type {Scope} from '../database/store';
 import {found} from '../errors/refusal';
 import {coachTrainingsOn} from '../schedule/coach-day';
-import type {Account} from '../users/users';
+import type {UserRecord} from '../users/users';
 
-interface Ask {
+interface AccessRequest {
   scope: Scope;
   params: Record<string, string>;
   /** Not validated yet. */
   body: unknown;
 }
 
-export type Rule = (caller: Account, ask: Ask) => boolean | Promise<boolean>;
+export type Rule = (
+  caller: UserRecord,
+  ask: AccessRequest,
+) => boolean | Promise<boolean>;
 export type Access = 'anyone' | 'signed-in' | Rule;
 
 /** Finds in a request the id that a rule compares with the caller's. */
-type Locator = (ask: Ask) => unknown;
+type Locator = (ask: AccessRequest) => unknown;
 
 export const pathId: Locator = ({params}) => params.id;
 
@@ -65,17 +68,17 @@ export const coachNamed =
     caller.coachId !== null && caller.coachId === (await locate(ask));
 
 /** The branch's own admin; being a club admin is not enough. */
-export const deskOf =
+export const ownAdminOf =
   (locate: Locator): Rule =>
   async (caller, ask) =>
     caller.staffBranchIds.length > 0 &&
     caller.staffBranchIds.includes((await locate(ask)) as string);
 
-export const administers = (caller: Account, branchId: string): boolean =>
+export const administers = (caller: UserRecord, branchId: string): boolean =>
   caller.clubAdmin || caller.staffBranchIds.includes(branchId);
 
 /** The branch's own admin, or a club admin. */
-export const adminOf =
+export const ownOrClubAdminOf =
   (locate: Locator): Rule =>
   async (caller, ask) =>
     (caller.clubAdmin || caller.staffBranchIds.length > 0) &&
@@ -83,7 +86,7 @@ export const adminOf =
 
 /** An admin of the branch, or a coach with a session there today. */
 export const doorStaffOf = (locate: Locator): Rule =>
-  either(adminOf(locate), async ({coachId}, ask) => {
+  either(ownOrClubAdminOf(locate), async ({coachId}, ask) => {
     if (coachId === null) {
       return false;
     }
@@ -94,5 +97,5 @@ export const doorStaffOf = (locate: Locator): Rule =>
   });
 
 /** For a handler behind `anyCoach`. */
-export const coachIdOf = (caller: Account): string =>
+export const coachIdOf = (caller: UserRecord): string =>
   found(caller.coachId ?? undefined);

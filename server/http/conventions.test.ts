@@ -94,17 +94,20 @@ test.each([
 );
 
 test('values are taken as typed, and a PATCH changes only what it names', async () => {
-  const gym = await club.branch({
+  const branch = await club.branch({
     name: `O'Neil <b>"Зал"`,
     lat: '43,24',
     hours: everyDay('7:00', '22.30'),
   });
-  expect(gym).toMatchObject({
+  expect(branch).toMatchObject({
     name: `O'Neil <b>"Зал"`,
     lat: 43.24,
     hours: {3: {open: '07:00', close: '22:30'}},
   });
-  const product = await club.product(gym, {priceKzt: '24 000', sessions: null});
+  const product = await club.product(branch, {
+    priceKzt: '24 000',
+    sessions: null,
+  });
   expect(product.priceKzt).toBe(24_000);
   expect(
     await owner.call('PATCH /products/:id', {...about(product), body: {}}),

@@ -4,8 +4,8 @@ import rateLimit from '@fastify/rate-limit';
 import type {FastifyInstance, FastifyRequest} from 'fastify';
 import type {Club} from '../club';
 import {Refusal} from '../errors/refusal';
-import {accountOfToken} from '../sign-in/tokens';
-import type {Account} from '../users/users';
+import {userOfToken} from '../sign-in/tokens';
+import type {UserRecord} from '../users/users';
 import type {Access} from './access';
 
 declare module 'fastify' {
@@ -13,7 +13,7 @@ declare module 'fastify' {
     access?: Access;
   }
   interface FastifyRequest {
-    caller: Account | null;
+    caller: UserRecord | null;
   }
 }
 
@@ -23,7 +23,7 @@ const CALLS_PER_MINUTE = 1200;
 export const bearerToken = (request: FastifyRequest): string =>
   /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '';
 
-export function callerOf(request: FastifyRequest): Account {
+export function callerOf(request: FastifyRequest): UserRecord {
   if (!request.caller) {
     throw new Refusal('signed_out');
   }
@@ -66,7 +66,7 @@ export async function guardRoutes(
       throw new Refusal('forbidden');
     }
     if (access !== 'anyone') {
-      request.caller = await accountOfToken(club.store, bearerToken(request));
+      request.caller = await userOfToken(club.store, bearerToken(request));
       await limitCalls(request);
     }
   });

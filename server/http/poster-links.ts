@@ -7,7 +7,7 @@ import type {Club} from '../club';
 import {postedCode, type PostedCode} from '../door-codes/door-codes';
 import {Refusal} from '../errors/refusal';
 import {sameSecret} from '../secrets';
-import {findAccount} from '../users/users';
+import {findUser} from '../users/users';
 import {administers} from './access';
 
 const LINK_LIFE = 10 * MINUTE;
@@ -35,7 +35,7 @@ export async function codeOfLink(
 ): Promise<PostedCode> {
   const {db, now} = store.read();
   const link = LinkQuery.safeParse(query).data;
-  const account = link && (await findAccount(db, link.by));
+  const account = link && (await findUser(db, link.by));
   if (link && account && administers(account, target) && now < link.until) {
     const code = await postedCode(db, target);
     if (

@@ -1,7 +1,7 @@
 import {
   DEMO_ENDPOINTS,
   ENDPOINTS,
-  type CleanOf,
+  type ParsedOf,
   type Endpoint,
   type EndpointShape,
   type ParamsOf,
@@ -10,16 +10,16 @@ import {
 import {RefusalBody} from '@boxing-club/contract/refusals';
 import type {FastifyInstance, FastifyRequest, FastifySchema} from 'fastify';
 import type {Club} from '../club';
-import type {Account} from '../users/users';
+import type {UserRecord} from '../users/users';
 import type {Access} from './access';
 import {callerOf} from './guard';
 
 export interface Call<E extends Endpoint> {
   /** Reading it on a route that is open to anyone is refused. */
-  readonly caller: Account;
+  readonly caller: UserRecord;
   params: ParamsOf<E>;
-  query: CleanOf<E, 'query'>;
-  body: CleanOf<E, 'body'>;
+  query: ParsedOf<E, 'query'>;
+  body: ParsedOf<E, 'body'>;
   request: FastifyRequest;
 }
 

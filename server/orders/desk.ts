@@ -1,10 +1,10 @@
 import type {DeskOrder} from '@boxing-club/contract/views';
 import type {Query} from '../database/queries';
 import type {Db, Scope} from '../database/store';
-import {PERSON_COLUMNS, personView, type Contact} from '../users/users';
+import {CONTACT_COLUMNS, contactView, type ContactRow} from '../users/users';
 import {orderView, selectOrders, type OrderRecord} from './orders';
 
-type DeskOrderRecord = OrderRecord & Contact;
+type DeskOrderRecord = OrderRecord & ContactRow;
 
 /** An older order is found by its desk code or the member's number. */
 const MOST_LISTED = 100;
@@ -12,14 +12,14 @@ const MOST_LISTED = 100;
 export const selectDeskOrders = (db: Db): Query<'orders', DeskOrderRecord> =>
   selectOrders(db)
     .innerJoin('users', 'users.id', 'orders.userId')
-    .select(PERSON_COLUMNS);
+    .select(CONTACT_COLUMNS);
 
 export const deskOrderView = (
   order: DeskOrderRecord,
   now: number,
 ): DeskOrder => ({
   ...orderView(order, now),
-  ...personView(order.userId, order),
+  ...contactView(order.userId, order),
 });
 
 /** Of any status, so that the desk can tell a member that their order has expired. */

@@ -6,7 +6,7 @@ import type {Scope} from '../database/store';
 import {flag} from '../database/tables';
 import {Refusal, found} from '../errors/refusal';
 import type {KeyedHash} from '../secrets';
-import {findAccount} from '../users/users';
+import {findUser} from '../users/users';
 import {
   cancelOrders,
   isWaiting,
@@ -56,7 +56,7 @@ export async function takePayment(
     return;
   }
   const {db, now} = scope;
-  const member = await findAccount(db, order.userId);
+  const member = await findUser(db, order.userId);
   const isTrial = order.kind === 'trial';
   const givesPass =
     member && (!isTrial || (await claimTrial(db, keyed, member.phone)));

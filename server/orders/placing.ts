@@ -2,7 +2,7 @@ import {
   CASH_ORDER_LIFE,
   MOBILE_ORDER_LIFE,
 } from '@boxing-club/contract/club-rules';
-import type {CleanOf} from '@boxing-club/contract/endpoints';
+import type {ParsedOf} from '@boxing-club/contract/endpoints';
 import type {Product} from '@boxing-club/contract/models';
 import {randomInt} from 'node:crypto';
 import {findBranch} from '../branches/branches';
@@ -26,7 +26,7 @@ import {
 } from './orders';
 import {trialIsUsed} from './trials';
 
-export type Wish = CleanOf<'POST /orders', 'body'> & {userId: string};
+export type OrderRequest = ParsedOf<'POST /orders', 'body'> & {userId: string};
 
 interface Offer {
   product: Product;
@@ -38,11 +38,11 @@ interface Offer {
 async function offerFor(
   scope: Scope,
   keyed: KeyedHash,
-  wish: Wish,
+  wanted: OrderRequest,
 ): Promise<Offer> {
   const {db} = scope;
-  const member = await freshCaller(db, wish.userId);
-  const product = found(await findProduct(db, wish.productId), 'productId');
+  const member = await freshCaller(db, wanted.userId);
+  const product = found(await findProduct(db, wanted.productId), 'productId');
   if (
     product.kind === 'trial' &&
     (await trialIsUsed(db, keyed, member.phone))
@@ -59,7 +59,7 @@ async function offerFor(
   return {
     product,
     waiting,
-    pending: waiting.find(order => samePurchase(order, wish)),
+    pending: waiting.find(order => samePurchase(order, wanted)),
   };
 }
 
@@ -79,7 +79,7 @@ async function freeDeskCode(
 async function saveOrder(
   scope: Scope,
   id: string,
-  {userId, method}: Wish,
+  {userId, method}: OrderRequest,
   offer: Offer,
 ): Promise<void> {
   const {db, now} = scope;
@@ -126,14 +126,14 @@ async function saveOrder(
 export async function placeCashOrder(
   scope: Scope,
   keyed: KeyedHash,
-  wish: Wish,
+  wanted: OrderRequest,
 ): Promise<OrderRecord> {
-  const offer = await offerFor(scope, keyed, wish);
+  const offer = await offerFor(scope, keyed, wanted);
   if (offer.pending) {
     return offer.pending;
   }
   const id = newId();
-  await saveOrder(scope, id, wish, offer);
+  await saveOrder(scope, id, wanted, offer);
   return orderById(scope.db, id);
 }
 
@@ -143,11 +143,11 @@ export async function placeCashOrder(
  */
 export async function placeMobileOrder(
   club: Club,
-  wish: Wish,
+  wanted: OrderRequest,
 ): Promise<OrderRecord> {
   const {store, keyed} = club;
   const before = store.read();
-  const {product, pending} = await offerFor(before, keyed, wish);
+  const {product, pending} = await offerFor(before, keyed, wanted);
   if (pending && hasLiveLink(pending, before.now)) {
     return pending;
   }
@@ -160,11 +160,11 @@ export async function placeMobileOrder(
   const id = newId();
   const link = await issueLink(club, id, product.priceKzt);
   return store.write(async scope => {
-    const offer = await offerFor(scope, keyed, wish);
+    const offer = await offerFor(scope, keyed, wanted);
     if (offer.pending && hasLiveLink(offer.pending, scope.now)) {
       return offer.pending;
     }
-    await saveOrder(scope, id, wish, {...offer, product});
+    await saveOrder(scope, id, wanted, {...offer, product});
     await saveLink(scope.db, link);
     return orderById(scope.db, id);
   });

@@ -1,4 +1,4 @@
-import type {CleanOf} from '@boxing-club/contract/endpoints';
+import type {ParsedOf} from '@boxing-club/contract/endpoints';
 import type {Product} from '@boxing-club/contract/models';
 import {findBranch} from '../branches/branches';
 import {newId} from '../database/ids';
@@ -43,7 +43,7 @@ export async function productsAt(db: Db, branchId: string): Promise<Product[]> {
 
 export async function createProduct(
   db: Db,
-  input: CleanOf<'POST /products', 'body'>,
+  input: ParsedOf<'POST /products', 'body'>,
 ): Promise<Product> {
   found(await findBranch(db, input.branchId), 'branchId');
   const product = {active: true, ...input, id: newId()};
@@ -55,7 +55,7 @@ export async function createProduct(
 export async function editProduct(
   db: Db,
   id: string,
-  edits: CleanOf<'PATCH /products/:id', 'body'>,
+  edits: ParsedOf<'PATCH /products/:id', 'body'>,
 ): Promise<Product> {
   const product = {...found(await findProduct(db, id)), ...edits};
   await db

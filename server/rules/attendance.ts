@@ -1,52 +1,52 @@
 import {clubDate, endOf} from '@boxing-club/contract/club-time';
-import type {CleanOf, ReplyOf} from '@boxing-club/contract/endpoints';
+import type {ParsedOf, ReplyOf} from '@boxing-club/contract/endpoints';
 import type {TrainingKey} from '@boxing-club/contract/inputs';
 import {COVER_LEAD} from '../bookings/bookings';
-import {selectDoorVisits} from '../check-ins/check-ins';
+import {selectDoorCheckIns} from '../check-ins/check-ins';
 import {isoMomentOrNull} from '../database/queries';
 import type {Db, Scope} from '../database/store';
 import {found} from '../errors/refusal';
 import {seatedIn} from '../groups/seats';
-import {coachTrainingsOn, type CoachSession} from '../schedule/coach-day';
+import {coachTrainingsOn, type CoachDayEntry} from '../schedule/coach-day';
 import {GROUP_REACH} from '../schedule/group-arrival';
-import {stretchOf} from '../schedule/trainings';
-import {memberNameOf, type Account, type Named} from '../users/users';
+import {timeSpanOf} from '../schedule/trainings';
+import {memberNameOf, type UserRecord, type Named} from '../users/users';
 
 type Attendance = ReplyOf<'GET /coach/attendance'>;
-export type Teacher = Pick<Account, 'id'> & {coachId: string};
+export type CoachUser = Pick<UserRecord, 'id'> & {coachId: string};
 
 async function expectedAt(
   db: Db,
-  {training, booking}: CoachSession,
+  {training, booking}: CoachDayEntry,
 ): Promise<Array<Named & {userId: string}>> {
   if (booking) {
     return [booking];
   }
   const members = await seatedIn(db, training.id);
   return members
-    .filter(member => member.joinedAt < endOf(stretchOf(training)))
+    .filter(member => member.joinedAt < endOf(timeSpanOf(training)))
     .map(member => ({...member, userId: member.id}));
 }
 
 /** Those expected, then whoever else came for the group or was let in for it by the coach. */
 export async function attendanceOf(
   db: Db,
-  teacher: Teacher,
-  session: CoachSession,
+  coach: CoachUser,
+  session: CoachDayEntry,
 ): Promise<Attendance> {
   const {training, booking} = session;
   const {kind, id, branchId} = training;
-  const stretch = stretchOf(training);
+  const span = timeSpanOf(training);
   const expected = await expectedAt(db, session);
-  const visits = await selectDoorVisits(
+  const visits = await selectDoorCheckIns(
     db,
     branchId,
-    stretch.startsAt - (booking ? COVER_LEAD : GROUP_REACH),
+    span.startsAt - (booking ? COVER_LEAD : GROUP_REACH),
   )
     .where(
       'at',
       '<=',
-      Math.max(endOf(stretch), booking ? 0 : stretch.startsAt + GROUP_REACH),
+      Math.max(endOf(span), booking ? 0 : span.startsAt + GROUP_REACH),
     )
     .where(eb =>
       eb.or([
@@ -55,7 +55,7 @@ export async function attendanceOf(
           ? []
           : [
               eb('groupId', '=', id),
-              eb.and({byUserId: teacher.id, groupId: null, bookingId: null}),
+              eb.and({byUserId: coach.id, groupId: null, bookingId: null}),
             ]),
       ]),
     )
@@ -63,9 +63,7 @@ export async function attendanceOf(
   const absences = await db
     .selectFrom('absences')
     .select('userId')
-    .where(eb =>
-      eb.and({kind, trainingId: id, date: clubDate(stretch.startsAt)}),
-    )
+    .where(eb => eb.and({kind, trainingId: id, date: clubDate(span.startsAt)}))
     .execute();
 
   const people = new Map(
@@ -95,22 +93,22 @@ export async function attendanceOf(
 /** Another coach's session is not found. */
 export async function attendanceByKey(
   scope: Scope,
-  teacher: Teacher,
+  coach: CoachUser,
   {kind, id, date}: TrainingKey,
 ): Promise<Attendance> {
-  const sessions = await coachTrainingsOn(scope, teacher.coachId, date);
+  const sessions = await coachTrainingsOn(scope, coach.coachId, date);
   const session = sessions.find(
     ({training}) => training.kind === kind && training.id === id,
   );
-  return attendanceOf(scope.db, teacher, found(session));
+  return attendanceOf(scope.db, coach, found(session));
 }
 
 export async function markAbsence(
   scope: Scope,
-  teacher: Teacher,
-  {userId, absent, ...key}: CleanOf<'PUT /coach/absence', 'body'>,
+  coach: CoachUser,
+  {userId, absent, ...key}: ParsedOf<'PUT /coach/absence', 'body'>,
 ): Promise<void> {
-  const {attendees} = await attendanceByKey(scope, teacher, key);
+  const {attendees} = await attendanceByKey(scope, coach, key);
   found(
     attendees.find(attendee => attendee.userId === userId),
     'userId',

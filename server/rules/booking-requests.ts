@@ -1,6 +1,6 @@
 import {BOOKING_NOTICE} from '@boxing-club/contract/club-rules';
 import {DAY, clubDate} from '@boxing-club/contract/club-time';
-import type {CleanOf} from '@boxing-club/contract/endpoints';
+import type {ParsedOf} from '@boxing-club/contract/endpoints';
 import {bookingById, type BookingRecord} from '../bookings/bookings';
 import {tellOf} from '../bookings/outcomes';
 import {findCoach} from '../coaches/coaches';
@@ -16,11 +16,11 @@ const FARTHEST = 4000 * DAY;
 export async function requestBooking(
   scope: Scope,
   userId: string,
-  {coachId, branchId, ...wish}: CleanOf<'POST /bookings', 'body'>,
+  {coachId, branchId, ...wanted}: ParsedOf<'POST /bookings', 'body'>,
 ): Promise<BookingRecord> {
   const {db, now} = scope;
   const coach = found(await findCoach(db, coachId), 'coachId');
-  const startsAt = Date.parse(wish.startsAt);
+  const startsAt = Date.parse(wanted.startsAt);
   if (startsAt - now < BOOKING_NOTICE) {
     throw new Refusal('too_soon');
   }

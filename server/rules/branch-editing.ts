@@ -1,5 +1,5 @@
 import {endOf} from '@boxing-club/contract/club-time';
-import type {CleanOf} from '@boxing-club/contract/endpoints';
+import type {ParsedOf} from '@boxing-club/contract/endpoints';
 import {isOpenThroughout} from '@boxing-club/contract/hours';
 import type {Branch} from '@boxing-club/contract/models';
 import {declineBookingsThat} from '../bookings/outcomes';
@@ -19,7 +19,7 @@ const rowOf = (branch: BranchRecord): Tables['branches'] => ({
 
 export async function createBranch(
   db: Db,
-  input: CleanOf<'POST /branches', 'body'>,
+  input: ParsedOf<'POST /branches', 'body'>,
 ): Promise<Branch> {
   const branch = {
     active: true,
@@ -34,7 +34,7 @@ export async function createBranch(
 export async function editBranch(
   scope: Scope,
   id: string,
-  edits: CleanOf<'PATCH /branches/:id', 'body'>,
+  edits: ParsedOf<'PATCH /branches/:id', 'body'>,
 ): Promise<Branch> {
   const {db} = scope;
   const branch = {...found(await findBranch(db, id)), ...edits};

@@ -1,4 +1,4 @@
-import type {CleanOf} from '@boxing-club/contract/endpoints';
+import type {ParsedOf} from '@boxing-club/contract/endpoints';
 import type {Coach} from '@boxing-club/contract/models';
 import {declineBookingsThat} from '../bookings/outcomes';
 import {requireBranches} from '../branches/branches';
@@ -9,7 +9,7 @@ import {flag} from '../database/tables';
 import {Refusal, found} from '../errors/refusal';
 import {groupsWhere} from '../groups/groups';
 import {setCoachPhoto} from '../photos/photos';
-import {ensureAccount, findAccount} from '../users/users';
+import {ensureUser, findUser} from '../users/users';
 
 export async function createCoach(
   scope: Scope,
@@ -19,11 +19,11 @@ export async function createCoach(
     bio,
     branchIds,
     active = true,
-  }: CleanOf<'POST /coaches', 'body'>,
+  }: ParsedOf<'POST /coaches', 'body'>,
 ): Promise<Coach> {
   const {db} = scope;
   await requireBranches(db, branchIds, 'branchIds');
-  const userId = await ensureAccount(scope, phone);
+  const userId = await ensureUser(scope, phone);
   if (await findCoach(db, userId, 'userId')) {
     throw new Refusal('coach_exists');
   }
@@ -45,12 +45,12 @@ export async function createCoach(
 export async function editCoach(
   scope: Scope,
   id: string,
-  edits: CleanOf<'PATCH /coaches/:id', 'body'>,
+  edits: ParsedOf<'PATCH /coaches/:id', 'body'>,
 ): Promise<Coach> {
   const {db} = scope;
   const coach = {...found(await findCoach(db, id)), ...edits};
   const {displayName, bio, branchIds, active} = coach;
-  found(await findAccount(db, coach.userId));
+  found(await findUser(db, coach.userId));
   await requireBranches(db, branchIds, 'branchIds');
   const groups = await groupsWhere(db, {coachId: id, active: 1});
   if (groups.some(group => !worksAt(coach, group.branchId))) {

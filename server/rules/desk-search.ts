@@ -1,25 +1,28 @@
 import {spacedPhone} from '@boxing-club/contract/typed-input';
-import type {FoundMember, Person} from '@boxing-club/contract/views';
+import type {FoundMember, UserContact} from '@boxing-club/contract/views';
 import type {Scope} from '../database/store';
 import {deskOrderView, selectDeskOrders} from '../orders/desk';
 import {isWaiting} from '../orders/orders';
 import {NEWEST_FIRST, passView, selectPasses} from '../passes/passes';
 import {userIdsByPhonePart} from '../users/phone-search';
-import {PERSON_COLUMNS, personView} from '../users/users';
+import {CONTACT_COLUMNS, contactView} from '../users/users';
 
-async function findPeople({db}: Scope, digits: string): Promise<Person[]> {
+async function findContacts(
+  {db}: Scope,
+  digits: string,
+): Promise<UserContact[]> {
   const ids = await userIdsByPhonePart(db, digits);
   if (ids.length === 0) {
     return [];
   }
   const users = await db
     .selectFrom('users')
-    .select(['id', ...PERSON_COLUMNS])
+    .select(['id', ...CONTACT_COLUMNS])
     .where('id', 'in', ids)
     .execute();
   return users
     .sort((one, other) => ids.indexOf(one.id) - ids.indexOf(other.id))
-    .map(user => personView(user.id, user));
+    .map(user => contactView(user.id, user));
 }
 
 /** A coach has to tell people apart, not to phone them: the last four digits do. */
@@ -27,7 +30,7 @@ export async function findForCoach(
   scope: Scope,
   digits: string,
 ): Promise<FoundMember[]> {
-  const people = await findPeople(scope, digits);
+  const people = await findContacts(scope, digits);
   return people.map(person => ({
     ...person,
     phone: spacedPhone(person.phone).replace(/\d{3}/g, '•••'),
@@ -42,7 +45,7 @@ export async function findForDesk(
   digits: string,
 ): Promise<FoundMember[]> {
   const {db, now} = scope;
-  const people = await findPeople(scope, digits);
+  const people = await findContacts(scope, digits);
   if (people.length === 0) {
     return [];
   }

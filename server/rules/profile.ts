@@ -1,4 +1,4 @@
-import type {CleanOf} from '@boxing-club/contract/endpoints';
+import type {ParsedOf} from '@boxing-club/contract/endpoints';
 import type {User} from '@boxing-club/contract/models';
 import {findBranch} from '../branches/branches';
 import type {Scope} from '../database/store';
@@ -10,7 +10,7 @@ import {freshCaller, userView} from '../users/users';
 export async function editProfile(
   {db, now}: Scope,
   userId: string,
-  {remindersOn, ...edits}: CleanOf<'PATCH /me', 'body'>,
+  {remindersOn, ...edits}: ParsedOf<'PATCH /me', 'body'>,
 ): Promise<User> {
   const before = await freshCaller(db, userId);
   if (edits.homeBranchId) {

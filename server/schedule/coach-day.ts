@@ -10,7 +10,7 @@ import {
   meetsOn,
 } from './trainings';
 
-export interface CoachSession {
+export interface CoachDayEntry {
   training: Training;
   /** Null for a group. */
   booking: BookingRecord | null;
@@ -20,7 +20,7 @@ export async function coachTrainingsOn(
   {db}: Scope,
   coachId: string,
   date: string,
-): Promise<CoachSession[]> {
+): Promise<CoachDayEntry[]> {
   const from = clubMoment(date);
   const bookings = await bookingsBetween(
     db,

@@ -6,7 +6,7 @@ import {
   endOf,
   overlap,
   weekdayOf,
-  type Stretch,
+  type TimeSpan,
 } from '@boxing-club/contract/club-time';
 import {isOpenThroughout} from '@boxing-club/contract/hours';
 import type {Coach} from '@boxing-club/contract/models';
@@ -23,7 +23,7 @@ export async function freeSlots(
   branchId: string,
   first: string,
   days: number,
-): Promise<Stretch[]> {
+): Promise<TimeSpan[]> {
   const branch = found(await findBranch(db, branchId), 'branchId');
   if (!branch.active || !worksAt(coach, branchId)) {
     return [];

@@ -10,7 +10,7 @@ import {
 import type {ReplyOf} from '@boxing-club/contract/endpoints';
 import type {Training} from '@boxing-club/contract/views';
 import {bookingsBetween} from '../bookings/bookings';
-import {visitsOf} from '../check-ins/check-ins';
+import {checkInsOf} from '../check-ins/check-ins';
 import type {Db, Scope} from '../database/store';
 import {groupsOfMember, stillMeets} from '../groups/groups';
 import {
@@ -18,7 +18,7 @@ import {
   bookingTraining,
   groupTraining,
   meetsOn,
-  stretchOf,
+  timeSpanOf,
 } from './trainings';
 
 /** Past the last slot that the app offers. */
@@ -46,7 +46,7 @@ async function trainingsOf(
       dates
         .filter(date => meetsOn(group, date))
         .map(date => groupTraining(group, date))
-        .filter(training => endOf(stretchOf(training)) > group.joinedAt),
+        .filter(training => endOf(timeSpanOf(training)) > group.joinedAt),
     )
     .concat(bookings.map(bookingTraining))
     .sort(SOONEST_FIRST);
@@ -65,7 +65,7 @@ export async function comingTrainings(
   );
   return trainings.filter(
     training =>
-      endOf(stretchOf(training)) > now &&
+      endOf(timeSpanOf(training)) > now &&
       (training.status === null || OPEN_STATUSES.includes(training.status)),
   );
 }
@@ -80,7 +80,7 @@ export async function monthCalendar(
     date.startsWith(month),
   ).length;
   const from = clubMoment(first);
-  const visits = await visitsOf(db, userId, from, from + days * DAY);
+  const visits = await checkInsOf(db, userId, from, from + days * DAY);
   return {
     trainings: await trainingsOf(db, userId, first, days),
     attendedDates: [...new Set(visits.map(visit => clubDate(visit.at)))],

@@ -1,4 +1,4 @@
-import type {CleanOf} from '@boxing-club/contract/endpoints';
+import type {ParsedOf} from '@boxing-club/contract/endpoints';
 import {findCoach, requireWorksAt} from '../coaches/coaches';
 import {newId} from '../database/ids';
 import type {Db} from '../database/store';
@@ -8,7 +8,7 @@ import {found} from '../errors/refusal';
 export async function replaceSlots(
   db: Db,
   coachId: string,
-  {slots}: CleanOf<'PUT /coaches/:id/slots', 'body'>,
+  {slots}: ParsedOf<'PUT /coaches/:id/slots', 'body'>,
 ): Promise<void> {
   const coach = found(await findCoach(db, coachId));
   slots.forEach(slot => requireWorksAt(coach, slot.branchId));

@@ -1,14 +1,14 @@
 import {
   clubMoment,
   weekdayOf,
-  type Stretch,
+  type TimeSpan,
 } from '@boxing-club/contract/club-time';
 import type {Training} from '@boxing-club/contract/views';
 import type {BookingRecord} from '../bookings/bookings';
 import {isoMoment} from '../database/queries';
 import type {GroupRecord} from '../groups/groups';
 
-export const stretchOf = ({startsAt, durationMin}: Training): Stretch => ({
+export const timeSpanOf = ({startsAt, durationMin}: Training): TimeSpan => ({
   startsAt: Date.parse(startsAt),
   durationMin,
 });

@@ -16,7 +16,7 @@ const CODE_LIFE = 5 * MINUTE;
 const WRONG_CODES_ALLOWED = 5;
 const LOCKOUT = 15 * MINUTE;
 
-type SignIn = Tables['signIns'];
+type CodeState = Tables['signIns'];
 
 const NOTHING_SENT = {
   codeHash: null,
@@ -29,7 +29,7 @@ const NOTHING_SENT = {
 async function unlockedSignIn(
   {db, now}: Scope,
   phoneKey: string,
-): Promise<SignIn> {
+): Promise<CodeState> {
   const signIn = await db
     .selectFrom('signIns')
     .selectAll()
@@ -41,7 +41,7 @@ async function unlockedSignIn(
   return signIn ?? {phoneKey, ...NOTHING_SENT};
 }
 
-async function saveSignIn(db: Db, signIn: SignIn): Promise<void> {
+async function saveSignIn(db: Db, signIn: CodeState): Promise<void> {
   await db
     .insertInto('signIns')
     .values(signIn)

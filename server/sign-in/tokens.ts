@@ -3,13 +3,13 @@ import {compiledOnce} from '../database/compiled';
 import type {Db, Scope, Store} from '../database/store';
 import {Refusal} from '../errors/refusal';
 import {digest, newSecret} from '../secrets';
-import {accountFrom, selectAccounts, type Account} from '../users/users';
+import {userFrom, selectUsers, type UserRecord} from '../users/users';
 
-const SESSION_LIFE = 180 * DAY;
+const SIGN_IN_LIFE = 180 * DAY;
 /** A use is written down this seldom, so that reading does not wait for the disk. */
 const USE_PRECISION = HOUR;
 
-export async function startSession(
+export async function startSignIn(
   {db, now}: Scope,
   userId: string,
 ): Promise<string> {
@@ -21,22 +21,22 @@ export async function startSession(
   return token;
 }
 
-const sessionRows = compiledOnce((db, {tokenHash}: {tokenHash: string}) =>
-  selectAccounts(db)
+const tokenRows = compiledOnce((db, {tokenHash}: {tokenHash: string}) =>
+  selectUsers(db)
     .innerJoin('sessions', 'sessions.userId', 'users.id')
     .select('sessions.lastUsedAt')
     .where('sessions.tokenHash', '=', tokenHash),
 );
 
 /** Roles are read with the session, so a change holds from the next request. */
-export async function accountOfToken(
+export async function userOfToken(
   store: Store,
   token: string,
-): Promise<Account> {
+): Promise<UserRecord> {
   const {db, now} = store.read();
   const tokenHash = digest(token);
-  const [row] = await sessionRows(db, {tokenHash});
-  if (!row || now - row.lastUsedAt >= SESSION_LIFE) {
+  const [row] = await tokenRows(db, {tokenHash});
+  if (!row || now - row.lastUsedAt >= SIGN_IN_LIFE) {
     throw new Refusal('signed_out');
   }
   if (now - row.lastUsedAt >= USE_PRECISION) {
@@ -48,19 +48,19 @@ export async function accountOfToken(
         .execute(),
     );
   }
-  return accountFrom(row);
+  return userFrom(row);
 }
 
-export async function endSession(db: Db, token: string): Promise<void> {
+export async function endSignIn(db: Db, token: string): Promise<void> {
   await db
     .deleteFrom('sessions')
     .where('tokenHash', '=', digest(token))
     .execute();
 }
 
-export async function forgetOldSessions({db, now}: Scope): Promise<void> {
+export async function forgetOldTokens({db, now}: Scope): Promise<void> {
   await db
     .deleteFrom('sessions')
-    .where('lastUsedAt', '<=', now - SESSION_LIFE)
+    .where('lastUsedAt', '<=', now - SIGN_IN_LIFE)
     .execute();
 }

@@ -1,4 +1,4 @@
-import type {CleanOf} from '@boxing-club/contract/endpoints';
+import type {ParsedOf} from '@boxing-club/contract/endpoints';
 import type {StaffMember} from '@boxing-club/contract/views';
 import {requireBranches} from '../branches/branches';
 import {compareNames} from '../database/queries';
@@ -7,17 +7,17 @@ import {flag} from '../database/tables';
 import {OperatorError} from '../errors/operator-error';
 import {Refusal, found} from '../errors/refusal';
 import {
-  accountFrom,
-  ensureAccount,
-  findAccount,
-  personView,
+  userFrom,
+  ensureUser,
+  findUser,
+  contactView,
   rolesOf,
-  selectAccounts,
-  type Account,
+  selectUsers,
+  type UserRecord,
 } from '../users/users';
 
-const staffView = (account: Account): StaffMember => ({
-  ...personView(account.id, account),
+const staffView = (account: UserRecord): StaffMember => ({
+  ...contactView(account.id, account),
   roles: rolesOf(account),
   staffBranchIds: account.staffBranchIds,
   coachId: account.coachId,
@@ -29,7 +29,7 @@ const clubAdmins = (db: Db): Promise<Array<{userId: string}>> =>
 export async function setStaffRoles(
   db: Db,
   userId: string,
-  {clubAdmin, staffBranchIds}: Pick<Account, 'clubAdmin' | 'staffBranchIds'>,
+  {clubAdmin, staffBranchIds}: Pick<UserRecord, 'clubAdmin' | 'staffBranchIds'>,
 ): Promise<void> {
   const admins = await clubAdmins(db);
   if (!clubAdmin && admins.every(admin => admin.userId === userId)) {
@@ -57,22 +57,22 @@ export async function ensureClubAdmin(
       "The club has no admin yet: set ADMIN_PHONE to the owner's number.",
     );
   }
-  const userId = await ensureAccount(scope, phone);
+  const userId = await ensureUser(scope, phone);
   await setStaffRoles(scope.db, userId, {clubAdmin: true, staffBranchIds: []});
 }
 
 export async function appointStaff(
   scope: Scope,
-  {phone, roles, staffBranchIds}: CleanOf<'PUT /staff', 'body'>,
+  {phone, roles, staffBranchIds}: ParsedOf<'PUT /staff', 'body'>,
 ): Promise<StaffMember> {
   const {db} = scope;
   await requireBranches(db, staffBranchIds, 'staffBranchIds');
-  const userId = await ensureAccount(scope, phone);
+  const userId = await ensureUser(scope, phone);
   await setStaffRoles(db, userId, {
     clubAdmin: roles.includes('club_admin'),
     staffBranchIds: roles.includes('branch_admin') ? staffBranchIds : [],
   });
-  return staffView(found(await findAccount(db, userId)));
+  return staffView(found(await findUser(db, userId)));
 }
 
 export async function listStaff(db: Db): Promise<StaffMember[]> {
@@ -80,10 +80,10 @@ export async function listStaff(db: Db): Promise<StaffMember[]> {
     .selectFrom('staff')
     .select('userId')
     .union(db.selectFrom('coaches').select('userId').where('active', '=', 1));
-  const rows = await selectAccounts(db)
+  const rows = await selectUsers(db)
     .where('users.id', 'in', withRoles)
     .execute();
   return rows
-    .map(row => staffView(accountFrom(row)))
+    .map(row => staffView(userFrom(row)))
     .sort((one, other) => compareNames(one.memberName, other.memberName));
 }

@@ -8,7 +8,7 @@ import {expireOrders} from '../orders/orders';
 import {expirePasses} from '../passes/passes';
 import {purgeDeletedAccounts} from '../rules/account-deletion';
 import {forgetOldCodes} from '../sign-in/codes';
-import {forgetOldSessions} from '../sign-in/tokens';
+import {forgetOldTokens} from '../sign-in/tokens';
 
 const SWEEP_EVERY = 5 * SECOND;
 
@@ -19,7 +19,7 @@ const CHORES = [
   purgeDeletedAccounts,
   forgetOldRefusals,
   forgetOldCodes,
-  forgetOldSessions,
+  forgetOldTokens,
 ];
 
 /**

@@ -4,14 +4,14 @@ import {shiftDate} from '@boxing-club/contract/club-time';
 import type {ENDPOINTS} from '@boxing-club/contract/endpoints';
 import sharp from 'sharp';
 import {about, photoForm, type Client, type Sent} from './client';
-import type {Person} from './people';
+import type {TestUser} from './users';
 import type {Scene} from './scene';
 
 export type ApiCall = keyof typeof ENDPOINTS;
 type Prepared<E extends ApiCall> = [by: Client, sent?: Sent<E>];
 type Recipe<E extends ApiCall> = (
   scene: Scene,
-  member: Person,
+  member: TestUser,
 ) => Prepared<E> | Promise<Prepared<E>>;
 
 const smallPhoto = async () =>
@@ -23,7 +23,7 @@ const smallPhoto = async () =>
       .toBuffer(),
   );
 
-async function freeSlot({coach: {coachId, branchId}}: Scene, member: Person) {
+async function freeSlot({coach: {coachId, branchId}}: Scene, member: TestUser) {
   const slots = await member.call('GET /coaches/:id/free-slots', {
     params: {id: coachId},
     query: {branchId},
@@ -31,20 +31,20 @@ async function freeSlot({coach: {coachId, branchId}}: Scene, member: Person) {
   return {coachId, branchId, startsAt: slots.at(-1)!.startsAt};
 }
 
-const booked = async (scene: Scene, member: Person) =>
+const booked = async (scene: Scene, member: TestUser) =>
   about(
     await member.call('POST /bookings', {body: await freeSlot(scene, member)}),
   );
 
-async function seated({group}: Scene, member: Person) {
+async function seated({group}: Scene, member: TestUser) {
   await member.call('POST /groups/:id/join', about(group));
   return about(group);
 }
 
-async function refundDue({club, gym}: Scene, member: Person) {
-  const trial = await club.product(gym, {kind: 'trial'});
+async function refundDue({club, branch}: Scene, member: TestUser) {
+  const trial = await club.product(branch, {kind: 'trial'});
   const late = await club.order(member, trial, 'mobile');
-  await gym.admin.call(
+  await branch.admin.call(
     'POST /orders/:id/confirm',
     about(await club.order(member, trial)),
   );
@@ -58,11 +58,11 @@ const groupKey = ({group, today}: Scene, days = 0) => ({
   id: group.id,
   date: shiftDate(today, days),
 });
-const byMember = (_: Scene, member: Person): [Client] => [member];
+const byMember = (_: Scene, member: TestUser): [Client] => [member];
 const byStranger = ({club}: Scene): [Client] => [club.stranger];
-const byDesk = ({gym}: Scene): [Client, {params: {id: string}}] => [
-  gym.admin,
-  about(gym),
+const byDesk = ({branch}: Scene): [Client, {params: {id: string}}] => [
+  branch.admin,
+  about(branch),
 ];
 
 export const EVERY_CALL: {[E in ApiCall]: Recipe<E>} = {
@@ -97,63 +97,64 @@ export const EVERY_CALL: {[E in ApiCall]: Recipe<E>} = {
   ],
 
   'GET /branches/:id/door': byDesk,
-  'POST /checkins': ({gym}, member) => [
+  'POST /checkins': ({branch}, member) => [
     member,
-    {body: {branchId: gym.id, secret: gym.secret, attemptId: member.id}},
+    {body: {branchId: branch.id, secret: branch.secret, attemptId: member.id}},
   ],
-  'POST /checkins/manual': ({gym}, member) => [
-    gym.admin,
-    {body: {branchId: gym.id, userId: member.id}},
+  'POST /checkins/manual': ({branch}, member) => [
+    branch.admin,
+    {body: {branchId: branch.id, userId: member.id}},
   ],
-  'POST /checkins/:id/undo': async ({gym}, member) => [
-    gym.admin,
-    about((await member.scan(gym)).body.checkIn),
+  'POST /checkins/:id/undo': async ({branch}, member) => [
+    branch.admin,
+    about((await member.scan(branch)).body.checkIn),
   ],
   'GET /codes/:id': byDesk,
   'POST /codes/:id/rotate': ({owner}) => [owner, about({id: 'club'})],
 
   'GET /branches': byMember,
-  'GET /branches/:id': ({gym}, member) => [member, about(gym)],
-  'POST /branches': ({owner, gym: {lat, lng, hours}}) => [
+  'GET /branches/:id': ({branch}, member) => [member, about(branch)],
+  'POST /branches': ({owner, branch: {lat, lng, hours}}) => [
     owner,
     {body: {name: 'Жаңа зал', lat, lng, hours}},
   ],
-  'PATCH /branches/:id': ({gym}) => [
-    gym.admin,
-    {...about(gym), body: {hours: gym.hours}},
+  'PATCH /branches/:id': ({branch}) => [
+    branch.admin,
+    {...about(branch), body: {hours: branch.hours}},
   ],
-  'POST /branches/:id/photos': async ({gym}) => {
-    const [first] = (await gym.admin.call('GET /branches/:id', about(gym)))
-      .photoUrls;
+  'POST /branches/:id/photos': async ({branch}) => {
+    const [first] = (
+      await branch.admin.call('GET /branches/:id', about(branch))
+    ).photoUrls;
     const photoId = first?.split('/').pop() ?? 'none';
-    await gym.admin.call('DELETE /branches/:id/photos/:photoId', {
-      params: {id: gym.id, photoId},
+    await branch.admin.call('DELETE /branches/:id/photos/:photoId', {
+      params: {id: branch.id, photoId},
     });
-    return [gym.admin, {...about(gym), body: await smallPhoto()}];
+    return [branch.admin, {...about(branch), body: await smallPhoto()}];
   },
-  'DELETE /branches/:id/photos/:photoId': async ({gym}) => {
-    const {photoUrls} = await gym.admin.call('POST /branches/:id/photos', {
-      ...about(gym),
+  'DELETE /branches/:id/photos/:photoId': async ({branch}) => {
+    const {photoUrls} = await branch.admin.call('POST /branches/:id/photos', {
+      ...about(branch),
       body: await smallPhoto(),
     });
     return [
-      gym.admin,
-      {params: {id: gym.id, photoId: photoUrls.at(-1)!.split('/').pop()!}},
+      branch.admin,
+      {params: {id: branch.id, photoId: photoUrls.at(-1)!.split('/').pop()!}},
     ];
   },
-  'GET /branches/:id/products': ({gym}, member) => [member, about(gym)],
-  'GET /branches/:id/members': ({gym}, member) => [
-    gym.admin,
-    {...about(gym), query: {phone: member.phone.slice(-7)}},
+  'GET /branches/:id/products': ({branch}, member) => [member, about(branch)],
+  'GET /branches/:id/members': ({branch}, member) => [
+    branch.admin,
+    {...about(branch), query: {phone: member.phone.slice(-7)}},
   ],
   'GET /branches/:id/orders': byDesk,
   'GET /branches/:id/refunds': byDesk,
   'GET /branches/:id/catalog': byDesk,
   'GET /branches/:id/live-passes': byDesk,
 
-  'POST /products': ({gym, product}) => [gym.admin, {body: product}],
-  'PATCH /products/:id': ({gym, product}) => [
-    gym.admin,
+  'POST /products': ({branch, product}) => [branch.admin, {body: product}],
+  'PATCH /products/:id': ({branch, product}) => [
+    branch.admin,
     {...about(product), body: {priceKzt: 25_000}},
   ],
   'POST /orders': ({product}, member) => [
@@ -164,12 +165,12 @@ export const EVERY_CALL: {[E in ApiCall]: Recipe<E>} = {
     member,
     about(await club.order(member, product)),
   ],
-  'POST /orders/:id/confirm': async ({club, gym, product}, member) => [
-    gym.admin,
+  'POST /orders/:id/confirm': async ({club, branch, product}, member) => [
+    branch.admin,
     about(await club.order(member, product)),
   ],
   'POST /orders/:id/refunded': async (scene, member) => [
-    scene.gym.admin,
+    scene.branch.admin,
     await refundDue(scene, member),
   ],
 
@@ -189,9 +190,9 @@ export const EVERY_CALL: {[E in ApiCall]: Recipe<E>} = {
       {body: {...groupKey(scene, 1), userId: member.id, absent: true}},
     ];
   },
-  'POST /coaches': ({owner, gym}, {phone}) => [
+  'POST /coaches': ({owner, branch}, {phone}) => [
     owner,
-    {body: {phone, displayName: 'Асқар', bio: '', branchIds: [gym.id]}},
+    {body: {phone, displayName: 'Асқар', bio: '', branchIds: [branch.id]}},
   ],
   'PATCH /coaches/:id': ({owner, coach}) => [
     owner,
@@ -207,8 +208,8 @@ export const EVERY_CALL: {[E in ApiCall]: Recipe<E>} = {
   },
 
   'GET /groups/:id': ({group}, member) => [member, about(group)],
-  'PATCH /groups/:id': ({gym, group}) => [
-    gym.admin,
+  'PATCH /groups/:id': ({branch, group}) => [
+    branch.admin,
     {...about(group), body: {durationMin: 60}},
   ],
   'POST /groups/:id/join': ({group}, member) => [member, about(group)],
@@ -216,12 +217,12 @@ export const EVERY_CALL: {[E in ApiCall]: Recipe<E>} = {
     member,
     await seated(scene, member),
   ],
-  'GET /groups/:id/members': ({gym, group}) => [gym.admin, about(group)],
+  'GET /groups/:id/members': ({branch, group}) => [branch.admin, about(group)],
   'DELETE /groups/:id/members/:userId': async (scene, member) => [
-    scene.gym.admin,
+    scene.branch.admin,
     {params: {...(await seated(scene, member)).params, userId: member.id}},
   ],
-  'POST /groups': ({gym, group}) => [gym.admin, {body: group}],
+  'POST /groups': ({branch, group}) => [branch.admin, {body: group}],
 
   'POST /bookings': async (scene, member) => [
     member,
@@ -245,9 +246,9 @@ export const EVERY_CALL: {[E in ApiCall]: Recipe<E>} = {
   ],
 
   'GET /staff': ({owner}) => [owner],
-  'PUT /staff': ({owner, gym}, {phone}) => [
+  'PUT /staff': ({owner, branch}, {phone}) => [
     owner,
-    {body: {phone, roles: ['branch_admin'], staffBranchIds: [gym.id]}},
+    {body: {phone, roles: ['branch_admin'], staffBranchIds: [branch.id]}},
   ],
 };
 

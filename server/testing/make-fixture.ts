@@ -17,13 +17,13 @@ try {
     await by.call(call, sent);
   }
   const member = await club.member(
-    {homeBranchId: scene.gym.id},
+    {homeBranchId: scene.branch.id},
     FIXTURE_MEMBER,
   );
-  await member.scan(scene.gym);
-  await club.sell(member, scene.gym, {kind: 'trial', sessions: 1});
-  await member.scan(scene.gym);
-  await club.sell(member, scene.gym);
+  await member.scan(scene.branch);
+  await club.sell(member, scene.branch, {kind: 'trial', sessions: 1});
+  await member.scan(scene.branch);
+  await club.sell(member, scene.branch);
   await member.call('POST /groups/:id/join', about(scene.group));
   await club.server.stop('SIGTERM');
 

@@ -15,7 +15,7 @@ import {newStorage} from './storage';
 export {OWNER_PHONE, everyDay} from './arrange';
 export {about} from './client';
 export {startCommand} from './command';
-export type {Gym, Person, Trainer} from './people';
+export type {TestBranch, TestUser, TestCoach} from './users';
 
 export interface RunningClub extends Arrangements {
   url: string;

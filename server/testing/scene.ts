@@ -1,26 +1,26 @@
 import {clubDate} from '@boxing-club/contract/club-time';
 import type {Group, Product} from '@boxing-club/contract/models';
 import {everyDay, type Arrangements} from './arrange';
-import type {Gym, Person, Trainer} from './people';
+import type {TestBranch, TestUser, TestCoach} from './users';
 
 /** The gym is open round the clock, and the group meets every day. */
 export interface Scene {
   club: Arrangements;
-  owner: Person;
-  gym: Gym;
-  coach: Trainer;
+  owner: TestUser;
+  branch: TestBranch;
+  coach: TestCoach;
   group: Group;
   product: Product;
   today: string;
   /** Someone new each time, with a live pass at the gym. */
-  nextMember(): Promise<Person>;
+  nextMember(): Promise<TestUser>;
 }
 
 export async function setScene(
   club: Arrangements,
   now: number,
 ): Promise<Scene> {
-  const gym = await club.branch({hours: everyDay('00:00', '24:00')});
+  const branch = await club.branch({hours: everyDay('00:00', '24:00')});
   const times = [
     '08:00',
     '09:00',
@@ -31,15 +31,15 @@ export async function setScene(
     '14:00',
     '15:00',
   ];
-  const coach = await club.coach(gym, {times});
+  const coach = await club.coach(branch, {times});
   return {
-    ...{club, gym, coach, today: clubDate(now)},
+    ...{club, branch, coach, today: clubDate(now)},
     owner: await club.owner(),
     group: await club.group(coach, {
       weekdays: [1, 2, 3, 4, 5, 6, 7],
       capacity: 1000,
     }),
-    product: await club.product(gym),
-    nextMember: () => club.holder(gym),
+    product: await club.product(branch),
+    nextMember: () => club.holder(branch),
   };
 }

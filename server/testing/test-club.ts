@@ -25,7 +25,7 @@ export interface TestClub extends Arrangements {
   url: string;
   inside: Club;
   now(): number;
-  pass(milliseconds: number): void;
+  advanceClock(milliseconds: number): void;
   sweep(): Promise<void>;
   close(): Promise<void>;
 }
@@ -69,7 +69,7 @@ export async function openTestClub({
     url,
     inside: server.club,
     now: () => now,
-    pass: milliseconds => (now += milliseconds),
+    advanceClock: milliseconds => (now += milliseconds),
     async sweep() {
       await sweep(server.club);
       await askAboutDueLinks(server.club);

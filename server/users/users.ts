@@ -1,5 +1,5 @@
 import type {Role, User} from '@boxing-club/contract/models';
-import type {Person} from '@boxing-club/contract/views';
+import type {UserContact} from '@boxing-club/contract/views';
 import {newId} from '../database/ids';
 import {isoMoment, isoMomentOrNull, type Query} from '../database/queries';
 import type {Db, Scope} from '../database/store';
@@ -10,19 +10,19 @@ import {indexPhone} from './phone-search';
 export type UserRow = Tables['users'];
 
 /** A user with their roles as they are now. */
-export interface Account extends UserRow {
+export interface UserRecord extends UserRow {
   clubAdmin: boolean;
   staffBranchIds: string[];
   coachId: string | null;
 }
 
-export interface AccountRow extends UserRow {
+export interface UserWithRolesRow extends UserRow {
   clubAdmin: Flag | null;
   branchIds: string | null;
   coachId: string | null;
 }
 
-export const selectAccounts = (db: Db): Query<'users', AccountRow> =>
+export const selectUsers = (db: Db): Query<'users', UserWithRolesRow> =>
   db
     .selectFrom('users')
     .leftJoin('staff', 'staff.userId', 'users.id')
@@ -35,25 +35,25 @@ export const selectAccounts = (db: Db): Query<'users', AccountRow> =>
     .select(['staff.clubAdmin', 'staff.branchIds', 'coaches.id as coachId'])
     .where('users.deletedAt', 'is', null);
 
-export const accountFrom = (row: AccountRow): Account => ({
+export const userFrom = (row: UserWithRolesRow): UserRecord => ({
   ...row,
   clubAdmin: row.clubAdmin === 1,
   staffBranchIds: JSON.parse(row.branchIds ?? '[]'),
 });
 
-export async function findAccount(
+export async function findUser(
   db: Db,
   id: string,
-): Promise<Account | undefined> {
-  const row = await selectAccounts(db)
+): Promise<UserRecord | undefined> {
+  const row = await selectUsers(db)
     .where('users.id', '=', id)
     .executeTakeFirst();
-  return row && accountFrom(row);
+  return row && userFrom(row);
 }
 
 /** The caller as a write sees them: the account may have gone since the request began. */
-export async function freshCaller(db: Db, id: string): Promise<Account> {
-  const account = await findAccount(db, id);
+export async function freshCaller(db: Db, id: string): Promise<UserRecord> {
+  const account = await findUser(db, id);
   if (!account) {
     throw new Refusal('signed_out');
   }
@@ -61,11 +61,11 @@ export async function freshCaller(db: Db, id: string): Promise<Account> {
 }
 
 /** The id of the account with this number, which is made if there is none. */
-export async function ensureAccount(
+export async function ensureUser(
   {db, now}: Scope,
   phone: string,
 ): Promise<string> {
-  const known = await selectAccounts(db)
+  const known = await selectUsers(db)
     .where('phone', '=', phone)
     .executeTakeFirst();
   if (known) {
@@ -95,7 +95,7 @@ export const BLANK_PROFILE = {
   homeBranchId: null,
 } as const;
 
-export function rolesOf(account: Account): Role[] {
+export function rolesOf(account: UserRecord): Role[] {
   const held: Record<Role, boolean> = {
     member: true,
     coach: account.coachId !== null,
@@ -105,7 +105,7 @@ export function rolesOf(account: Account): Role[] {
   return (Object.keys(held) as Role[]).filter(role => held[role]);
 }
 
-export const userView = (account: Account): User => ({
+export const userView = (account: UserRecord): User => ({
   ...account,
   roles: rolesOf(account),
   remindersOn: account.remindersOn === 1,
@@ -118,15 +118,15 @@ export const NAME_COLUMNS = [
   'users.lastName',
   'users.deletedAt',
 ] as const;
-export const PERSON_COLUMNS = [...NAME_COLUMNS, 'users.phone'] as const;
+export const CONTACT_COLUMNS = [...NAME_COLUMNS, 'users.phone'] as const;
 
 export type Named = Pick<UserRow, 'firstName' | 'lastName' | 'deletedAt'>;
-export type Contact = Named & {phone: string};
+export type ContactRow = Named & {phone: string};
 
 export const memberNameOf = (user: Named): string =>
   user.deletedAt === null ? `${user.firstName} ${user.lastName}`.trim() : '';
 
-export const personView = (userId: string, user: Contact): Person => ({
+export const contactView = (userId: string, user: ContactRow): UserContact => ({
   userId,
   memberName: memberNameOf(user),
   phone: user.deletedAt === null ? user.phone : '',

@@ -4,7 +4,7 @@ import type {ReactNode} from 'react';
 import {Pressable, View} from 'react-native';
 import {ClubText, type Tone} from './ClubText';
 import {Glyph} from './Glyph';
-import {WordRoom} from './WordRoom';
+import {WrappingColumn} from './WrappingColumn';
 
 const SURFACE = 'rounded-card border border-edge bg-card p-4';
 
@@ -49,7 +49,7 @@ export function LinkCard({
         ) : (
           lead
         )}
-        <WordRoom>
+        <WrappingColumn>
           <ClubText kind="label">{title}</ClubText>
           {lines.filter(Boolean).map((line, index) => (
             <ClubText key={index} kind="small" tone="muted">
@@ -57,7 +57,7 @@ export function LinkCard({
             </ClubText>
           ))}
           {children}
-        </WordRoom>
+        </WrappingColumn>
       </View>
       <Glyph icon={ArrowRight2} color="muted" size={18} />
     </Pressable>

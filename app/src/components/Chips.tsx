@@ -2,7 +2,7 @@ import TickCircle from 'iconsax-react-native/dist/esm/TickCircle';
 import type {ReactNode} from 'react';
 import {Pressable, ScrollView, View} from 'react-native';
 import {ClubText} from './ClubText';
-import {Complaint} from './Complaint';
+import {ErrorNote} from './ErrorNote';
 import {Glyph} from './Glyph';
 
 export interface ChipOption<Value> {
@@ -72,7 +72,7 @@ export function Chips<Value extends string | number>({
         </ClubText>
       )}
       {inRow ? <ScrollView horizontal>{chips}</ScrollView> : chips}
-      {error ? <Complaint text={error} /> : null}
+      {error ? <ErrorNote text={error} /> : null}
     </View>
   );
 }

@@ -2,7 +2,7 @@ import {useMutation} from '@tanstack/react-query';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ClubText} from './ClubText';
-import {FailureNote} from './Complaint';
+import {FailureNote} from './ErrorNote';
 import {PillButton, type PillButtonProps} from './PillButton';
 import {ServerButton} from './ServerButton';
 import {Sheet} from './Sheet';

@@ -2,7 +2,7 @@ import {useState, type ReactNode, type Ref} from 'react';
 import {TextInput, View, type TextInputProps} from 'react-native';
 import {usePalette} from '../hooks/palette';
 import {ClubText} from './ClubText';
-import {Complaint} from './Complaint';
+import {ErrorNote} from './ErrorNote';
 
 export interface LabelledInputProps extends TextInputProps {
   label: string;
@@ -39,7 +39,7 @@ export function LabelledInput({
         className={`rounded-field border bg-card px-4 py-2 font-regular text-[1rem] text-ink ${rest.multiline ? 'min-h-24 align-top' : 'min-h-12'} ${focused && !error ? 'border-ink' : restingBorder}`}
         {...rest}
       />
-      {error ? <Complaint text={error} /> : null}
+      {error ? <ErrorNote text={error} /> : null}
     </View>
   );
 }

@@ -4,7 +4,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {pickPhoto} from '../device/photoPicker';
 import {AddButton} from './AddButton';
-import {Complaint, FailureNote} from './Complaint';
+import {ErrorNote, FailureNote} from './ErrorNote';
 
 interface Props {
   label: string;
@@ -36,7 +36,7 @@ export function PhotoButton({label, upload}: Props): ReactNode {
         onPress={picking.mutate}
       />
       {picking.data ? (
-        <Complaint text={t(`reason.${picking.data}`)} />
+        <ErrorNote text={t(`reason.${picking.data}`)} />
       ) : (
         <FailureNote error={sending.error ?? picking.error} />
       )}

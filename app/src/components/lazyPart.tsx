@@ -7,7 +7,7 @@ import {
   type ReactNode,
 } from 'react';
 import {useTranslation} from 'react-i18next';
-import {Trouble, Waiting} from './states';
+import {LoadFailed, Waiting} from './states';
 
 export type LazyPart<Props> = FC<Props> & {
   /** Fetches the code ahead of need. It never rejects. */
@@ -48,7 +48,10 @@ export function lazyPart<Props extends object>(
       return <Part {...props} />;
     }
     const state = failed ? (
-      <Trouble hint={t('failure.offline')} onRetry={() => setFailed(false)} />
+      <LoadFailed
+        hint={t('failure.offline')}
+        onRetry={() => setFailed(false)}
+      />
     ) : (
       <Waiting />
     );

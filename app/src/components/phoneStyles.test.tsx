@@ -9,7 +9,7 @@ import {FactRow} from './Card';
 import {ClubText} from './ClubText';
 import {LabelledInput} from './LabelledInput';
 import {PillButton} from './PillButton';
-import {WordRoom} from './WordRoom';
+import {WrappingColumn} from './WrappingColumn';
 
 const OPTIONS = {
   inlineRem: 16,
@@ -56,13 +56,13 @@ test('colours follow the system between light and dark', () => {
 
 test('texts get the bundled fonts and their sizes', () => {
   render(
-    <WordRoom>
+    <WrappingColumn>
       <ClubText kind="title">title</ClubText>
       <ClubText kind="figure">figure</ClubText>
       <ClubText kind="small">small</ClubText>
       <LabelledInput label="Имя" />
       <FactRow label="Зал" value="Медеу" />
-    </WordRoom>,
+    </WrappingColumn>,
   );
   expect(screen.getByText('title')).toHaveStyle({
     fontFamily: 'Onest-SemiBold',

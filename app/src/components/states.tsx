@@ -55,12 +55,12 @@ export function Empty({icon, title, hint, children}: EmptyProps): ReactNode {
   );
 }
 
-interface TroubleProps {
+interface LoadFailedProps {
   hint: string;
   onRetry: () => void;
 }
 
-export function Trouble({hint, onRetry}: TroubleProps): ReactNode {
+export function LoadFailed({hint, onRetry}: LoadFailedProps): ReactNode {
   const {t} = useTranslation();
   return (
     <Empty icon={CloudCross} title={t('failure.notLoaded')} hint={hint}>
@@ -85,7 +85,7 @@ export function Loaded<Data>({read, children}: LoadedProps<Data>): ReactNode {
     return children(read.data);
   }
   return read.error && !read.isFetching ? (
-    <Trouble hint={failureInWords(read.error)} onRetry={read.refetch} />
+    <LoadFailed hint={failureInWords(read.error)} onRetry={read.refetch} />
   ) : (
     <Waiting />
   );

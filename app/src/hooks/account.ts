@@ -3,7 +3,7 @@ import type {User} from '@boxing-club/contract/models';
 import {useMutation, type UseMutationResult} from '@tanstack/react-query';
 import {callClub} from '../services/api';
 import {readKey} from '../store/readCache';
-import {endSession, startSession} from '../store/session';
+import {endSignIn, startSignIn} from '../store/signIn';
 import {useRead, useWrite, type Read, type Write} from './calls';
 
 export const useSendSignInCode = (): Write<'POST /auth/code'> =>
@@ -15,7 +15,7 @@ export const useVerifySignIn = (): UseMutationResult<void, Error, Proof> =>
   useMutation({
     mutationFn: async (body: Proof) => {
       const {token, user} = await callClub('POST /auth/verify', {body});
-      await startSession(token, user);
+      await startSignIn(token, user);
     },
   });
 
@@ -32,14 +32,14 @@ export const useDeleteMe = (): UseMutationResult<void, Error, void> =>
   useMutation({
     mutationFn: async () => {
       await callClub('DELETE /me', {});
-      await endSession();
+      await endSignIn();
     },
   });
 
 /** Works offline too: the device forgets the account whatever the server says. */
 export function signOut(): Promise<void> {
   callClub('POST /auth/sign-out', {}).catch(() => {});
-  return endSession();
+  return endSignIn();
 }
 
 export const isStaff = (user: User): boolean =>

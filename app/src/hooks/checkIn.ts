@@ -2,7 +2,7 @@ import type {SentOf} from '@boxing-club/contract/endpoints';
 import {useQueryClient} from '@tanstack/react-query';
 import {callClub} from '../services/api';
 import {isAdmission, verdictOf, type Verdict} from '../services/door';
-import {showAdmission} from './visits';
+import {showAdmission} from './history';
 
 // Not mutations of the query cache: that would keep the scanned secret.
 

@@ -8,7 +8,7 @@ import {useEffect, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {preloadSheet} from '../components/Sheet';
 import {usePasses} from '../hooks/passes';
-import {prefetchVisits} from '../hooks/visits';
+import {prefetchHistory} from '../hooks/history';
 import {useOffline} from '../store/connection';
 import {MemberHomeScreen} from '../screens/home/MemberHomeScreen';
 import {lazyScreen, lazyTab, NO_HEADER, Stack, TabSet} from './navigators';
@@ -48,9 +48,9 @@ const Buy = lazyScreen(() =>
 const Order = lazyScreen(() =>
   import('../screens/buy/OrderScreen').then(m => m.OrderScreen),
 );
-const BookSession = lazyScreen(() =>
-  import('../screens/bookings/BookSessionScreen').then(
-    m => m.BookSessionScreen,
+const BookTraining = lazyScreen(() =>
+  import('../screens/bookings/BookTrainingScreen').then(
+    m => m.BookTrainingScreen,
   ),
 );
 const Booking = lazyScreen(() =>
@@ -89,7 +89,7 @@ function MemberTabs(): ReactNode {
   useEffect(() => {
     if (homeIsShown && !offline) {
       const idle = setTimeout(() => {
-        void prefetchVisits(queries);
+        void prefetchHistory(queries);
         // Whatever fails to come now is fetched when it is opened.
         fetchAhead().catch(() => {});
       });
@@ -146,7 +146,7 @@ export function MemberNavigator(): ReactNode {
       <Stack.Screen name="Coach" component={Coach} />
       <Stack.Screen name="Buy" component={Buy} />
       <Stack.Screen name="Order" component={Order} />
-      <Stack.Screen name="BookSession" component={BookSession} />
+      <Stack.Screen name="BookTraining" component={BookTraining} />
       <Stack.Screen name="Booking" component={Booking} />
       {accountScreens}
     </Stack.Navigator>

@@ -6,7 +6,7 @@ import type {
   Group,
   Product,
 } from '@boxing-club/contract/models';
-import type {Person, StaffMember} from '@boxing-club/contract/views';
+import type {UserContact, StaffMember} from '@boxing-club/contract/views';
 
 type AtBranch = {branchId: string};
 
@@ -31,7 +31,7 @@ export type ScreenParams = {
   Coach: {coachId: string};
   Buy: AtBranch;
   Order: {orderId: string};
-  BookSession: AtBranch & {coachId?: string};
+  BookTraining: AtBranch & {coachId?: string};
   Booking: {bookingId: string};
 
   Desk: undefined;
@@ -40,8 +40,8 @@ export type ScreenParams = {
   CoachDay: undefined;
   Club: undefined;
   MemberSearch: AtBranch;
-  DeskMember: AtBranch & {person: Person};
-  ManualCheckIn: AtBranch & {person: Omit<Person, 'phone'>};
+  DeskMember: AtBranch & {person: UserContact};
+  ManualCheckIn: AtBranch & {person: Omit<UserContact, 'phone'>};
   DoorCode: {codeId: string; name: string};
   BranchSettings: AtBranch;
   BranchEditor: {branch?: Branch};

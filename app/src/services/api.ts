@@ -11,7 +11,7 @@ import axios, {type AxiosResponse} from 'axios';
 import {SERVER_URL} from '../device/buildSettings';
 import {setOffline} from '../store/connection';
 import {setServerClock} from '../store/serverClock';
-import {endSession, useSession} from '../store/session';
+import {endSignIn, useSignIn} from '../store/signIn';
 import {currentLanguage} from '../text/language';
 
 const TIMEOUT = 10 * SECOND;
@@ -81,7 +81,7 @@ export async function callClub<E extends Endpoint>(
   input: CallInput<E>,
   signal?: AbortSignal,
 ): Promise<ReplyOf<E>> {
-  const {token} = useSession.getState();
+  const {token} = useSignIn.getState();
   const reply = await send(endpoint, input, token, signal).catch(error => {
     // A call that the app itself gave up says nothing about the connection.
     if (axios.isCancel(error)) {
@@ -101,9 +101,9 @@ export async function callClub<E extends Endpoint>(
   if (reply && reply.status < 300 && typeof reply.data === 'object') {
     return reply.data;
   }
-  const stillSignedIn = token && token === useSession.getState().token;
+  const stillSignedIn = token && token === useSignIn.getState().token;
   if (refusal?.reason === 'signed_out' && stillSignedIn) {
-    void endSession(true);
+    void endSignIn(true);
   }
   throw new CallFailed(refusal, unanswered);
 }

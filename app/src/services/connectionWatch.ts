@@ -3,7 +3,7 @@ import {focusManager} from '@tanstack/react-query';
 import {AppState} from 'react-native';
 import {onNetworkChange} from '../device/network';
 import {setOffline, useConnection} from '../store/connection';
-import {useSession} from '../store/session';
+import {useSignIn} from '../store/signIn';
 import {callClub} from './api';
 
 const PROBE_INTERVAL = 3 * SECOND;
@@ -25,7 +25,7 @@ export function watchConnection(): () => void {
   );
   const stopRereading = useConnection.subscribe((now, before) => {
     if (before.offline && !now.offline) {
-      void useSession
+      void useSignIn
         .getState()
         .queries.invalidateQueries({}, {cancelRefetch: false});
     }

@@ -1,5 +1,5 @@
 import {create} from 'zustand';
-import {useSession} from './session';
+import {useSignIn} from './signIn';
 
 export type Area = 'member' | 'staff';
 
@@ -18,4 +18,4 @@ export const useArea = create<Choices>(set => ({
   deskBranchId: null,
 }));
 
-useSession.subscribe(() => useArea.setState(useArea.getInitialState()));
+useSignIn.subscribe(() => useArea.setState(useArea.getInitialState()));

@@ -54,5 +54,5 @@ export const capitalised = (text: string): string =>
   text.charAt(0).toUpperCase() + text.slice(1);
 
 /** A deleted account has no name, and nor has one that never finished setup. */
-export const personName = ({memberName}: {memberName: string}): string =>
+export const nameInWords = ({memberName}: {memberName: string}): string =>
   memberName || t('common.noName');

@@ -18,7 +18,7 @@ import {found} from '../../errors/refusal';
 import {requestBooking} from '../../rules/booking-requests';
 import {freeSlots} from '../../schedule/free-slots';
 import {
-  adminOf,
+  ownOrClubAdminOf,
   anyCoach,
   coachIdOf,
   coachNamed,
@@ -33,7 +33,7 @@ const DAYS_OFFERED = 28;
 export const bookingRoutes: Routes = (route, {store}) => {
   const itsMember = memberNamed(linked('bookings', 'userId'));
   const itsCoach = coachNamed(linked('bookings', 'coachId'));
-  const itsAdmin = adminOf(linked('bookings', 'branchId'));
+  const itsAdmin = ownOrClubAdminOf(linked('bookings', 'branchId'));
 
   const changing =
     (change: (scope: Scope, id: string) => Promise<void>) =>

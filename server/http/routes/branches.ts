@@ -4,7 +4,7 @@ import {Refusal, found} from '../../errors/refusal';
 import {groupViews} from '../../groups/groups';
 import {productsAt} from '../../products/products';
 import {createBranch, editBranch} from '../../rules/branch-editing';
-import {adminOf, clubAdmin, pathBranch} from '../access';
+import {ownOrClubAdminOf, clubAdmin, pathBranch} from '../access';
 import type {Routes} from '../route';
 
 export const branchRoutes: Routes = (route, {store}) => {
@@ -28,7 +28,7 @@ export const branchRoutes: Routes = (route, {store}) => {
 
   route(
     'GET /branches/:id/catalog',
-    adminOf(pathBranch),
+    ownOrClubAdminOf(pathBranch),
     async ({caller, params: {id}}) => {
       const {db} = store.read();
       return {
@@ -42,14 +42,17 @@ export const branchRoutes: Routes = (route, {store}) => {
     store.write(({db}) => createBranch(db, body)),
   );
 
-  route('PATCH /branches/:id', adminOf(pathBranch), ({caller, params, body}) =>
-    store.write(async scope => {
-      const {active} = found(await findBranch(scope.db, params.id));
-      // The desk keeps the branch's profile; opening or closing a gym is the owner's call.
-      if ((body.active ?? active) !== active && !caller.clubAdmin) {
-        throw new Refusal('forbidden');
-      }
-      return editBranch(scope, params.id, body);
-    }),
+  route(
+    'PATCH /branches/:id',
+    ownOrClubAdminOf(pathBranch),
+    ({caller, params, body}) =>
+      store.write(async scope => {
+        const {active} = found(await findBranch(scope.db, params.id));
+        // The desk keeps the branch's profile; opening or closing a gym is the owner's call.
+        if ((body.active ?? active) !== active && !caller.clubAdmin) {
+          throw new Refusal('forbidden');
+        }
+        return editBranch(scope, params.id, body);
+      }),
   );
 };

@@ -7,14 +7,14 @@ import {
   type PostedCode,
 } from '../../door-codes/door-codes';
 import {drawPoster} from '../../door-codes/poster';
-import {adminOf, pathId} from '../access';
+import {ownOrClubAdminOf, pathId} from '../access';
 import {codeOfLink, posterLink} from '../poster-links';
 import {outsideContract, type Routes} from '../route';
 
 export const doorCodeRoutes: Routes = (route, club, app) => {
   const {store, assetsDir} = club;
   // `club` is nobody's branch, so the club-wide code is a club admin's alone.
-  const itsAdmin = adminOf(pathId);
+  const itsAdmin = ownOrClubAdminOf(pathId);
 
   const printable = async (
     code: PostedCode,

@@ -3,8 +3,14 @@ import {checkIn} from '../../door/check-in';
 import {doorToday} from '../../door/door-log';
 import {undoCheckIn} from '../../door/undo';
 import {found, unlessRefused} from '../../errors/refusal';
-import {findAccount} from '../../users/users';
-import {adminOf, bodyBranch, doorStaffOf, linked, pathBranch} from '../access';
+import {findUser} from '../../users/users';
+import {
+  ownOrClubAdminOf,
+  bodyBranch,
+  doorStaffOf,
+  linked,
+  pathBranch,
+} from '../access';
 import type {Routes} from '../route';
 
 export const checkInRoutes: Routes = (route, {store}) => {
@@ -30,7 +36,7 @@ export const checkInRoutes: Routes = (route, {store}) => {
     ({caller, body: {userId, branchId, attemptId}}) =>
       store
         .writeFor(userId, async scope => {
-          const member = found(await findAccount(scope.db, userId), 'userId');
+          const member = found(await findUser(scope.db, userId), 'userId');
           return checkIn(scope, {
             member,
             branchId,
@@ -43,14 +49,14 @@ export const checkInRoutes: Routes = (route, {store}) => {
 
   route(
     'POST /checkins/:id/undo',
-    adminOf(linked('checkIns', 'branchId')),
+    ownOrClubAdminOf(linked('checkIns', 'branchId')),
     async ({caller, params}) => {
       await store.write(scope => undoCheckIn(scope, params.id, caller.id));
       return {};
     },
   );
 
-  route('GET /branches/:id/door', adminOf(pathBranch), ({params}) =>
+  route('GET /branches/:id/door', ownOrClubAdminOf(pathBranch), ({params}) =>
     doorToday(store.read(), params.id),
   );
 

@@ -1,11 +1,11 @@
 import {createGroup, editGroup} from '../../groups/editing';
 import {freeSeat, groupDetail, joinGroup, seatedIn} from '../../groups/seats';
-import {personView} from '../../users/users';
-import {adminOf, bodyBranch, linked} from '../access';
+import {contactView} from '../../users/users';
+import {ownOrClubAdminOf, bodyBranch, linked} from '../access';
 import type {Routes} from '../route';
 
 export const groupRoutes: Routes = (route, {store}) => {
-  const itsAdmin = adminOf(linked('groups', 'branchId'));
+  const itsAdmin = ownOrClubAdminOf(linked('groups', 'branchId'));
 
   route('GET /groups/:id', 'signed-in', ({caller, params}) =>
     groupDetail(store.read(), params.id, caller),
@@ -22,7 +22,7 @@ export const groupRoutes: Routes = (route, {store}) => {
     }),
   );
 
-  route('POST /groups', adminOf(bodyBranch), ({caller, body}) =>
+  route('POST /groups', ownOrClubAdminOf(bodyBranch), ({caller, body}) =>
     store.write(async scope =>
       groupDetail(scope, await createGroup(scope.db, body), caller),
     ),
@@ -37,7 +37,7 @@ export const groupRoutes: Routes = (route, {store}) => {
 
   route('GET /groups/:id/members', itsAdmin, async ({params}) => {
     const members = await seatedIn(store.read().db, params.id);
-    return members.map(member => personView(member.id, member));
+    return members.map(member => contactView(member.id, member));
   });
 
   route('DELETE /groups/:id/members/:userId', itsAdmin, async ({params}) => {

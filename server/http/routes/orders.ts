@@ -16,8 +16,8 @@ import {
 import {confirmCash, recordRefund} from '../../orders/paying';
 import {placeCashOrder, placeMobileOrder} from '../../orders/placing';
 import {
-  adminOf,
-  deskOf,
+  ownOrClubAdminOf,
+  ownAdminOf,
   either,
   linked,
   memberNamed,
@@ -31,17 +31,20 @@ export const orderRoutes: Routes = (route, club) => {
   const shown = (order: OrderRecord): Order => orderView(order, clock());
 
   route('POST /orders', 'signed-in', async ({caller, body}) => {
-    const wish = {...body, userId: caller.id};
+    const wanted = {...body, userId: caller.id};
     return shown(
-      wish.method === 'cash'
-        ? await store.write(scope => placeCashOrder(scope, keyed, wish))
-        : await placeMobileOrder(club, wish),
+      wanted.method === 'cash'
+        ? await store.write(scope => placeCashOrder(scope, keyed, wanted))
+        : await placeMobileOrder(club, wanted),
     );
   });
 
   route(
     'GET /orders/:id',
-    either(memberNamed(linked('orders', 'userId')), adminOf(itsBranch)),
+    either(
+      memberNamed(linked('orders', 'userId')),
+      ownOrClubAdminOf(itsBranch),
+    ),
     ({params}) => refreshPayment(club, params.id).then(shown),
   );
 
@@ -55,19 +58,24 @@ export const orderRoutes: Routes = (route, club) => {
       .map(shown);
   });
 
-  route('POST /orders/:id/confirm', deskOf(itsBranch), ({caller, params}) =>
+  route('POST /orders/:id/confirm', ownAdminOf(itsBranch), ({caller, params}) =>
     store
       .write(scope => confirmCash(scope, keyed, params.id, caller.id))
       .then(shown),
   );
 
-  route('POST /orders/:id/refunded', adminOf(itsBranch), ({caller, params}) =>
-    store.write(scope => recordRefund(scope, params.id, caller.id)).then(shown),
+  route(
+    'POST /orders/:id/refunded',
+    ownOrClubAdminOf(itsBranch),
+    ({caller, params}) =>
+      store
+        .write(scope => recordRefund(scope, params.id, caller.id))
+        .then(shown),
   );
 
   route(
     'GET /branches/:id/orders',
-    adminOf(pathBranch),
+    ownOrClubAdminOf(pathBranch),
     async ({params, query: {deskCode}}) => {
       const scope = store.read();
       const orders = deskCode
@@ -79,9 +87,13 @@ export const orderRoutes: Routes = (route, club) => {
     },
   );
 
-  route('GET /branches/:id/refunds', adminOf(pathBranch), async ({params}) => {
-    const {db, now} = store.read();
-    const orders = await refundsDueAt(db, params.id);
-    return orders.map(order => deskOrderView(order, now));
-  });
+  route(
+    'GET /branches/:id/refunds',
+    ownOrClubAdminOf(pathBranch),
+    async ({params}) => {
+      const {db, now} = store.read();
+      const orders = await refundsDueAt(db, params.id);
+      return orders.map(order => deskOrderView(order, now));
+    },
+  );
 };

@@ -5,7 +5,7 @@ import {
   passView,
   passesOf,
 } from '../../passes/passes';
-import {adminOf, pathBranch} from '../access';
+import {ownOrClubAdminOf, pathBranch} from '../access';
 import type {Routes} from '../route';
 
 export const passRoutes: Routes = (route, {store}) => {
@@ -24,7 +24,7 @@ export const passRoutes: Routes = (route, {store}) => {
 
   route(
     'GET /branches/:id/live-passes',
-    adminOf(pathBranch),
+    ownOrClubAdminOf(pathBranch),
     async ({params}) => ({
       count: await countLivePasses(store.read(), params.id),
     }),

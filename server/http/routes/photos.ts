@@ -3,7 +3,7 @@ import {findCoach} from '../../coaches/coaches';
 import {found} from '../../errors/refusal';
 import {addBranchPhoto, setCoachPhoto} from '../../photos/photos';
 import {uploadedPhoto} from '../../photos/upload';
-import {adminOf, clubAdmin, pathBranch} from '../access';
+import {ownOrClubAdminOf, clubAdmin, pathBranch} from '../access';
 import {CACHE_FOR_EVER} from '../headers';
 import {outsideContract, type Routes} from '../route';
 
@@ -28,7 +28,7 @@ export const photoRoutes: Routes = (route, {store}, app) => {
 
   route(
     'POST /branches/:id/photos',
-    adminOf(pathBranch),
+    ownOrClubAdminOf(pathBranch),
     async ({params, request}) => {
       const jpeg = await uploadedPhoto(request);
       return store.write(async ({db}) => {
@@ -41,7 +41,7 @@ export const photoRoutes: Routes = (route, {store}, app) => {
 
   route(
     'DELETE /branches/:id/photos/:photoId',
-    adminOf(pathBranch),
+    ownOrClubAdminOf(pathBranch),
     ({params}) =>
       store.write(async ({db}) => {
         await db

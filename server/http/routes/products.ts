@@ -2,7 +2,7 @@ import {findBranch} from '../../branches/branches';
 import {found} from '../../errors/refusal';
 import {trialIsUsed} from '../../orders/trials';
 import {createProduct, editProduct, productsAt} from '../../products/products';
-import {adminOf, bodyBranch, linked} from '../access';
+import {ownOrClubAdminOf, bodyBranch, linked} from '../access';
 import type {Routes} from '../route';
 
 export const productRoutes: Routes = (route, {store, keyed}) => {
@@ -16,13 +16,13 @@ export const productRoutes: Routes = (route, {store, keyed}) => {
     );
   });
 
-  route('POST /products', adminOf(bodyBranch), ({body}) =>
+  route('POST /products', ownOrClubAdminOf(bodyBranch), ({body}) =>
     store.write(({db}) => createProduct(db, body)),
   );
 
   route(
     'PATCH /products/:id',
-    adminOf(linked('products', 'branchId')),
+    ownOrClubAdminOf(linked('products', 'branchId')),
     ({params, body}) => store.write(({db}) => editProduct(db, params.id, body)),
   );
 };

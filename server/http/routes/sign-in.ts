@@ -1,9 +1,9 @@
 import {HOUR, SECOND} from '@boxing-club/contract/club-time';
 import {unlessRefused} from '../../errors/refusal';
 import {RESEND_WAIT, sendCode, spendCode} from '../../sign-in/codes';
-import {endSession, startSession} from '../../sign-in/tokens';
+import {endSignIn, startSignIn} from '../../sign-in/tokens';
 import {languageOf} from '../../texts/texts';
-import {ensureAccount, freshCaller, userView} from '../../users/users';
+import {ensureUser, freshCaller, userView} from '../../users/users';
 import {bearerToken, limiter} from '../guard';
 import type {Routes} from '../route';
 
@@ -27,9 +27,9 @@ export const signInRoutes: Routes = (route, club, app) => {
         if (refusal) {
           return refusal;
         }
-        const userId = await ensureAccount(scope, body.phone);
+        const userId = await ensureUser(scope, body.phone);
         const user = userView(await freshCaller(scope.db, userId));
-        const token = await startSession(scope, userId);
+        const token = await startSignIn(scope, userId);
         return {token, isNew: user.consentAt === null, roles: user.roles, user};
       })
       .then(unlessRefused),
@@ -37,7 +37,7 @@ export const signInRoutes: Routes = (route, club, app) => {
 
   route('POST /auth/sign-out', 'signed-in', async ({caller, request}) => {
     await store.writeFor(caller.id, ({db}) =>
-      endSession(db, bearerToken(request)),
+      endSignIn(db, bearerToken(request)),
     );
     return {};
   });

@@ -2,15 +2,15 @@ import {
   attendanceByKey,
   attendanceOf,
   markAbsence,
-  type Teacher,
+  type CoachUser,
 } from '../../rules/attendance';
 import {coachTrainingsOn} from '../../schedule/coach-day';
 import {comingTrainings, monthCalendar} from '../../schedule/member-calendar';
-import type {Account} from '../../users/users';
+import type {UserRecord} from '../../users/users';
 import {anyCoach, coachIdOf} from '../access';
 import type {Routes} from '../route';
 
-const teacherIn = (caller: Account): Teacher => ({
+const coachUserOf = (caller: UserRecord): CoachUser => ({
   id: caller.id,
   coachId: coachIdOf(caller),
 });
@@ -27,20 +27,20 @@ export const trainingRoutes: Routes = (route, {store}) => {
 
   route('GET /coach/trainings', anyCoach, async ({caller, query}) => {
     const scope = store.read();
-    const teacher = teacherIn(caller);
-    const sessions = await coachTrainingsOn(scope, teacher.coachId, query.date);
+    const coach = coachUserOf(caller);
+    const sessions = await coachTrainingsOn(scope, coach.coachId, query.date);
     const lists = await Promise.all(
-      sessions.map(session => attendanceOf(scope.db, teacher, session)),
+      sessions.map(session => attendanceOf(scope.db, coach, session)),
     );
     return lists.map(list => list.training);
   });
 
   route('GET /coach/attendance', anyCoach, ({caller, query}) =>
-    attendanceByKey(store.read(), teacherIn(caller), query),
+    attendanceByKey(store.read(), coachUserOf(caller), query),
   );
 
   route('PUT /coach/absence', anyCoach, async ({caller, body}) => {
-    await store.write(scope => markAbsence(scope, teacherIn(caller), body));
+    await store.write(scope => markAbsence(scope, coachUserOf(caller), body));
     return {};
   });
 };

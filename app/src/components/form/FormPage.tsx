@@ -8,7 +8,7 @@ import {useEffect, useState, type ReactNode} from 'react';
 import {FormProvider, type FieldValues, type Path} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {refusalIn} from '../../services/api';
-import {Complaint, FailureNote} from '../Complaint';
+import {ErrorNote, FailureNote} from '../ErrorNote';
 import {ConfirmSheet} from '../ConfirmButton';
 import {InnerPage} from '../InnerPage';
 import {ServerButton} from '../ServerButton';
@@ -71,7 +71,7 @@ export function FormPage<Typed extends FieldValues, Clean>({
       actions={
         <>
           {Object.keys(errors).length > 0 ? (
-            <Complaint text={t('form.checkFields')} />
+            <ErrorNote text={t('form.checkFields')} />
           ) : (
             <FailureNote error={saving.error} />
           )}

@@ -3,7 +3,12 @@ import {screen} from '@testing-library/react-native';
 import {phone} from '../../../testing/native/phone';
 import {NOW, user} from '../../../testing/records';
 import {server} from '../../../testing/standIn';
-import {launchSignedIn, moveApp, pass, tap} from '../../../testing/wholeApp';
+import {
+  launchSignedIn,
+  moveApp,
+  advanceClock,
+  tap,
+} from '../../../testing/wholeApp';
 
 const HOUR = 3_600_000;
 const notice = (id, type, at) => ({
@@ -16,7 +21,7 @@ const notice = (id, type, at) => ({
 });
 
 async function reopen() {
-  await pass(5000);
+  await advanceClock(5000);
   await moveApp('background');
   await moveApp('active');
 }

@@ -3,10 +3,10 @@ import {useEffect, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Card} from '../../components/Card';
 import {ClubText} from '../../components/ClubText';
-import {FailureNote} from '../../components/Complaint';
+import {FailureNote} from '../../components/ErrorNote';
 import {InnerPage} from '../../components/InnerPage';
 import {PillButton} from '../../components/PillButton';
-import {Remark} from '../../components/Remark';
+import {IconNote} from '../../components/IconNote';
 import {ToggleRow} from '../../components/ToggleRow';
 import {Empty, Loaded} from '../../components/states';
 import {openAppSettings} from '../../device/cameraAccess';
@@ -43,9 +43,9 @@ function ReminderSwitch(): ReactNode {
         disabled={!CAN_RAISE_REMINDERS || offline || saving.isPending}
         onChange={turn}
       />
-      <Remark text={t('notices.when')} />
+      <IconNote text={t('notices.when')} />
       {allowed === false && (
-        <Remark
+        <IconNote
           tone="caution"
           text={t(
             CAN_RAISE_REMINDERS ? 'notices.refused' : 'notices.inBrowser',

@@ -4,7 +4,7 @@ import {Gender} from '@boxing-club/contract/models';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {PillButton} from '../../components/PillButton';
-import {Remark} from '../../components/Remark';
+import {IconNote} from '../../components/IconNote';
 import {FormPage} from '../../components/form/FormPage';
 import {FormChips, FormText} from '../../components/form/fields';
 import {useClubForm} from '../../components/form/useClubForm';
@@ -61,7 +61,7 @@ export function ProfileFormScreen(): ReactNode {
           label: t(`profile.genders.${value}`),
         }))}
       />
-      {isSetup && <Remark text={t('profile.consent')} />}
+      {isSetup && <IconNote text={t('profile.consent')} />}
     </FormPage>
   );
 }

@@ -2,10 +2,10 @@ import {useNavigation} from '@react-navigation/native';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Chips} from '../../components/Chips';
-import {FailureNote} from '../../components/Complaint';
+import {FailureNote} from '../../components/ErrorNote';
 import {InnerPage} from '../../components/InnerPage';
 import {PillButton} from '../../components/PillButton';
-import {Remark} from '../../components/Remark';
+import {IconNote} from '../../components/IconNote';
 import {Loaded} from '../../components/states';
 import {signOut, useEditMe} from '../../hooks/account';
 import {useBranches} from '../../hooks/branches';
@@ -70,7 +70,7 @@ export function BranchPickerScreen(): ReactNode {
       </Loaded>
       {view === 'list' && !position && (
         <>
-          {unlocated && <Remark text={t('branch.unlocated')} />}
+          {unlocated && <IconNote text={t('branch.unlocated')} />}
           <PillButton
             look="outline"
             label={t('branch.showDistances')}

@@ -11,7 +11,7 @@ import {GroupCard} from '../../components/GroupCard';
 import {InnerPage} from '../../components/InnerPage';
 import {PhotoStrip} from '../../components/PhotoStrip';
 import {PillButton} from '../../components/PillButton';
-import {Remark} from '../../components/Remark';
+import {IconNote} from '../../components/IconNote';
 import {Section} from '../../components/Section';
 import {ServerButton} from '../../components/ServerButton';
 import {Loaded} from '../../components/states';
@@ -34,7 +34,7 @@ export function BranchScreen({route}: OpenedWith<'Branch'>): ReactNode {
         {branch => (
           <>
             {!branch.active && (
-              <Remark tone="caution" text={t('branch.inactive')} />
+              <IconNote tone="caution" text={t('branch.inactive')} />
             )}
             <PhotoStrip urls={branch.photoUrls} />
             <Section title={t('hours.title')}>

@@ -4,10 +4,10 @@ import TickCircle from 'iconsax-react-native/dist/esm/TickCircle';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Card, FactRow} from '../../components/Card';
-import {FailureNote} from '../../components/Complaint';
+import {FailureNote} from '../../components/ErrorNote';
 import {ConfirmButton} from '../../components/ConfirmButton';
 import {InnerPage} from '../../components/InnerPage';
-import {Remark} from '../../components/Remark';
+import {IconNote} from '../../components/IconNote';
 import {ServerButton} from '../../components/ServerButton';
 import {Loaded} from '../../components/states';
 import {useGroup, useJoinGroup, useLeaveGroup} from '../../hooks/groups';
@@ -26,7 +26,7 @@ function Seat({group}: {group: GroupDetail}): ReactNode {
   if (joined) {
     return (
       <>
-        <Remark tone="good" icon={TickCircle} text={t('group.joined')} />
+        <IconNote tone="good" icon={TickCircle} text={t('group.joined')} />
         <ConfirmButton
           look="outline"
           label={t('group.leave')}
@@ -45,7 +45,7 @@ function Seat({group}: {group: GroupDetail}): ReactNode {
   return (
     <>
       {refusal ? (
-        <Remark tone="caution" text={t(`reason.${refusal}`)} />
+        <IconNote tone="caution" text={t(`reason.${refusal}`)} />
       ) : (
         <FailureNote error={joining.error} />
       )}

@@ -5,10 +5,10 @@ import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FactRow} from '../../components/Card';
 import {ClubText} from '../../components/ClubText';
-import {FailureNote} from '../../components/Complaint';
+import {FailureNote} from '../../components/ErrorNote';
 import {InnerPage} from '../../components/InnerPage';
 import {ProductTile} from '../../components/ProductTile';
-import {Remark} from '../../components/Remark';
+import {IconNote} from '../../components/IconNote';
 import {ServerButton} from '../../components/ServerButton';
 import {Sheet} from '../../components/Sheet';
 import {Empty, Loaded} from '../../components/states';
@@ -45,7 +45,7 @@ function PaymentChoice({product}: {product: Product}): ReactNode {
         value={tenge(product.priceKzt)}
         tone="price"
       />
-      <Remark text={t('buy.terms')} />
+      <IconNote text={t('buy.terms')} />
       <FailureNote error={error} />
       {methods.map((method, index) => (
         <ServerButton

@@ -1,8 +1,8 @@
 import {screen} from '@testing-library/react-native';
 import {Linking} from 'react-native';
-import {order, pass as passRecord} from '../../../testing/records';
+import {order, pass} from '../../../testing/records';
 import {refuse, server} from '../../../testing/standIn';
-import {launchSignedIn, pass, tap} from '../../../testing/wholeApp';
+import {launchSignedIn, advanceClock, tap} from '../../../testing/wholeApp';
 
 const PRODUCT = {
   id: 'eight',
@@ -48,7 +48,7 @@ function markPaid() {
     passId: 'pass',
   });
   server.answers['GET /me/orders'] = [];
-  server.answers['GET /me/pass'] = {pass: passRecord(), passes: [passRecord()]};
+  server.answers['GET /me/pass'] = {pass: pass(), passes: [pass()]};
 }
 
 test('opens the link, asks every three seconds, and stops once paid', async () => {
@@ -56,15 +56,15 @@ test('opens the link, asks every three seconds, and stops once paid', async () =
   expect(Linking.openURL).toHaveBeenCalledWith('https://pay.invalid/1');
   const polls = () => server.sent('GET /orders/:id').length;
   const before = polls();
-  await pass(9000);
+  await advanceClock(9000);
   expect(polls() - before).toBe(3);
 
   markPaid();
-  await pass(3000);
+  await advanceClock(3000);
   expect(screen.getByText('Абонемент активен')).toBeOnTheScreen();
   expect(screen.getByText('8 занятий')).toBeOnTheScreen();
   const settled = polls();
-  await pass(60_000);
+  await advanceClock(60_000);
   expect(polls()).toBe(settled);
 });
 
@@ -73,7 +73,7 @@ test('after a restart Home goes on following the order', async () => {
   await launchSignedIn();
   expect(screen.getByText('Ждём оплату через Kaspi')).toBeOnTheScreen();
   markPaid();
-  await pass(3000);
+  await advanceClock(3000);
   expect(screen.getByText('8')).toBeOnTheScreen();
   expect(screen.queryByText('Ждём оплату через Kaspi')).toBeNull();
 });
@@ -81,7 +81,7 @@ test('after a restart Home goes on following the order', async () => {
 test('a dead link is not offered again: Try again makes a new order', async () => {
   await payByMobile();
   server.answers['GET /orders/:id'] = mobileOrder({paymentUrl: null});
-  await pass(3000);
+  await advanceClock(3000);
   expect(screen.queryByRole('button', {name: 'Открыть оплату'})).toBeNull();
   expect(screen.getByText(/не платите снова/)).toBeOnTheScreen();
   server.answers['POST /orders'] = mobileOrder({

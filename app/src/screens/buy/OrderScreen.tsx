@@ -8,7 +8,7 @@ import {useEffect, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {FactRow} from '../../components/Card';
-import {FailureNote} from '../../components/Complaint';
+import {FailureNote} from '../../components/ErrorNote';
 import {InnerPage} from '../../components/InnerPage';
 import {PillButton} from '../../components/PillButton';
 import {LargeFigure, ResultCard} from '../../components/ResultCard';

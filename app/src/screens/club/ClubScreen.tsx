@@ -15,7 +15,7 @@ import {Loaded} from '../../components/states';
 import {useBranches, useBranchNames} from '../../hooks/branches';
 import {useStaffList} from '../../hooks/club';
 import {useCoaches} from '../../hooks/coaches';
-import {personName} from '../../text/phrases';
+import {nameInWords} from '../../text/phrases';
 
 export function ClubScreen(): ReactNode {
   const {t} = useTranslation();
@@ -76,7 +76,7 @@ export function ClubScreen(): ReactNode {
               <LinkCard
                 key={person.userId}
                 icon={Profile}
-                title={personName(person)}
+                title={nameInWords(person)}
                 lines={[
                   spacedPhone(person.phone),
                   person.roles

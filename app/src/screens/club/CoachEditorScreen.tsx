@@ -5,7 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {PhotoButton} from '../../components/PhotoButton';
 import {Portrait} from '../../components/Portrait';
-import {Remark} from '../../components/Remark';
+import {IconNote} from '../../components/IconNote';
 import {BranchChips} from '../../components/form/BranchChips';
 import {FormPage} from '../../components/form/FormPage';
 import {FormText, FormToggle} from '../../components/form/fields';
@@ -47,7 +47,7 @@ function NewCoach(): ReactNode {
       save={body => adding.mutateAsync({body})}>
       <FormText name="phone" label={t('signIn.phone')} inputMode="tel" />
       <CoachFields />
-      <Remark text={t('club.photoLater')} />
+      <IconNote text={t('club.photoLater')} />
     </FormPage>
   );
 }
@@ -73,7 +73,7 @@ function KnownCoach({coach}: {coach: Coach}): ReactNode {
       </View>
       <CoachFields />
       <FormToggle name="active" label={t('club.coachWorks')} />
-      <Remark text={t('club.coachNote')} />
+      <IconNote text={t('club.coachNote')} />
     </FormPage>
   );
 }

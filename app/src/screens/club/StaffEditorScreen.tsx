@@ -3,14 +3,14 @@ import {spacedPhone} from '@boxing-club/contract/typed-input';
 import type {ReactNode} from 'react';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {Remark} from '../../components/Remark';
+import {IconNote} from '../../components/IconNote';
 import {BranchChips} from '../../components/form/BranchChips';
 import {FormPage} from '../../components/form/FormPage';
 import {FormChips, FormText} from '../../components/form/fields';
 import {useClubForm} from '../../components/form/useClubForm';
 import {useSaveStaff} from '../../hooks/club';
 import {type OpenedWith} from '../../navigation/screenParams';
-import {personName} from '../../text/phrases';
+import {nameInWords} from '../../text/phrases';
 
 const ADMIN_ROLES = ['branch_admin', 'club_admin'] as const;
 
@@ -31,7 +31,7 @@ export function StaffEditorScreen({
   );
   return (
     <FormPage
-      title={person ? personName(person) : t('club.newStaff')}
+      title={person ? nameInWords(person) : t('club.newStaff')}
       form={form}
       save={body =>
         saving.mutateAsync({
@@ -52,7 +52,7 @@ export function StaffEditorScreen({
       {runsDesk && (
         <BranchChips name="staffBranchIds" label={t('nav.branches')} />
       )}
-      <Remark text={t('club.rolesHint')} />
+      <IconNote text={t('club.rolesHint')} />
     </FormPage>
   );
 }

@@ -62,7 +62,7 @@ function WeekAtBranch({
             small
             label={t('booking.pickTime')}
             onPress={() =>
-              navigation.navigate('BookSession', {branchId, coachId: coach.id})
+              navigation.navigate('BookTraining', {branchId, coachId: coach.id})
             }
           />
         </Card>

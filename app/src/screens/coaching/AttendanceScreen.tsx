@@ -11,9 +11,9 @@ import {View} from 'react-native';
 import {AddButton} from '../../components/AddButton';
 import {Card} from '../../components/Card';
 import {ClubText} from '../../components/ClubText';
-import {FailureNote} from '../../components/Complaint';
+import {FailureNote} from '../../components/ErrorNote';
 import {InnerPage} from '../../components/InnerPage';
-import {Remark} from '../../components/Remark';
+import {IconNote} from '../../components/IconNote';
 import {ServerButton} from '../../components/ServerButton';
 import {Empty, Loaded} from '../../components/states';
 import {useAttendance, useMarkAbsence} from '../../hooks/trainings';
@@ -23,7 +23,7 @@ import {dayAndTime, timeOf} from '../../text/dates';
 import {
   capitalised,
   factLine,
-  personName,
+  nameInWords,
   trainingName,
 } from '../../text/phrases';
 
@@ -39,19 +39,19 @@ function AttendeeRow({attendee, session, onCheckIn}: RowProps): ReactNode {
   const {userId, checkedInAt, absent} = attendee;
   return (
     <Card>
-      <ClubText kind="label">{personName(attendee)}</ClubText>
+      <ClubText kind="label">{nameInWords(attendee)}</ClubText>
       {checkedInAt && (
-        <Remark
+        <IconNote
           tone="good"
           icon={TickCircle}
           text={t('coaching.cameAt', {time: timeOf(checkedInAt)})}
         />
       )}
       {absent && (
-        <Remark tone="bad" icon={CloseCircle} text={t('coaching.absent')} />
+        <IconNote tone="bad" icon={CloseCircle} text={t('coaching.absent')} />
       )}
       {!checkedInAt && !absent && (
-        <Remark icon={Clock} text={t('coaching.notYet')} />
+        <IconNote icon={Clock} text={t('coaching.notYet')} />
       )}
       <View className="flex-row flex-wrap gap-2">
         {!checkedInAt && onCheckIn && (

@@ -7,7 +7,7 @@ import {View} from 'react-native';
 import {AddButton} from '../../components/AddButton';
 import {Card, LinkCard} from '../../components/Card';
 import {ClubText} from '../../components/ClubText';
-import {FailureNote} from '../../components/Complaint';
+import {FailureNote} from '../../components/ErrorNote';
 import {ConfirmButton} from '../../components/ConfirmButton';
 import {InnerPage} from '../../components/InnerPage';
 import {Section} from '../../components/Section';
@@ -22,7 +22,7 @@ import {useBranchNames} from '../../hooks/branches';
 import {useCoach} from '../../hooks/coaches';
 import {type OpenedWith} from '../../navigation/screenParams';
 import {dayAndTime, weekdayName} from '../../text/dates';
-import {capitalised, factLine, personName} from '../../text/phrases';
+import {capitalised, factLine, nameInWords} from '../../text/phrases';
 
 function BookingRow({booking}: {booking: IndividualBooking}): ReactNode {
   const {t} = useTranslation();
@@ -31,7 +31,7 @@ function BookingRow({booking}: {booking: IndividualBooking}): ReactNode {
   const {id, status, startsAt, branchName} = booking;
   return (
     <Card>
-      <ClubText kind="label">{personName(booking)}</ClubText>
+      <ClubText kind="label">{nameInWords(booking)}</ClubText>
       <ClubText kind="small" tone="muted">
         {factLine(
           capitalised(dayAndTime(startsAt)),
@@ -53,7 +53,7 @@ function BookingRow({booking}: {booking: IndividualBooking}): ReactNode {
           look="danger"
           label={t('coaching.decline')}
           question={{
-            title: personName(booking),
+            title: nameInWords(booking),
             warning: t('coaching.declineWarning'),
             confirmLabel: t('coaching.decline'),
             onConfirm: () => declining.mutateAsync({id}),

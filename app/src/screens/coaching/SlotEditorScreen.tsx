@@ -2,8 +2,8 @@ import {SlotInput} from '@boxing-club/contract/inputs';
 import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {FailureNote} from '../../components/Complaint';
-import {Remark} from '../../components/Remark';
+import {FailureNote} from '../../components/ErrorNote';
+import {IconNote} from '../../components/IconNote';
 import {ServerButton} from '../../components/ServerButton';
 import {BranchChips} from '../../components/form/BranchChips';
 import {FormPage} from '../../components/form/FormPage';
@@ -54,7 +54,7 @@ export function SlotEditorScreen({route}: OpenedWith<'SlotEditor'>): ReactNode {
       }>
       <BranchChips name="branchId" label={t('fact.branch')} among={branchIds} />
       <WeeklyTimeFields days="weekday" />
-      <Remark text={t('coaching.slotNote')} />
+      <IconNote text={t('coaching.slotNote')} />
     </FormPage>
   );
 }

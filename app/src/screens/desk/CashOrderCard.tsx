@@ -4,11 +4,11 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Card, FactRow} from '../../components/Card';
 import {ConfirmButton} from '../../components/ConfirmButton';
-import {Remark} from '../../components/Remark';
+import {IconNote} from '../../components/IconNote';
 import {LargeFigure} from '../../components/ResultCard';
 import {flashNotice} from '../../components/toasts';
 import {useConfirmCash, useMarkRefunded} from '../../hooks/desk';
-import {factLine, personName, tenge} from '../../text/phrases';
+import {factLine, nameInWords, tenge} from '../../text/phrases';
 
 /** An order at the desk: cash to take, money to return, or why neither is due. */
 export function CashOrderCard({order}: {order: DeskOrder}): ReactNode {
@@ -16,7 +16,7 @@ export function CashOrderCard({order}: {order: DeskOrder}): ReactNode {
   const confirming = useConfirmCash();
   const refunding = useMarkRefunded();
   const job = order.refundDue ? 'refund' : 'cash';
-  const summary = factLine(personName(order), order.title);
+  const summary = factLine(nameInWords(order), order.title);
 
   async function settle(): Promise<void> {
     await (order.refundDue ? refunding : confirming).mutateAsync({
@@ -27,7 +27,7 @@ export function CashOrderCard({order}: {order: DeskOrder}): ReactNode {
 
   return (
     <Card>
-      <FactRow label={personName(order)} value={spacedPhone(order.phone)} />
+      <FactRow label={nameInWords(order)} value={spacedPhone(order.phone)} />
       <FactRow
         label={order.title}
         value={tenge(order.amountKzt)}
@@ -40,7 +40,7 @@ export function CashOrderCard({order}: {order: DeskOrder}): ReactNode {
         <FactRow label={t('till.payment')} value={order.providerRef} />
       )}
       {!order.refundDue && order.status !== 'awaiting_cash' ? (
-        <Remark
+        <IconNote
           tone="caution"
           text={t(
             order.status === 'paid'

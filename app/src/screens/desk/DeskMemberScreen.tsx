@@ -12,7 +12,7 @@ import {useFoundMembers} from '../../hooks/desk';
 import {isLive} from '../../hooks/passes';
 import {type OpenedWith} from '../../navigation/screenParams';
 import {dateInWords} from '../../text/dates';
-import {personName, sessionsInWords} from '../../text/phrases';
+import {nameInWords, sessionsInWords} from '../../text/phrases';
 import {CashOrderCard} from './CashOrderCard';
 
 export function DeskMemberScreen({route}: OpenedWith<'DeskMember'>): ReactNode {
@@ -24,7 +24,7 @@ export function DeskMemberScreen({route}: OpenedWith<'DeskMember'>): ReactNode {
     read.data?.find(({userId}) => userId === person.userId) ?? {};
   return (
     <InnerPage
-      title={personName(person)}
+      title={nameInWords(person)}
       refreshable
       pinned={
         <ServerButton

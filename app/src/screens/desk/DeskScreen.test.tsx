@@ -1,16 +1,10 @@
 import {screen} from '@testing-library/react-native';
-import {
-  admission,
-  MEDEU,
-  pass as passRecord,
-  TURKSIB,
-  user,
-} from '../../../testing/records';
+import {admission, MEDEU, pass, TURKSIB, user} from '../../../testing/records';
 import {bareError, refuse, server} from '../../../testing/standIn';
 import {
   everythingStored,
   launchSignedIn,
-  pass,
+  advanceClock,
   tap,
   type,
 } from '../../../testing/wholeApp';
@@ -32,9 +26,7 @@ beforeEach(() => {
       staffBranchIds: ['medeu'],
     }),
     'GET /branches/:id/door': {visits: [], refusals: []},
-    'GET /branches/:id/members': [
-      {...PERSON, passes: [passRecord()], orders: []},
-    ],
+    'GET /branches/:id/members': [{...PERSON, passes: [pass()], orders: []}],
     'GET /branches/:id/catalog': {products: [], groups: []},
     'GET /codes/:id': {
       payload: 'chk1|medeu|gym-secret',
@@ -89,7 +81,7 @@ test("neither members' data nor the door code is stored on the desk's phone", as
   await tap('Зал', 'tab');
   await tap('QR-код для входа');
   expect(server.sent('GET /codes/:id')).toHaveLength(1);
-  await pass(2000);
+  await advanceClock(2000);
   expect(await everythingStored()).toContain('Дана');
   expect(await everythingStored()).not.toMatch(/gym-secret|Сынақ/);
 });

@@ -1,4 +1,4 @@
-import type {DoorRefusalRow, DoorVisit} from '@boxing-club/contract/views';
+import type {DoorRefusalRow, DoorCheckIn} from '@boxing-club/contract/views';
 import {useNavigation} from '@react-navigation/native';
 import CloseCircle from 'iconsax-react-native/dist/esm/CloseCircle';
 import Login from 'iconsax-react-native/dist/esm/Login';
@@ -12,28 +12,28 @@ import {Card, LinkCard} from '../../components/Card';
 import {ClubText} from '../../components/ClubText';
 import {ConfirmButton} from '../../components/ConfirmButton';
 import {PillButton} from '../../components/PillButton';
-import {Remark} from '../../components/Remark';
+import {IconNote} from '../../components/IconNote';
 import {Section} from '../../components/Section';
 import {Empty, Loaded} from '../../components/states';
-import {WordRoom} from '../../components/WordRoom';
+import {WrappingColumn} from '../../components/WrappingColumn';
 import {useDoorLog, useUndoCheckIn} from '../../hooks/desk';
 import {timeOf} from '../../text/dates';
-import {factLine, personName} from '../../text/phrases';
+import {factLine, nameInWords} from '../../text/phrases';
 import {DeskPage} from './DeskPage';
 
 /** A busy evening has hundreds of rows, and the desk looks at the newest. */
 const ROWS_AT_ONCE = 30;
 
-function VisitRow({visit}: {visit: DoorVisit}): ReactNode {
+function CheckInRow({visit}: {visit: DoorCheckIn}): ReactNode {
   const {t} = useTranslation();
   const undoing = useUndoCheckIn();
-  const who = factLine(timeOf(visit.at), personName(visit));
+  const who = factLine(timeOf(visit.at), nameInWords(visit));
   return (
     <Card>
       <View className="flex-row flex-wrap items-center justify-between gap-2">
-        <WordRoom>
+        <WrappingColumn>
           <ClubText kind="label">{who}</ClubText>
-          <Remark
+          <IconNote
             tone="good"
             icon={TickCircle}
             text={factLine(
@@ -41,7 +41,7 @@ function VisitRow({visit}: {visit: DoorVisit}): ReactNode {
               visit.passTitle,
             )}
           />
-        </WordRoom>
+        </WrappingColumn>
         <ConfirmButton
           small
           look="outline"
@@ -70,12 +70,12 @@ function RefusalRow({
   const isIn = refusal.reason === 'already_checked_in';
   return (
     <LinkCard
-      title={factLine(timeOf(refusal.at), personName(refusal))}
+      title={factLine(timeOf(refusal.at), nameInWords(refusal))}
       disabled={!refusal.phone}
       onPress={() =>
         navigation.navigate('DeskMember', {branchId, person: refusal})
       }>
-      <Remark
+      <IconNote
         tone={isIn ? 'muted' : 'bad'}
         icon={isIn ? Verify : CloseCircle}
         text={factLine(
@@ -126,7 +126,7 @@ function DoorLog({branchId}: {branchId: string}): ReactNode {
                       branchId={branchId}
                     />
                   ) : (
-                    <VisitRow key={row.id} visit={row} />
+                    <CheckInRow key={row.id} visit={row} />
                   ),
                 )}
               {rows.length > shown && (

@@ -2,10 +2,10 @@ import Printer from 'iconsax-react-native/dist/esm/Printer';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Image, Linking, View} from 'react-native';
-import {Complaint} from '../../components/Complaint';
+import {ErrorNote} from '../../components/ErrorNote';
 import {ConfirmButton} from '../../components/ConfirmButton';
 import {InnerPage} from '../../components/InnerPage';
-import {Remark} from '../../components/Remark';
+import {IconNote} from '../../components/IconNote';
 import {ServerButton} from '../../components/ServerButton';
 import {Loaded} from '../../components/states';
 import {useDoorCode, useRotateCode} from '../../hooks/doorCodes';
@@ -56,9 +56,9 @@ export function DoorCodeScreen({route}: OpenedWith<'DoorCode'>): ReactNode {
         )}
       </Loaded>
       {rotating.isSuccess ? (
-        <Complaint text={t('code.rotated')} />
+        <ErrorNote text={t('code.rotated')} />
       ) : (
-        <Remark text={t('code.hint')} />
+        <IconNote text={t('code.hint')} />
       )}
     </InnerPage>
   );

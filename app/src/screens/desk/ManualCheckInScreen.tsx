@@ -11,7 +11,7 @@ import {useMe} from '../../hooks/account';
 import {useSendManualCheckIn} from '../../hooks/checkIn';
 import {type OpenedWith} from '../../navigation/screenParams';
 import {isAdmission, isUnsettled, type Verdict} from '../../services/door';
-import {personName} from '../../text/phrases';
+import {nameInWords} from '../../text/phrases';
 import {RetryButton} from '../door/RetryButton';
 import {VerdictCard} from '../door/VerdictCard';
 
@@ -49,7 +49,7 @@ export function ManualCheckInScreen({
         actions={<ServerButton label={t('desk.nameMatches')} onPress={send} />}>
         <Empty
           icon={UserTick}
-          title={personName(person)}
+          title={nameInWords(person)}
           hint={t('desk.askName')}
         />
       </InnerPage>
@@ -71,7 +71,7 @@ export function ManualCheckInScreen({
     );
   return (
     <InnerPage
-      title={isAdmission(outcome) ? title : personName(person)}
+      title={isAdmission(outcome) ? title : nameInWords(person)}
       actions={
         isUnsettled(outcome) ? (
           <RetryButton verdict={outcome} onRetry={send} />

@@ -8,12 +8,12 @@ import {useTranslation} from 'react-i18next';
 import {LinkCard} from '../../components/Card';
 import {InnerPage} from '../../components/InnerPage';
 import {LabelledInput} from '../../components/LabelledInput';
-import {Remark} from '../../components/Remark';
+import {IconNote} from '../../components/IconNote';
 import {Empty, Loaded} from '../../components/states';
 import {useMe} from '../../hooks/account';
 import {useFoundMembers} from '../../hooks/desk';
 import {type OpenedWith} from '../../navigation/screenParams';
-import {personName} from '../../text/phrases';
+import {nameInWords} from '../../text/phrases';
 
 function Matches({
   branchId,
@@ -43,7 +43,7 @@ function Matches({
             <LinkCard
               key={person.userId}
               icon={Profile}
-              title={personName(person)}
+              title={nameInWords(person)}
               lines={[spacedPhone(person.phone)]}
               onPress={() => navigation.navigate(next, {branchId, person})}
             />
@@ -72,7 +72,7 @@ export function MemberSearchScreen({
       {digits ? (
         <Matches branchId={route.params.branchId} digits={digits} />
       ) : (
-        <Remark text={t('problem.search_short')} />
+        <IconNote text={t('problem.search_short')} />
       )}
     </InnerPage>
   );

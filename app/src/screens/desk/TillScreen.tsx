@@ -5,7 +5,7 @@ import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {LabelledInput} from '../../components/LabelledInput';
 import {PillButton} from '../../components/PillButton';
-import {Remark} from '../../components/Remark';
+import {IconNote} from '../../components/IconNote';
 import {Section} from '../../components/Section';
 import {Empty, Loaded} from '../../components/states';
 import {useCashOrders, useRefundsDue} from '../../hooks/desk';
@@ -37,7 +37,7 @@ function Till({branchId}: {branchId: string}): ReactNode {
       />
       {refunds.length > 0 && (
         <Section title={t('till.refunds')}>
-          <Remark text={t('till.refundsHint')} />
+          <IconNote text={t('till.refundsHint')} />
           {refunds.map(order => (
             <CashOrderCard key={order.id} order={order} />
           ))}

@@ -11,7 +11,7 @@ import {
   button,
   everythingStored,
   openScanner,
-  pass,
+  advanceClock,
   scan,
   tap,
 } from '../../../testing/wholeApp';
@@ -28,7 +28,7 @@ async function openSheet() {
 
 test('lists the active branches by name, sends nothing and asks for no location', async () => {
   await openSheet();
-  await pass(10_000);
+  await advanceClock(10_000);
   expect(rowNames()).toEqual(['Алатау', 'Медеу', 'Турксиб']);
   expect(button(/Медеу/)).toHaveTextContent(/Открыт.*8 занятий.*Мой зал/);
   expect(button(/Алатау/)).toHaveTextContent('АлатауЗакрыт');
@@ -48,7 +48,7 @@ test('orders by distance when location was granted earlier', async () => {
 
 test('rows do not move when a newer list arrives', async () => {
   await openScanner();
-  await pass(5000);
+  await advanceClock(5000);
   server.answers['GET /branches'] = [{...TURKSIB, name: 'Алатау'}, MEDEU];
   await scan(CLUB_CODE);
   expect(server.sent('GET /branches').length).toBeGreaterThan(1);
@@ -62,7 +62,7 @@ test('a double tap sends one request, and the home branch is left alone', async 
     fireEvent.press(row);
     fireEvent.press(row);
   });
-  await pass();
+  await advanceClock();
   expect(server.sent('POST /checkins').map(call => call.body)).toEqual([
     {branchId: 'turksib', secret: 'club-secret', attemptId: expect.any(String)},
   ]);
@@ -75,7 +75,7 @@ test('closing sends nothing, and scanning resumes without reopening it at once',
   await scan(CLUB_CODE);
   expect(phone.camera.isActive).toBe(true);
   expect(screen.queryByText('В каком вы зале?')).toBeNull();
-  await pass(1500);
+  await advanceClock(1500);
   await scan(CLUB_CODE);
   expect(screen.getByText('В каком вы зале?')).toBeOnTheScreen();
   expect(server.sent('POST /checkins')).toEqual([]);
@@ -98,7 +98,7 @@ test('after a refusal the member chooses again without rescanning', async () => 
 
 test('after two minutes the sheet closes and asks for a new scan', async () => {
   await openSheet();
-  await pass(120_000);
+  await advanceClock(120_000);
   expect(screen.queryByText('В каком вы зале?')).toBeNull();
   expect(screen.getByText(/Отсканируйте код ещё раз/)).toBeOnTheScreen();
 });

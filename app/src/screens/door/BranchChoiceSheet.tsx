@@ -8,7 +8,7 @@ import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Pressable, View} from 'react-native';
 import {ClubText} from '../../components/ClubText';
-import {Remark} from '../../components/Remark';
+import {IconNote} from '../../components/IconNote';
 import {Sheet} from '../../components/Sheet';
 import {Empty, Loaded} from '../../components/states';
 import {type Coordinates} from '../../device/location';
@@ -63,19 +63,21 @@ function BranchRows({
         )}
       </View>
       <View className="flex-row flex-wrap gap-x-3 gap-y-1">
-        <Remark
+        <IconNote
           icon={open ? TickCircle : Clock}
           tone={open ? 'good' : 'muted'}
           text={t(open ? 'choice.open' : 'choice.closed')}
         />
         {pass && (
-          <Remark
+          <IconNote
             icon={Ticket}
             tone="price"
             text={sessionsInWords(pass.sessionsLeft)}
           />
         )}
-        {id === homeBranchId && <Remark icon={Home2} text={t('branch.home')} />}
+        {id === homeBranchId && (
+          <IconNote icon={Home2} text={t('branch.home')} />
+        )}
       </View>
     </Pressable>
   ));

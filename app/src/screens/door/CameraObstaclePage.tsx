@@ -8,7 +8,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {InnerPage} from '../../components/InnerPage';
 import {PillButton} from '../../components/PillButton';
-import {Remark} from '../../components/Remark';
+import {IconNote} from '../../components/IconNote';
 import {Empty} from '../../components/states';
 import {openAppSettings} from '../../device/cameraAccess';
 import type {CameraObstacle} from './useCameraState';
@@ -50,7 +50,7 @@ export function CameraObstaclePage({
       title={t('scanner.title')}
       actions={
         <>
-          <Remark text={t('camera.deskCanHelp')} />
+          <IconNote text={t('camera.deskCanHelp')} />
           {!blocked && askButton}
           {toSettings && (
             <PillButton

@@ -2,7 +2,7 @@ import {StackActions, useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {PillButton} from '../../components/PillButton';
-import {Remark} from '../../components/Remark';
+import {IconNote} from '../../components/IconNote';
 import {showRoute} from '../../components/showRoute';
 import {runsOut} from '../../hooks/passes';
 import {type ScreenParams} from '../../navigation/screenParams';
@@ -91,7 +91,7 @@ export function NextSteps({verdict, canChooseAgain, flow}: Props): ReactNode {
   return (
     <>
       {admitted && runsOut(verdict.pass) && (
-        <Remark
+        <IconNote
           tone="caution"
           text={t(
             verdict.pass.sessionsLeft === 0

@@ -9,12 +9,12 @@ import {
   launchSignedIn,
   moveApp,
   openScanner,
-  pass,
+  advanceClock,
   scan,
   tap,
 } from '../../../testing/wholeApp';
 
-const GYM_CODE = 'chk1|medeu|gym-secret';
+const BRANCH_CODE = 'chk1|medeu|gym-secret';
 const DESK_CAN_HELP = /Администратор на стойке может отметить/;
 
 afterEach(() => jest.restoreAllMocks());
@@ -24,10 +24,10 @@ test('thirty reads in one tick send one request, and vibrate once', async () => 
   server.answers['POST /checkins'] = () => new Promise(() => {});
   await act(async () => {
     for (let read = 0; read < 30; read++) {
-      phone.camera.scan(GYM_CODE);
+      phone.camera.scan(BRANCH_CODE);
     }
   });
-  await pass();
+  await advanceClock();
   expect(server.sent('POST /checkins').map(call => call.body)).toEqual([
     {branchId: 'medeu', secret: 'gym-secret', attemptId: expect.any(String)},
   ]);
@@ -101,7 +101,7 @@ test.each([
     expect(screen.getByText(DESK_CAN_HELP)).toBeOnTheScreen();
     await tap('Повторить');
     expect(phone.camera.mounts).toBe(2);
-    await scan(GYM_CODE);
+    await scan(BRANCH_CODE);
     expect(screen.getByText('Проходите!')).toBeOnTheScreen();
   },
 );
@@ -120,11 +120,11 @@ test('offline, a scan is neither sent nor queued, and scanning comes back by its
   await openScanner();
   server.reachable = false;
   await act(async () => phone.network.setConnected(false));
-  await scan(GYM_CODE);
+  await scan(BRANCH_CODE);
   expect(screen.getByText(/Нет связи. Сканер включится сам/)).toBeOnTheScreen();
 
   server.reachable = true;
-  await pass(3000);
+  await advanceClock(3000);
   expect(phone.camera.isActive).toBe(true);
   expect(server.sent('POST /checkins')).toEqual([]);
 });
@@ -135,14 +135,14 @@ test('a scan gives up stalled reads, which then never count as Offline', async (
   server.answers['GET /me/next-training'] = {training: null};
   server.answers['POST /checkins'] = () =>
     new Promise(resolve => setTimeout(resolve, 9000, admission()));
-  await pass(5000);
-  await scan(GYM_CODE);
+  await advanceClock(5000);
+  await scan(BRANCH_CODE);
   expect(
     server.sent('GET /me/next-training').map(call => call.signal.aborted),
   ).toEqual([true]);
-  await pass(5000);
+  await advanceClock(5000);
   expect(useConnection.getState().offline).toBe(false);
-  await pass(4000);
+  await advanceClock(4000);
   expect(screen.getByText('Проходите!')).toBeOnTheScreen();
   expect(server.sent('GET /me/next-training')).toHaveLength(2);
 });
@@ -150,6 +150,6 @@ test('a scan gives up stalled reads, which then never count as Offline', async (
 test('a stored balance of nothing does not block a scan', async () => {
   server.answers['GET /me/pass'] = {pass: null, passes: []};
   await openScanner();
-  await scan(GYM_CODE);
+  await scan(BRANCH_CODE);
   expect(button('Готово')).toBeOnTheScreen();
 });

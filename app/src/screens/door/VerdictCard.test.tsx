@@ -1,29 +1,23 @@
 import {screen} from '@testing-library/react-native';
 import {AccessibilityInfo, Linking} from 'react-native';
-import {
-  admission,
-  ALATAU,
-  MEDEU,
-  order,
-  pass as passRecord,
-} from '../../../testing/records';
+import {admission, ALATAU, MEDEU, order, pass} from '../../../testing/records';
 import {bareError, refuse, server, SILENCE} from '../../../testing/standIn';
 import {
   button,
   everythingStored,
   openScanner,
-  pass,
+  advanceClock,
   scan,
   tap,
 } from '../../../testing/wholeApp';
 
-const GYM_CODE = 'chk1|medeu|gym-secret';
+const BRANCH_CODE = 'chk1|medeu|gym-secret';
 const branch = {id: MEDEU.id, name: MEDEU.name};
 
 async function verdictFor(answer) {
   server.answers['POST /checkins'] = answer;
   await openScanner();
-  await scan(GYM_CODE);
+  await scan(BRANCH_CODE);
 }
 
 const expectTexts = (...texts) =>
@@ -62,7 +56,7 @@ test('success shows what the desk needs, is announced, and ticks on the server c
       AccessibilityInfo.announceForAccessibilityWithOptions.mock.calls,
     ]),
   ).toMatch(/Проходите!.*Әлия Сынақ.*7 занятий/);
-  await pass(2000);
+  await advanceClock(2000);
   expectTexts('20:00:02');
 });
 
@@ -87,7 +81,7 @@ test('Home and History are current though the signal dies right after the verdic
   expectTexts('7');
   await tap('История', 'tab');
   expectTexts('Код зала', '19:00');
-  await pass(2000);
+  await advanceClock(2000);
   expect(await everythingStored()).toContain('"visit');
   expect(await everythingStored()).not.toContain('gym-secret');
 });
@@ -101,7 +95,7 @@ test.each(['https://example.com', 'chk1|medeu', 'chk1||secret', 'chk1|a|b|c'])(
     expect(server.sent('POST /checkins')).toEqual([]);
     expect(Linking.openURL).not.toHaveBeenCalled();
     await tap('Сканировать ещё раз');
-    await scan(` ${GYM_CODE}\n`);
+    await scan(` ${BRANCH_CODE}\n`);
     expectTexts('Проходите!');
   },
 );
@@ -136,14 +130,14 @@ test.each([
   ],
   [
     'used up',
-    noPass('used_up', {pass: passRecord({sessionsLeft: 0, status: 'used_up'})}),
+    noPass('used_up', {pass: pass({sessionsLeft: 0, status: 'used_up'})}),
     [/Все занятия по абонементу использованы/],
     'Купить абонемент',
   ],
   [
     'expired',
     noPass('expired', {
-      pass: passRecord({endsAt: '2030-03-03', status: 'expired'}),
+      pass: pass({endsAt: '2030-03-03', status: 'expired'}),
     }),
     [/последний день — 3 марта/],
     'Купить абонемент',
@@ -195,7 +189,7 @@ test.each([
   async (_, answer, wait) => {
     await verdictFor(answer);
     server.answers['GET /health'] = bareError(502);
-    await pass(wait);
+    await advanceClock(wait);
     expectTexts('Результат неизвестен');
     server.answers['POST /checkins'] = admission();
     await tap('Повторить');
@@ -208,7 +202,7 @@ test.each([
 test('429 says how long to wait, then lets the same attempt go again', async () => {
   await verdictFor(refuse('rate_limited', {retryAfterSec: 30}));
   expect(button('Повторить через 30 с')).toBeDisabled();
-  await pass(30_000);
+  await advanceClock(30_000);
   await tap('Повторить');
   const [first, second] = server.sent('POST /checkins');
   expect(second.body.attemptId).toBe(first.body.attemptId);

@@ -5,12 +5,12 @@ import {Card, FactRow} from '../../components/Card';
 import {ServerButton} from '../../components/ServerButton';
 import {TabPage} from '../../components/TabPage';
 import {Empty, Loaded} from '../../components/states';
-import {useVisits} from '../../hooks/visits';
+import {useHistory} from '../../hooks/history';
 import {dateInWords, dateOf, timeOf} from '../../text/dates';
 
 export function HistoryScreen(): ReactNode {
   const {t} = useTranslation();
-  const read = useVisits();
+  const read = useHistory();
   return (
     <TabPage title={t('history.title')}>
       <Loaded read={read}>

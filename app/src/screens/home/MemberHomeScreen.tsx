@@ -12,7 +12,7 @@ import {LinkCard} from '../../components/Card';
 import {ClubText} from '../../components/ClubText';
 import {PhotoStrip} from '../../components/PhotoStrip';
 import {PillButton} from '../../components/PillButton';
-import {Remark} from '../../components/Remark';
+import {IconNote} from '../../components/IconNote';
 import {Section} from '../../components/Section';
 import {ServerButton} from '../../components/ServerButton';
 import {TabPage} from '../../components/TabPage';
@@ -71,7 +71,7 @@ function PassSummary(): ReactNode {
             {livePasses(passes)
               .filter(other => other !== shown)
               .map(other => (
-                <Remark
+                <IconNote
                   key={other.id}
                   icon={Ticket}
                   text={factLine(
@@ -136,7 +136,7 @@ function HomeContent({branchId}: {branchId: string}): ReactNode {
         title={t('booking.title')}
         lines={[t('home.bookHint')]}
         disabled={useOffline()}
-        onPress={() => navigation.navigate('BookSession', {branchId})}
+        onPress={() => navigation.navigate('BookTraining', {branchId})}
       />
     </>
   );
@@ -153,7 +153,9 @@ export function MemberHomeScreen(): ReactNode {
     <TabPage
       pinned={
         <>
-          {offline && <Remark tone="caution" text={t('home.checkInOffline')} />}
+          {offline && (
+            <IconNote tone="caution" text={t('home.checkInOffline')} />
+          )}
           <ServerButton
             icon={Scan}
             label={t('scanner.title')}

@@ -6,7 +6,7 @@ import {StyleSheet, View} from 'react-native';
 import Svg, {Defs, LinearGradient, Rect, Stop} from 'react-native-svg';
 import {ClubText} from '../../components/ClubText';
 import {Glow} from '../../components/Glow';
-import {Remark} from '../../components/Remark';
+import {IconNote} from '../../components/IconNote';
 import {usePalette} from '../../hooks/palette';
 import {endsSoon} from '../../hooks/passes';
 import {dateInWords} from '../../text/dates';
@@ -82,7 +82,7 @@ function Balance({pass}: {pass: Pass}): ReactNode {
         </View>
       )}
       {endsSoon(pass) ? (
-        <Remark tone="caution" icon={Warning2} text={until} />
+        <IconNote tone="caution" icon={Warning2} text={until} />
       ) : (
         <ClubText kind="small">{until}</ClubText>
       )}

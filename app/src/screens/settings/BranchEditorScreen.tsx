@@ -1,7 +1,7 @@
 import {BranchInput} from '@boxing-club/contract/inputs';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Remark} from '../../components/Remark';
+import {IconNote} from '../../components/IconNote';
 import {Section} from '../../components/Section';
 import {FormPage} from '../../components/form/FormPage';
 import {FormText} from '../../components/form/fields';
@@ -43,7 +43,7 @@ export function BranchEditorScreen({
         inputMode="decimal"
         placeholder="76.8897"
       />
-      <Remark text={t('settings.placeHint')} />
+      <IconNote text={t('settings.placeHint')} />
       {!branch && (
         <Section title={t('hours.title')}>
           <HoursFields />

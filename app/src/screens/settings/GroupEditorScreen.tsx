@@ -6,7 +6,7 @@ import {useTranslation} from 'react-i18next';
 import {Card, FactRow} from '../../components/Card';
 import {ClubText} from '../../components/ClubText';
 import {ConfirmButton} from '../../components/ConfirmButton';
-import {Remark} from '../../components/Remark';
+import {IconNote} from '../../components/IconNote';
 import {Section} from '../../components/Section';
 import {Loaded} from '../../components/states';
 import {FormPage} from '../../components/form/FormPage';
@@ -21,7 +21,7 @@ import {
   useRemoveFromGroup,
 } from '../../hooks/groups';
 import {type OpenedWith} from '../../navigation/screenParams';
-import {personName} from '../../text/phrases';
+import {nameInWords} from '../../text/phrases';
 
 function Roster({id}: {id: string}): ReactNode {
   const {t} = useTranslation();
@@ -37,7 +37,7 @@ function Roster({id}: {id: string}): ReactNode {
           people.map(person => (
             <Card key={person.userId}>
               <FactRow
-                label={personName(person)}
+                label={nameInWords(person)}
                 value={spacedPhone(person.phone)}
               />
               <ConfirmButton
@@ -45,7 +45,7 @@ function Roster({id}: {id: string}): ReactNode {
                 look="danger"
                 label={t('settings.removeMember')}
                 question={{
-                  title: personName(person),
+                  title: nameInWords(person),
                   warning: t('settings.removeMemberWarning'),
                   confirmLabel: t('settings.removeMember'),
                   onConfirm: () =>
@@ -93,7 +93,7 @@ export function GroupEditorScreen({
       }
       actions={group && <Roster id={group.id} />}>
       {coaches.length === 0 && (
-        <Remark tone="caution" text={t('settings.noCoaches')} />
+        <IconNote tone="caution" text={t('settings.noCoaches')} />
       )}
       <FormChips
         name="coachId"

@@ -1,7 +1,7 @@
 import {BranchInput} from '@boxing-club/contract/inputs';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Remark} from '../../components/Remark';
+import {IconNote} from '../../components/IconNote';
 import {FormPage} from '../../components/form/FormPage';
 import {useClubForm} from '../../components/form/useClubForm';
 import {useEditBranch} from '../../hooks/branches';
@@ -23,7 +23,7 @@ export function HoursEditorScreen({
       form={form}
       save={body => saving.mutateAsync({id, body})}>
       <HoursFields />
-      <Remark tone="caution" text={t('hours.bookingsNote')} />
+      <IconNote tone="caution" text={t('hours.bookingsNote')} />
     </FormPage>
   );
 }

@@ -6,9 +6,9 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Card} from '../../components/Card';
 import {PillButton} from '../../components/PillButton';
-import {Remark} from '../../components/Remark';
+import {IconNote} from '../../components/IconNote';
 import {ToggleRow} from '../../components/ToggleRow';
-import {WordRoom} from '../../components/WordRoom';
+import {WrappingColumn} from '../../components/WrappingColumn';
 import {FormTime} from '../../components/form/fields';
 import {weekdayName} from '../../text/dates';
 
@@ -34,17 +34,17 @@ function DayFields({weekday}: {weekday: Weekday}): ReactNode {
         }
       />
       {day === 'closed' ? (
-        <Remark text={t('hours.closed')} />
+        <IconNote text={t('hours.closed')} />
       ) : (
         <View className="flex-row flex-wrap gap-3">
           {(['open', 'close'] as const).map(end => (
-            <WordRoom key={end}>
+            <WrappingColumn key={end}>
               <FormTime
                 name={`${name}.${end}`}
                 label={t(`hours.${end}`)}
                 spokenLabel={`${weekdayName(weekday)}: ${t(`hours.${end}`)}`}
               />
-            </WordRoom>
+            </WrappingColumn>
           ))}
         </View>
       )}
@@ -67,7 +67,7 @@ export function HoursFields(): ReactNode {
   const {t} = useTranslation();
   return (
     <>
-      <Remark text={t('hours.hint')} />
+      <IconNote text={t('hours.hint')} />
       {WEEKDAYS.map(weekday => (
         <DayFields key={weekday} weekday={weekday} />
       ))}

@@ -3,7 +3,7 @@ import {PassKind} from '@boxing-club/contract/models';
 import type {ReactNode} from 'react';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {Remark} from '../../components/Remark';
+import {IconNote} from '../../components/IconNote';
 import {ToggleRow} from '../../components/ToggleRow';
 import {FormPage} from '../../components/form/FormPage';
 import {FormChips, FormText, FormToggle} from '../../components/form/fields';
@@ -76,7 +76,7 @@ export function ProductEditorScreen({
       {product && (
         <>
           <FormToggle name="active" label={t('settings.onSale')} />
-          <Remark text={t('settings.productNote')} />
+          <IconNote text={t('settings.productNote')} />
         </>
       )}
     </FormPage>

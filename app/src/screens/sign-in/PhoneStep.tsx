@@ -5,13 +5,13 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Card} from '../../components/Card';
 import {ClubText} from '../../components/ClubText';
-import {FailureNote} from '../../components/Complaint';
+import {FailureNote} from '../../components/ErrorNote';
 import {LabelledInput} from '../../components/LabelledInput';
 import {PillButton} from '../../components/PillButton';
-import {Remark} from '../../components/Remark';
+import {IconNote} from '../../components/IconNote';
 import {type Write} from '../../hooks/calls';
 import {useDemoPeople} from '../../hooks/demo';
-import {useSession} from '../../store/session';
+import {useSignIn} from '../../store/signIn';
 import {problemInWords} from '../../text/failures';
 import {factLine, unbrokenPhone} from '../../text/phrases';
 
@@ -24,7 +24,7 @@ interface Props {
 
 export function PhoneStep({typed, onType, sending, onSend}: Props): ReactNode {
   const {t} = useTranslation();
-  const expired = useSession(session => session.expired);
+  const expired = useSignIn(session => session.expired);
   const demoPeople = useDemoPeople().data;
   const [problem, setProblem] = useState<Problem | null>(null);
 
@@ -38,7 +38,7 @@ export function PhoneStep({typed, onType, sending, onSend}: Props): ReactNode {
 
   return (
     <>
-      {expired && <Remark tone="caution" text={t('reason.signed_out')} />}
+      {expired && <IconNote tone="caution" text={t('reason.signed_out')} />}
       <LabelledInput
         label={t('signIn.phone')}
         placeholder="+7 7__ ___ __ __"
@@ -54,7 +54,7 @@ export function PhoneStep({typed, onType, sending, onSend}: Props): ReactNode {
       </ClubText>
       {demoPeople && (
         <Card>
-          <Remark text={t('demo.people')} />
+          <IconNote text={t('demo.people')} />
           {demoPeople.map(({phone, role}) => (
             <PillButton
               key={phone}

@@ -5,7 +5,7 @@ import {refuse, server} from '../../../testing/standIn';
 import {
   button,
   launch,
-  pass,
+  advanceClock,
   relaunch,
   tap,
   type,
@@ -26,7 +26,7 @@ test.each(['123456', '123 456'])(
       fireEvent.changeText(input, code);
       fireEvent.changeText(input, code);
     });
-    await pass();
+    await advanceClock();
     expect(server.sent('POST /auth/verify').map(call => call.body)).toEqual([
       {phone: '+77010000001', code: '123456'},
     ]);
@@ -54,7 +54,7 @@ test('a code that is already on its way leads to the code field, with the wait',
   });
   await askForCode();
   expect(button('Новый код — через 40 с')).toBeDisabled();
-  await pass(40_000);
+  await advanceClock(40_000);
   expect(button('Отправить код ещё раз')).toBeEnabled();
 });
 

@@ -5,9 +5,9 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Chips} from '../../components/Chips';
 import {ClubText} from '../../components/ClubText';
-import {Complaint, FailureNote} from '../../components/Complaint';
+import {ErrorNote, FailureNote} from '../../components/ErrorNote';
 import {InnerPage} from '../../components/InnerPage';
-import {Remark} from '../../components/Remark';
+import {IconNote} from '../../components/IconNote';
 import {ServerButton} from '../../components/ServerButton';
 import {Empty, Loaded} from '../../components/states';
 import {useRequestBooking} from '../../hooks/bookings';
@@ -88,9 +88,9 @@ function SlotChoice({
         }
       </Loaded>
       <View className="mt-auto gap-2">
-        <Remark text={t('booking.terms')} />
+        <IconNote text={t('booking.terms')} />
         {needsPass ? (
-          <Complaint text={t('booking.needsPass')} />
+          <ErrorNote text={t('booking.needsPass')} />
         ) : (
           <FailureNote error={requesting.error} />
         )}
@@ -112,9 +112,9 @@ function SlotChoice({
   );
 }
 
-export function BookSessionScreen({
+export function BookTrainingScreen({
   route,
-}: OpenedWith<'BookSession'>): ReactNode {
+}: OpenedWith<'BookTraining'>): ReactNode {
   const {t} = useTranslation();
   const {branchId} = route.params;
   const read = useBranch(branchId);

@@ -7,7 +7,7 @@ const LONG_WORD = 112;
  * A column in a wrapping row. With large text it takes a line of its own,
  * where it would otherwise break its words.
  */
-export function WordRoom({children}: {children: ReactNode}): ReactNode {
+export function WrappingColumn({children}: {children: ReactNode}): ReactNode {
   const {fontScale} = useWindowDimensions();
   return (
     <View

@@ -2,52 +2,52 @@ import {readDoorCode} from '@boxing-club/contract/door-code';
 import type {Branch, User} from '@boxing-club/contract/models';
 import {about, clientOf, type Answer, type Client} from './client';
 
-export interface Gym extends Branch {
+export interface TestBranch extends Branch {
   secret: string;
   /** The text of its QR code. */
   payload: string;
   /** Its branch admin. */
-  admin: Person;
+  admin: TestUser;
 }
 
-export interface Person extends Client {
+export interface TestUser extends Client {
   id: string;
   phone: string;
   token: string;
   /** Scans the gym's own code, unless `secret` is another. */
   scan(
-    gym: Pick<Gym, 'id' | 'secret'>,
+    branch: Pick<TestBranch, 'id' | 'secret'>,
     extra?: {secret?: string; attemptId?: string},
   ): Promise<Answer>;
   /** Sessions left on all passes together. */
   balance(): Promise<number>;
   /** The same person, calling another server process. */
-  via(url: string): Person;
+  via(url: string): TestUser;
 }
 
-export interface Trainer extends Person {
+export interface TestCoach extends TestUser {
   coachId: string;
   branchId: string;
 }
 
-export function personOf(
+export function testUserOf(
   origin: () => string,
   token: string,
   {id, phone}: Pick<User, 'id' | 'phone'>,
-): Person {
+): TestUser {
   const client = clientOf(origin, token);
   return {
     ...client,
     ...{id, phone, token},
-    scan: (gym, extra) =>
+    scan: (branch, extra) =>
       client.attempt('POST /checkins', {
-        body: {branchId: gym.id, secret: gym.secret, ...extra},
+        body: {branchId: branch.id, secret: branch.secret, ...extra},
       }),
     async balance() {
       const {passes} = await client.call('GET /me/pass');
       return passes.reduce((sum, pass) => sum + (pass.sessionsLeft ?? 0), 0);
     },
-    via: url => personOf(() => url, token, {id, phone}),
+    via: url => testUserOf(() => url, token, {id, phone}),
   };
 }
 

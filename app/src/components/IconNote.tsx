@@ -12,7 +12,7 @@ interface Props {
 }
 
 /** A short note with an icon, so that its colour is never the only signal. */
-export function Remark({
+export function IconNote({
   text,
   tone = 'muted',
   icon = InfoCircle,

@@ -10,7 +10,7 @@ import {
   readKey,
 } from './readCache';
 
-interface Session {
+interface SignIn {
   token: string | null;
   /**
    * Each sign-in has a cache of its own, so a reply that arrives after
@@ -21,7 +21,7 @@ interface Session {
   expired: boolean;
 }
 
-export const useSession = create<Session>(() => ({
+export const useSignIn = create<SignIn>(() => ({
   token: null,
   queries: createQueries(),
   expired: false,
@@ -31,7 +31,7 @@ let stopKeeping = (): void => {};
 
 async function enter(token: string, queries: QueryClient): Promise<void> {
   stopKeeping = await keepReads(queries);
-  useSession.setState({token, queries, expired: false});
+  useSignIn.setState({token, queries, expired: false});
 }
 
 async function forgetAccount(): Promise<void> {
@@ -40,14 +40,14 @@ async function forgetAccount(): Promise<void> {
   await pushChannel.clear();
 }
 
-export async function resumeSession(): Promise<void> {
+export async function resumeSignIn(): Promise<void> {
   const token = await readToken();
   if (token) {
     await enter(token, createQueries());
   }
 }
 
-export async function startSession(token: string, user: User): Promise<void> {
+export async function startSignIn(token: string, user: User): Promise<void> {
   // An earlier sign-out may have been cut short.
   await forgetAccount();
   await saveToken(token);
@@ -56,9 +56,9 @@ export async function startSession(token: string, user: User): Promise<void> {
   await enter(token, queries);
 }
 
-export async function endSession(expired: boolean = false): Promise<void> {
+export async function endSignIn(expired: boolean = false): Promise<void> {
   stopKeeping();
-  useSession.getState().queries.clear();
-  useSession.setState({token: null, queries: createQueries(), expired});
+  useSignIn.getState().queries.clear();
+  useSignIn.setState({token: null, queries: createQueries(), expired});
   await Promise.all([wipeToken(), forgetAccount()]);
 }

@@ -11,9 +11,9 @@ import {callClub} from '../services/api';
 import {readKey} from '../store/readCache';
 import {passForHome} from './passes';
 
-type VisitPages = InfiniteData<ReplyOf<'GET /me/checkins'>>;
+type HistoryPages = InfiniteData<ReplyOf<'GET /me/checkins'>>;
 
-const visitPages = infiniteQueryOptions({
+const historyPages = infiniteQueryOptions({
   queryKey: readKey('GET /me/checkins'),
   queryFn: ({pageParam, signal}) =>
     callClub(
@@ -25,11 +25,11 @@ const visitPages = infiniteQueryOptions({
   getNextPageParam: page => page.next,
 });
 
-export const useVisits = (): UseInfiniteQueryResult<VisitPages> =>
-  useInfiniteQuery(visitPages);
+export const useHistory = (): UseInfiniteQueryResult<HistoryPages> =>
+  useInfiniteQuery(historyPages);
 
-export const prefetchVisits = (queries: QueryClient): Promise<void> =>
-  queries.prefetchInfiniteQuery(visitPages);
+export const prefetchHistory = (queries: QueryClient): Promise<void> =>
+  queries.prefetchInfiniteQuery(historyPages);
 
 /** Puts a check-in into Home and History at once: the signal may not last. */
 export function showAdmission(
@@ -44,7 +44,7 @@ export function showAdmission(
       return {passes, pass: passForHome(passes, known?.pass) ?? null};
     },
   );
-  queries.setQueryData(visitPages.queryKey, known => {
+  queries.setQueryData(historyPages.queryKey, known => {
     const [first, ...older] = known?.pages ?? [];
     return known && first && !first.items.some(({id}) => id === checkIn.id)
       ? {

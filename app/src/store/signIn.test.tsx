@@ -12,7 +12,7 @@ import {
   everythingStored,
   launchSignedIn,
   moveApp,
-  pass,
+  advanceClock,
   relaunch,
   tap,
   type,
@@ -20,7 +20,7 @@ import {
 
 test('with no signal, even across two restarts, Home shows the stored pass and disables Check in', async () => {
   await launchSignedIn();
-  await pass(2000);
+  await advanceClock(2000);
   server.reachable = false;
   await relaunch();
   await relaunch();
@@ -33,7 +33,7 @@ test('with no signal, even across two restarts, Home shows the stored pass and d
   server.reachable = true;
   const five = passRecord({sessionsLeft: 5});
   server.answers['GET /me/pass'] = {pass: five, passes: [five]};
-  await pass(3000);
+  await advanceClock(3000);
   expect(button('Отметиться')).toBeEnabled();
   expect(screen.getByText('5')).toBeOnTheScreen();
 });
@@ -58,7 +58,7 @@ test.each([
     };
     phone.permissions.set('notifications', 'granted');
     await launchSignedIn();
-    await pass(5000);
+    await advanceClock(5000);
     expect(await everythingStored()).toMatch(/Сынақ/);
 
     let answerA;
@@ -68,7 +68,7 @@ test.each([
     await moveApp('active');
     await tap('Профиль');
     await tap('Выйти');
-    await pass(2000);
+    await advanceClock(2000);
     expect(phone.keychain.entries.size).toBe(0);
     expect(await everythingStored()).not.toMatch(/account:/);
     expect(server.sent('POST /auth/sign-out')[0].token).toBe(
@@ -95,7 +95,7 @@ test.each([
     await tap('Получить код');
     await type('Код из SMS', '123456');
     answerA(lateAnswer());
-    await pass(2000);
+    await advanceClock(2000);
     expect(
       screen.getByText('Купите абонемент, чтобы начать'),
     ).toBeOnTheScreen();
