@@ -1,11 +1,8 @@
 // The screens in each language and theme, on the narrowest phone with the
 // largest text: axe-core finds nothing serious, and nothing leaves the screen.
 import AxeBuilder from '@axe-core/playwright';
-import {readFileSync} from 'node:fs';
 import {expect, test} from './testing/fixtures';
-
-const textsIn = language =>
-  JSON.parse(readFileSync(`app/translations/${language}.json`, 'utf8'));
+import {textsIn} from './testing/texts';
 
 /** The texts that run past their own box, or the screen's edge outside a sideways list. */
 const SPILLED_TEXTS = `[...document.querySelectorAll('div[dir], h1, h2')]

@@ -2,12 +2,8 @@
 // contract: a request, reply or refusal that does not fit it fails the test.
 import {CLOCK_HEADER} from '@boxing-club/contract/club-rules';
 import {DEMO_ENDPOINTS, ENDPOINTS} from '@boxing-club/contract/endpoints';
-import {
-  DoorRefusal,
-  REASONS,
-  RefusalBody,
-} from '@boxing-club/contract/refusals';
-import {DoorReason} from '@boxing-club/contract/views';
+import {REASONS, RefusalBody} from '@boxing-club/contract/refusals';
+import {DoorReason, DoorRefusal} from '@boxing-club/contract/subjects/door';
 import {AxiosError} from 'axios';
 import {httpClient} from '../src/services/api';
 

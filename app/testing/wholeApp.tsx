@@ -8,7 +8,8 @@ import {saveToken} from '../src/device/tokenVault';
 import {setOffline} from '../src/store/connection';
 import {endSignIn, useSignIn} from '../src/store/signIn';
 import {phone, resetPhone} from './native/phone';
-import {NOW, usualAnswers} from './records';
+import {usualAnswers} from './records/answers';
+import {NOW} from './records/now';
 import {server} from './standIn';
 
 /** Lets this much time pass, with all that it sets off. */

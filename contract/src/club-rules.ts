@@ -1,6 +1,7 @@
 // The club's numbers that both the server and the app need.
 import {DAY, HOUR, MINUTE, shiftDate} from './club-time';
-import type {IndividualBooking, Order} from './models';
+import type {IndividualBooking} from './subjects/bookings';
+import type {Order} from './subjects/orders';
 
 export const SIGN_IN_CODE_LENGTH = 6;
 /** A second check-in at a branch within this time deducts nothing. */

@@ -141,3 +141,7 @@ export const hoursField = z.record(
   z.enum(WEEKDAYS.map(weekday => `${weekday}` as const)),
   dayHoursField,
 );
+
+export const activeField = z.boolean().optional();
+
+export const attemptIdField = idField.optional();

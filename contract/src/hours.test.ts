@@ -46,7 +46,7 @@ function modelOf(days: Array<[number, number] | null>) {
   });
   const isOpen = (quarter: number) => open.has(quarter % IN_WEEK);
   return {
-    hours,
+    times: {hours, closedDates: []},
     isOpen,
     admits: (quarter: number) =>
       [0, 1, 2].some(ahead => isOpen(quarter + ahead)),
@@ -63,15 +63,15 @@ test('the door and the sessions agree with the model, for any week', () => {
       fc.nat(IN_WEEK - 1),
       fc.integer({min: 1, max: 48}),
       (days, quarter, length) => {
-        const {hours, isOpen, admits} = modelOf(days);
+        const {times, isOpen, admits} = modelOf(days);
         const now = MONDAY + quarter * QUARTER;
         const next = from(quarter, IN_WEEK).find(admits);
-        expect(doorAdmits(hours, now)).toBe(admits(quarter));
-        expect(doorAdmits(hours, now + QUARTER - 1)).toBe(admits(quarter));
-        expect(nextAdmission(hours, now)).toBe(
+        expect(doorAdmits(times, now)).toBe(admits(quarter));
+        expect(doorAdmits(times, now + QUARTER - 1)).toBe(admits(quarter));
+        expect(nextAdmission(times, now)).toBe(
           next === undefined ? null : MONDAY + next * QUARTER,
         );
-        expect(isOpenThroughout(hours, now, now + length * QUARTER)).toBe(
+        expect(isOpenThroughout(times, now, now + length * QUARTER)).toBe(
           from(quarter, length).every(isOpen),
         );
       },
@@ -81,8 +81,8 @@ test('the door and the sessions agree with the model, for any week', () => {
 });
 
 test('a gym open round the clock holds a session across midnight', () => {
-  const {hours} = modelOf(Array(7).fill([0, IN_DAY]));
+  const {times} = modelOf(Array(7).fill([0, IN_DAY]));
   expect(
-    isOpenThroughout(hours, MONDAY - 2 * QUARTER, MONDAY + 2 * QUARTER),
+    isOpenThroughout(times, MONDAY - 2 * QUARTER, MONDAY + 2 * QUARTER),
   ).toBe(true);
 });

@@ -1,5 +1,7 @@
 import {expect, test} from 'vitest';
-import {ProfileInput, SlotsInput, StaffInput} from './inputs';
+import {StaffInput} from './subjects/staff';
+import {SlotsInput} from './subjects/trainings';
+import {ProfileInput} from './subjects/users';
 
 const problemsOf = (schema, value) =>
   schema

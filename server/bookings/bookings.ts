@@ -1,6 +1,6 @@
 import {OPEN_STATUSES} from '@boxing-club/contract/club-rules';
 import {DAY, HOUR, endOf} from '@boxing-club/contract/club-time';
-import type {IndividualBooking} from '@boxing-club/contract/models';
+import type {IndividualBooking} from '@boxing-club/contract/subjects/bookings';
 import {compiledOnce} from '../database/compiled';
 import {isoMoment, type Query} from '../database/queries';
 import type {Db} from '../database/store';

@@ -1,5 +1,5 @@
-import type {WeekHours} from '@boxing-club/contract/hours';
-import type {Branch} from '@boxing-club/contract/models';
+import type {OpeningTimes} from '@boxing-club/contract/hours';
+import type {Branch} from '@boxing-club/contract/subjects/branches';
 import {compiledOnce} from '../database/compiled';
 import {compareNames} from '../database/queries';
 import type {Db} from '../database/store';
@@ -7,17 +7,17 @@ import type {Tables} from '../database/tables';
 import {found} from '../errors/refusal';
 import {photoUrl} from '../photos/photos';
 
-export interface BranchRecord extends Omit<
-  Tables['branches'],
-  'hours' | 'active'
-> {
-  hours: WeekHours;
+export interface BranchRecord
+  extends
+    Omit<Tables['branches'], 'hours' | 'closedDates' | 'active'>,
+    OpeningTimes {
   active: boolean;
 }
 
 const branchFrom = (row: Tables['branches']): BranchRecord => ({
   ...row,
   hours: JSON.parse(row.hours),
+  closedDates: JSON.parse(row.closedDates),
   active: row.active === 1,
 });
 
@@ -54,7 +54,7 @@ export async function branchView(
   db: Db,
   branch: BranchRecord,
 ): Promise<Branch> {
-  const {id, name, lat, lng, hours, active} = branch;
+  const {id, name, lat, lng, hours, closedDates, active} = branch;
   const photos = await db
     .selectFrom('photos')
     .select('id')
@@ -67,6 +67,7 @@ export async function branchView(
     lat,
     lng,
     hours,
+    closedDates,
     active,
     photoUrls: photos.map(photo => photoUrl(photo.id)),
   };

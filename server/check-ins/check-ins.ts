@@ -1,5 +1,5 @@
 import type {ReplyOf} from '@boxing-club/contract/endpoints';
-import type {CheckIn} from '@boxing-club/contract/models';
+import type {CheckIn} from '@boxing-club/contract/subjects/door';
 import {compiledOnce} from '../database/compiled';
 import {isoMoment, type Query} from '../database/queries';
 import type {Db} from '../database/store';

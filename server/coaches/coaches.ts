@@ -1,4 +1,5 @@
-import type {Coach, CoachSlot} from '@boxing-club/contract/models';
+import type {Coach} from '@boxing-club/contract/subjects/coaches';
+import type {CoachSlot} from '@boxing-club/contract/subjects/trainings';
 import {compareNames} from '../database/queries';
 import type {Db} from '../database/store';
 import type {Tables} from '../database/tables';

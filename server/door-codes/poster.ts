@@ -1,7 +1,7 @@
 import {join} from 'node:path';
 import QRCode from 'qrcode';
 import {buffer} from 'node:stream/consumers';
-import {TEXTS} from '../texts/texts';
+import {POSTER_TEXTS} from '../texts/poster';
 import {QR_OPTIONS, type PostedCode} from './door-codes';
 
 const CM = 72 / 2.54;
@@ -52,7 +52,7 @@ export async function drawPoster(
   const {default: PDFDocument} = await import('pdfkit');
   const font = (weight: string): string =>
     join(assetsDir, 'fonts', `Onest-${weight}.ttf`);
-  const texts = [TEXTS.kk.poster, TEXTS.ru.poster];
+  const texts = [POSTER_TEXTS.kk, POSTER_TEXTS.ru];
   const title = branchName ?? texts.map(text => text.clubWide).join('\n');
   const page = new PDFDocument({
     size: 'A4',

@@ -1,22 +1,23 @@
-import {clubDate, clubMoment} from '@boxing-club/contract/club-time';
-import type {Admission, Training} from '@boxing-club/contract/views';
+import {clubDate} from '@boxing-club/contract/club-time';
+import type {Admission} from '@boxing-club/contract/subjects/door';
+import type {Training} from '@boxing-club/contract/subjects/trainings';
 import {bookingById, setBookingStatus} from '../bookings/bookings';
 import {
-  saveCheckIn,
   checkInView,
+  saveCheckIn,
   type CheckInRow,
 } from '../check-ins/check-ins';
 import {newId} from '../database/ids';
 import type {Db, Scope} from '../database/store';
-import {groupById, groupsOfMember, type GroupRecord} from '../groups/groups';
+import {groupById} from '../groups/groups';
 import {
   passById,
   passView,
   takeSession,
   type PassRecord,
 } from '../passes/passes';
-import {GROUP_REACH} from '../schedule/group-arrival';
-import {bookingTraining, groupTraining, meetsOn} from '../schedule/trainings';
+import {nearestGroup} from '../schedule/group-arrival';
+import {bookingTraining, groupTraining} from '../schedule/trainings';
 import {memberNameOf, type Named} from '../users/users';
 import type {Entry} from './ladder';
 
@@ -26,24 +27,6 @@ export interface Arrival {
   attemptId?: string;
   /** A scanned secret, or the member of staff who vouches in its place. */
   proof: {secret: string} | {byUserId: string};
-}
-
-async function nearestGroup(
-  {db, now}: Scope,
-  {member, branchId}: Arrival,
-): Promise<GroupRecord | undefined> {
-  const today = clubDate(now);
-  const distance = (group: GroupRecord): number =>
-    Math.abs(clubMoment(today, group.startTime) - now);
-  const groups = await groupsOfMember(db, member.id);
-  return groups
-    .filter(
-      group =>
-        group.branchId === branchId &&
-        meetsOn(group, today) &&
-        distance(group) <= GROUP_REACH,
-    )
-    .sort((one, other) => distance(one) - distance(other))[0];
 }
 
 async function trainingOf(
@@ -85,7 +68,7 @@ export async function admit(
 ): Promise<Admission> {
   const {db, now} = scope;
   const {member, branchId, attemptId = null, proof} = arrival;
-  const group = await nearestGroup(scope, arrival);
+  const group = await nearestGroup(scope, member.id, branchId);
   const visit: CheckInRow = {
     id: newId(),
     userId: member.id,

@@ -1,7 +1,6 @@
 import {REPEAT_WINDOW} from '@boxing-club/contract/club-rules';
 import {clubDate} from '@boxing-club/contract/club-time';
-import {DoorRefusal} from '@boxing-club/contract/refusals';
-import type {Admission} from '@boxing-club/contract/views';
+import {DoorRefusal, type Admission} from '@boxing-club/contract/subjects/door';
 import {bookingsAround, withinCover} from '../bookings/bookings';
 import {isOverdue, settleBookings} from '../bookings/outcomes';
 import {findBranch, type BranchRecord} from '../branches/branches';

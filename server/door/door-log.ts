@@ -1,8 +1,8 @@
 // What the desk sees of its door.
 import {DAY, clubDate, clubMoment} from '@boxing-club/contract/club-time';
 import type {ReplyOf} from '@boxing-club/contract/endpoints';
-import type {DoorRefusal} from '@boxing-club/contract/refusals';
-import {selectDoorCheckIns, checkInView} from '../check-ins/check-ins';
+import type {DoorRefusal} from '@boxing-club/contract/subjects/door';
+import {checkInView, selectDoorCheckIns} from '../check-ins/check-ins';
 import {newId} from '../database/ids';
 import {everyBranchId, isoMoment} from '../database/queries';
 import type {Scope} from '../database/store';

@@ -1,5 +1,5 @@
 import {nextAdmission} from '@boxing-club/contract/hours';
-import type {DoorRefusal} from '@boxing-club/contract/refusals';
+import type {DoorRefusal} from '@boxing-club/contract/subjects/door';
 import {findBranch, type BranchRecord} from '../branches/branches';
 import {isoMomentOrNull} from '../database/queries';
 import type {Scope} from '../database/store';
@@ -61,9 +61,7 @@ export async function explain(
     case 'no_valid_pass':
       return {reason, branch, ...(await whyNoPass(scope, arrival))};
     case 'branch_closed': {
-      const opensAt = branch.active
-        ? nextAdmission(branch.hours, scope.now)
-        : null;
+      const opensAt = branch.active ? nextAdmission(branch, scope.now) : null;
       return {reason, branch, opensAt: isoMomentOrNull(opensAt)};
     }
   }

@@ -1,6 +1,6 @@
 import {REPEAT_WINDOW} from '@boxing-club/contract/club-rules';
 import {doorAdmits} from '@boxing-club/contract/hours';
-import type {CheckIn} from '@boxing-club/contract/models';
+import type {CheckIn} from '@boxing-club/contract/subjects/door';
 import type {BookingRecord} from '../bookings/bookings';
 import type {BranchRecord} from '../branches/branches';
 import type {CheckInRow} from '../check-ins/check-ins';
@@ -61,7 +61,7 @@ export function climbLadder({
   if (!here) {
     return {reason: 'no_valid_pass'};
   }
-  if (!branch.active || !doorAdmits(branch.hours, now)) {
+  if (!branch.active || !doorAdmits(branch, now)) {
     return {reason: 'branch_closed'};
   }
   return {...here, source};

@@ -1,8 +1,9 @@
 import type {Weekday} from '@boxing-club/contract/club-time';
-import type {Group} from '@boxing-club/contract/models';
+import type {Group} from '@boxing-club/contract/subjects/groups';
 import {compiledOnce} from '../database/compiled';
 import type {Db} from '../database/store';
-import type {Flag, Tables} from '../database/tables';
+import type {Tables} from '../database/tables';
+import type {Flag} from '../database/tables/columns';
 import {found} from '../errors/refusal';
 
 type GroupRow = Tables['groups'] & {

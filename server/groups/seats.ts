@@ -1,7 +1,10 @@
 import {MAX_GROUPS_PER_MEMBER} from '@boxing-club/contract/club-rules';
 import {clubDate} from '@boxing-club/contract/club-time';
-import type {Group} from '@boxing-club/contract/models';
-import type {GroupDetail, JoinRefusal} from '@boxing-club/contract/views';
+import type {
+  Group,
+  GroupDetail,
+  JoinRefusal,
+} from '@boxing-club/contract/subjects/groups';
 import {compareNames} from '../database/queries';
 import type {Db, Scope} from '../database/store';
 import {Refusal} from '../errors/refusal';

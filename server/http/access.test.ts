@@ -1,7 +1,8 @@
 import {SECOND} from '@boxing-club/contract/club-time';
 import {ENDPOINTS} from '@boxing-club/contract/endpoints';
 import {afterAll, expect, test} from 'vitest';
-import {API_CALLS, prepareCall, type ApiCall} from '../testing/every-call';
+import type {ApiCall} from '../testing/calls/recipe';
+import {API_CALLS, prepareCall} from '../testing/every-call';
 import {setScene} from '../testing/scene';
 import {
   about,

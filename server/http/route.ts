@@ -1,13 +1,13 @@
 import {
   DEMO_ENDPOINTS,
   ENDPOINTS,
-  type ParsedOf,
   type Endpoint,
-  type EndpointShape,
   type ParamsOf,
+  type ParsedOf,
   type ReplyOf,
 } from '@boxing-club/contract/endpoints';
 import {RefusalBody} from '@boxing-club/contract/refusals';
+import type {EndpointShape} from '@boxing-club/contract/shapes';
 import type {FastifyInstance, FastifyRequest, FastifySchema} from 'fastify';
 import type {Club} from '../club';
 import type {UserRecord} from '../users/users';

@@ -1,6 +1,7 @@
 import {newId} from '../database/ids';
 import type {Db, Scope} from '../database/store';
-import type {MessageFacts, Topic} from '../texts/topics';
+import type {MessageFacts} from '../texts/messages/wording';
+import type {Topic} from '../texts/topics';
 
 /** Kept as facts, so that it can be worded in whichever language it is read in. */
 export interface Message {

@@ -1,4 +1,4 @@
-import type {DeskOrder} from '@boxing-club/contract/views';
+import type {DeskOrder} from '@boxing-club/contract/subjects/orders';
 import type {Query} from '../database/queries';
 import type {Db, Scope} from '../database/store';
 import {CONTACT_COLUMNS, contactView, type ContactRow} from '../users/users';

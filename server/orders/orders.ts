@@ -1,5 +1,5 @@
 import {WAITING_STATUSES} from '@boxing-club/contract/club-rules';
-import type {Order} from '@boxing-club/contract/models';
+import type {Order} from '@boxing-club/contract/subjects/orders';
 import {
   everyBranchId,
   isoMoment,

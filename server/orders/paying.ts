@@ -3,7 +3,7 @@ import {clubDate, clubMoment} from '@boxing-club/contract/club-time';
 import {findBranch} from '../branches/branches';
 import {newId} from '../database/ids';
 import type {Scope} from '../database/store';
-import {flag} from '../database/tables';
+import {flag} from '../database/tables/columns';
 import {Refusal, found} from '../errors/refusal';
 import type {KeyedHash} from '../secrets';
 import {findUser} from '../users/users';

@@ -3,7 +3,7 @@ import {
   MOBILE_ORDER_LIFE,
 } from '@boxing-club/contract/club-rules';
 import type {ParsedOf} from '@boxing-club/contract/endpoints';
-import type {Product} from '@boxing-club/contract/models';
+import type {Product} from '@boxing-club/contract/subjects/products';
 import {randomInt} from 'node:crypto';
 import {findBranch} from '../branches/branches';
 import type {Club} from '../club';

@@ -1,5 +1,5 @@
 import {clubDate} from '@boxing-club/contract/club-time';
-import type {Pass} from '@boxing-club/contract/models';
+import type {Pass} from '@boxing-club/contract/subjects/passes';
 import {compiledOnce} from '../database/compiled';
 import {everyBranchId, type Query} from '../database/queries';
 import type {Db, Scope} from '../database/store';

@@ -1,10 +1,11 @@
 import type {ParsedOf} from '@boxing-club/contract/endpoints';
-import type {Product} from '@boxing-club/contract/models';
+import type {Product} from '@boxing-club/contract/subjects/products';
 import {findBranch} from '../branches/branches';
 import {newId} from '../database/ids';
 import {withoutId} from '../database/queries';
 import type {Db} from '../database/store';
-import {flag, type Tables} from '../database/tables';
+import type {Tables} from '../database/tables';
+import {flag} from '../database/tables/columns';
 import {found} from '../errors/refusal';
 
 const productFrom = (row: Tables['products']): Product => ({

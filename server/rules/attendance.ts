@@ -1,6 +1,6 @@
 import {clubDate, endOf} from '@boxing-club/contract/club-time';
 import type {ParsedOf, ReplyOf} from '@boxing-club/contract/endpoints';
-import type {TrainingKey} from '@boxing-club/contract/inputs';
+import type {TrainingKey} from '@boxing-club/contract/subjects/trainings';
 import {COVER_LEAD} from '../bookings/bookings';
 import {selectDoorCheckIns} from '../check-ins/check-ins';
 import {isoMomentOrNull} from '../database/queries';
@@ -10,7 +10,7 @@ import {seatedIn} from '../groups/seats';
 import {coachTrainingsOn, type CoachDayEntry} from '../schedule/coach-day';
 import {GROUP_REACH} from '../schedule/group-arrival';
 import {timeSpanOf} from '../schedule/trainings';
-import {memberNameOf, type UserRecord, type Named} from '../users/users';
+import {memberNameOf, type Named, type UserRecord} from '../users/users';
 
 type Attendance = ReplyOf<'GET /coach/attendance'>;
 export type CoachUser = Pick<UserRecord, 'id'> & {coachId: string};

@@ -1,19 +1,21 @@
 import {endOf} from '@boxing-club/contract/club-time';
 import type {ParsedOf} from '@boxing-club/contract/endpoints';
 import {isOpenThroughout} from '@boxing-club/contract/hours';
-import type {Branch} from '@boxing-club/contract/models';
+import type {Branch} from '@boxing-club/contract/subjects/branches';
 import {declineBookingsThat} from '../bookings/outcomes';
 import {branchView, findBranch, type BranchRecord} from '../branches/branches';
 import {newBranchId} from '../database/ids';
 import {withoutId} from '../database/queries';
 import type {Db, Scope} from '../database/store';
-import {flag, type Tables} from '../database/tables';
+import type {Tables} from '../database/tables';
+import {flag} from '../database/tables/columns';
 import {found} from '../errors/refusal';
 import {newSecret} from '../secrets';
 
 const rowOf = (branch: BranchRecord): Tables['branches'] => ({
   ...branch,
   hours: JSON.stringify(branch.hours),
+  closedDates: JSON.stringify(branch.closedDates),
   active: flag(branch.active),
 });
 
@@ -23,6 +25,7 @@ export async function createBranch(
 ): Promise<Branch> {
   const branch = {
     active: true,
+    closedDates: [],
     ...input,
     id: newBranchId(),
     qrSecret: newSecret(),
@@ -49,7 +52,7 @@ export async function editBranch(
       booking.branchId === id &&
       !(
         branch.active &&
-        isOpenThroughout(branch.hours, booking.startsAt, endOf(booking))
+        isOpenThroughout(branch, booking.startsAt, endOf(booking))
       ),
   );
   return branchView(db, branch);

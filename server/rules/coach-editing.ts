@@ -1,11 +1,11 @@
 import type {ParsedOf} from '@boxing-club/contract/endpoints';
-import type {Coach} from '@boxing-club/contract/models';
+import type {Coach} from '@boxing-club/contract/subjects/coaches';
 import {declineBookingsThat} from '../bookings/outcomes';
 import {requireBranches} from '../branches/branches';
 import {findCoach, worksAt} from '../coaches/coaches';
 import {newId} from '../database/ids';
 import type {Db, Scope} from '../database/store';
-import {flag} from '../database/tables';
+import {flag} from '../database/tables/columns';
 import {Refusal, found} from '../errors/refusal';
 import {groupsWhere} from '../groups/groups';
 import {setCoachPhoto} from '../photos/photos';

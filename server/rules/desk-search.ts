@@ -1,5 +1,6 @@
+import type {FoundMember} from '@boxing-club/contract/subjects/desk';
+import type {UserContact} from '@boxing-club/contract/subjects/users';
 import {spacedPhone} from '@boxing-club/contract/typed-input';
-import type {FoundMember, UserContact} from '@boxing-club/contract/views';
 import type {Scope} from '../database/store';
 import {deskOrderView, selectDeskOrders} from '../orders/desk';
 import {isWaiting} from '../orders/orders';

@@ -1,8 +1,8 @@
 import type {ParsedOf} from '@boxing-club/contract/endpoints';
-import type {User} from '@boxing-club/contract/models';
+import type {User} from '@boxing-club/contract/subjects/users';
 import {findBranch} from '../branches/branches';
 import type {Scope} from '../database/store';
-import {flag} from '../database/tables';
+import {flag} from '../database/tables/columns';
 import {Refusal, found} from '../errors/refusal';
 import {groupsOfMember} from '../groups/groups';
 import {freshCaller, userView} from '../users/users';

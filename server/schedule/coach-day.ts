@@ -1,5 +1,5 @@
 import {DAY, clubMoment} from '@boxing-club/contract/club-time';
-import type {Training} from '@boxing-club/contract/views';
+import type {Training} from '@boxing-club/contract/subjects/trainings';
 import {bookingsBetween, type BookingRecord} from '../bookings/bookings';
 import type {Scope} from '../database/store';
 import {groupsWhere, stillMeets} from '../groups/groups';

@@ -1,4 +1,4 @@
-import type {CoachDetail} from '@boxing-club/contract/views';
+import type {CoachDetail} from '@boxing-club/contract/subjects/trainings';
 import {findCoach, slotsOf} from '../coaches/coaches';
 import type {Db} from '../database/store';
 import {found} from '../errors/refusal';

@@ -9,7 +9,7 @@ import {
   type TimeSpan,
 } from '@boxing-club/contract/club-time';
 import {isOpenThroughout} from '@boxing-club/contract/hours';
-import type {Coach} from '@boxing-club/contract/models';
+import type {Coach} from '@boxing-club/contract/subjects/coaches';
 import {bookingsBetween} from '../bookings/bookings';
 import {findBranch} from '../branches/branches';
 import {slotsOf, worksAt} from '../coaches/coaches';
@@ -50,7 +50,7 @@ export async function freeSlots(
     .filter(
       slot =>
         slot.startsAt - now >= BOOKING_NOTICE &&
-        isOpenThroughout(branch.hours, slot.startsAt, endOf(slot)) &&
+        isOpenThroughout(branch, slot.startsAt, endOf(slot)) &&
         !taken.some(booking => overlap(booking, slot)),
     );
 }

@@ -8,7 +8,7 @@ import {
   shiftDate,
 } from '@boxing-club/contract/club-time';
 import type {ReplyOf} from '@boxing-club/contract/endpoints';
-import type {Training} from '@boxing-club/contract/views';
+import type {Training} from '@boxing-club/contract/subjects/trainings';
 import {bookingsBetween} from '../bookings/bookings';
 import {checkInsOf} from '../check-ins/check-ins';
 import type {Db, Scope} from '../database/store';

@@ -7,7 +7,7 @@ import {
   clubMoment,
   shiftDate,
 } from '@boxing-club/contract/club-time';
-import type {Training} from '@boxing-club/contract/views';
+import type {Training} from '@boxing-club/contract/subjects/trainings';
 import type {Scope} from '../database/store';
 import type {Message} from '../notices/notices';
 import {livePassesOf, type PassRecord} from '../passes/passes';

@@ -3,7 +3,7 @@ import {
   weekdayOf,
   type TimeSpan,
 } from '@boxing-club/contract/club-time';
-import type {Training} from '@boxing-club/contract/views';
+import type {Training} from '@boxing-club/contract/subjects/trainings';
 import type {BookingRecord} from '../bookings/bookings';
 import {isoMoment} from '../database/queries';
 import type {GroupRecord} from '../groups/groups';

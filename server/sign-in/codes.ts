@@ -9,7 +9,7 @@ import type {Db, Scope} from '../database/store';
 import type {Tables} from '../database/tables';
 import {Refusal, waitUntil} from '../errors/refusal';
 import {sameSecret, type KeyedHash} from '../secrets';
-import {TEXTS} from '../texts/texts';
+import {SIGN_IN_SMS} from '../texts/sign-in';
 
 export const RESEND_WAIT = MINUTE;
 const CODE_LIFE = 5 * MINUTE;
@@ -76,7 +76,7 @@ export async function sendCode(
   });
 
   try {
-    await sendSms(phone, TEXTS[language].signInSms(code));
+    await sendSms(phone, SIGN_IN_SMS[language](code));
   } catch (err) {
     log.error({err}, 'the SMS gateway did not take a sign-in code');
     // An earlier code works again and the wait is lifted. Wrong tries still count.

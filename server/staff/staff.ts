@@ -1,18 +1,18 @@
 import type {ParsedOf} from '@boxing-club/contract/endpoints';
-import type {StaffMember} from '@boxing-club/contract/views';
+import type {StaffMember} from '@boxing-club/contract/subjects/staff';
 import {requireBranches} from '../branches/branches';
 import {compareNames} from '../database/queries';
 import type {Db, Scope} from '../database/store';
-import {flag} from '../database/tables';
+import {flag} from '../database/tables/columns';
 import {OperatorError} from '../errors/operator-error';
 import {Refusal, found} from '../errors/refusal';
 import {
-  userFrom,
+  contactView,
   ensureUser,
   findUser,
-  contactView,
   rolesOf,
   selectUsers,
+  userFrom,
   type UserRecord,
 } from '../users/users';
 

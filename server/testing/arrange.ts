@@ -7,18 +7,18 @@ import {
   shiftDate,
 } from '@boxing-club/contract/club-time';
 import type {Endpoint, SentOf} from '@boxing-club/contract/endpoints';
-import type {Order} from '@boxing-club/contract/models';
+import type {Order} from '@boxing-club/contract/subjects/orders';
 import {setTimeout as sleep} from 'node:timers/promises';
 import {weekHours} from '../demo/made-up-club';
 import {about, clientOf} from './client';
+import type {Providers} from './providers';
 import {
   doorCodeOf,
   testUserOf,
   type TestBranch,
-  type TestUser,
   type TestCoach,
+  type TestUser,
 } from './users';
-import type {Providers} from './providers';
 
 type Fields<E extends Endpoint> = Partial<SentOf<E, 'body'>>;
 

@@ -1,7 +1,8 @@
 import {clubDate} from '@boxing-club/contract/club-time';
-import type {Group, Product} from '@boxing-club/contract/models';
+import type {Group} from '@boxing-club/contract/subjects/groups';
+import type {Product} from '@boxing-club/contract/subjects/products';
 import {everyDay, type Arrangements} from './arrange';
-import type {TestBranch, TestUser, TestCoach} from './users';
+import type {TestBranch, TestCoach, TestUser} from './users';
 
 /** The gym is open round the clock, and the group meets every day. */
 export interface Scene {

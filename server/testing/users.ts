@@ -1,5 +1,6 @@
 import {readDoorCode} from '@boxing-club/contract/door-code';
-import type {Branch, User} from '@boxing-club/contract/models';
+import type {Branch} from '@boxing-club/contract/subjects/branches';
+import type {User} from '@boxing-club/contract/subjects/users';
 import {about, clientOf, type Answer, type Client} from './client';
 
 export interface TestBranch extends Branch {

@@ -1,7 +1,9 @@
 import {LANGUAGES} from '@boxing-club/contract/club-rules';
 import {clubMoment} from '@boxing-club/contract/club-time';
 import {expect, test} from 'vitest';
-import {TEXTS, wordMessage} from './texts';
+import {POSTER_TEXTS} from './poster';
+import {SIGN_IN_SMS} from './sign-in';
+import {wordMessage} from './texts';
 import {TOPICS, type Topic} from './topics';
 
 const FACTS = {
@@ -27,15 +29,15 @@ test.each(Object.keys(TOPICS) as Topic[])(
 );
 
 test('the poster is translated', () => {
-  for (const [key, russian] of Object.entries(TEXTS.ru.poster)) {
-    expect(TEXTS.kk.poster[key]).toMatch(/[а-я]/);
-    expect(TEXTS.kk.poster[key]).not.toBe(russian);
+  for (const [key, russian] of Object.entries(POSTER_TEXTS.ru)) {
+    expect(POSTER_TEXTS.kk[key]).toMatch(/[а-я]/);
+    expect(POSTER_TEXTS.kk[key]).not.toBe(russian);
   }
 });
 
 test.each(LANGUAGES)(
   'the sign-in text in %s fits one Unicode SMS',
   language => {
-    expect(TEXTS[language].signInSms('123456')).toMatch(/^123456\D{1,64}$/);
+    expect(SIGN_IN_SMS[language]('123456')).toMatch(/^123456\D{1,64}$/);
   },
 );

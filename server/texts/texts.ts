@@ -6,11 +6,8 @@ import {
   dateInDigits,
 } from '@boxing-club/contract/club-time';
 import type {FastifyRequest} from 'fastify';
-import {KAZAKH} from './kk';
-import {RUSSIAN} from './ru';
-import type {MessageFacts, Texts, Topic} from './topics';
-
-export const TEXTS: Record<Language, Texts> = {ru: RUSSIAN, kk: KAZAKH};
+import type {MessageFacts} from './messages/wording';
+import {TOPICS, type Topic} from './topics';
 
 /** The first of our languages that `Accept-Language` lists. */
 export function languageOf(request: FastifyRequest): Language {
@@ -29,7 +26,7 @@ export function wordMessage(
   topic: Topic,
   {subject, branch, moment}: MessageFacts,
 ): {title: string; body: string} {
-  const {title, body} = TEXTS[language].messages[topic];
+  const {title, body} = TOPICS[topic][language];
   const date = dateInDigits(clubDate(moment));
   return {title, body: body({subject, branch, date, time: clubTime(moment)})};
 }

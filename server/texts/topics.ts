@@ -1,34 +1,16 @@
-import type {Notice} from '@boxing-club/contract/models';
+import {BOOKING_MESSAGES} from './messages/bookings';
+import {GROUP_MESSAGES} from './messages/groups';
+import {ORDER_MESSAGES} from './messages/orders';
+import {PASS_MESSAGES} from './messages/passes';
+import {REMINDER_MESSAGES} from './messages/reminders';
 
-/** Each message that the server can send, and its type. Notices store these names. */
+/** Each message that the server can send. */
 export const TOPICS = {
-  order_paid: 'payment',
-  order_failed: 'payment',
-  order_expired: 'payment',
-  refund_due: 'payment',
-  booking_requested: 'booking',
-  booking_cancelled: 'booking',
-  booking_confirmed: 'booking',
-  booking_declined: 'booking',
-  booking_missed: 'booking',
-  group_soon: 'reminder',
-  booking_soon: 'reminder',
-  pass_ending: 'reminder',
-} as const satisfies Record<string, Notice['type']>;
+  ...BOOKING_MESSAGES,
+  ...GROUP_MESSAGES,
+  ...ORDER_MESSAGES,
+  ...PASS_MESSAGES,
+  ...REMINDER_MESSAGES,
+};
 
 export type Topic = keyof typeof TOPICS;
-
-export interface MessageFacts {
-  /** The product's title, or in a reminder the coach's name. */
-  subject: string;
-  branch: string;
-  moment: number;
-}
-
-type Blanks = Record<'subject' | 'branch' | 'date' | 'time', string>;
-
-export interface Texts {
-  signInSms: (code: string) => string;
-  poster: Record<'clubWide' | 'scan' | 'scanAndChoose', string>;
-  messages: Record<Topic, {title: string; body: (blanks: Blanks) => string}>;
-}

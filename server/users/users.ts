@@ -1,9 +1,13 @@
-import type {Role, User} from '@boxing-club/contract/models';
-import type {UserContact} from '@boxing-club/contract/views';
+import type {
+  Role,
+  User,
+  UserContact,
+} from '@boxing-club/contract/subjects/users';
 import {newId} from '../database/ids';
 import {isoMoment, isoMomentOrNull, type Query} from '../database/queries';
 import type {Db, Scope} from '../database/store';
-import type {Flag, Tables} from '../database/tables';
+import type {Tables} from '../database/tables';
+import type {Flag} from '../database/tables/columns';
 import {Refusal} from '../errors/refusal';
 import {indexPhone} from './phone-search';
 

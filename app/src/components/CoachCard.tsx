@@ -1,4 +1,4 @@
-import type {Coach} from '@boxing-club/contract/models';
+import type {Coach} from '@boxing-club/contract/subjects/coaches';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useBranchNames} from '../hooks/branches';

@@ -1,4 +1,4 @@
-import type {Group} from '@boxing-club/contract/models';
+import type {Group} from '@boxing-club/contract/subjects/groups';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {factLine, groupTimes} from '../text/phrases';

@@ -1,4 +1,4 @@
-import type {Product} from '@boxing-club/contract/models';
+import type {Product} from '@boxing-club/contract/subjects/products';
 import Ticket from 'iconsax-react-native/dist/esm/Ticket';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';

@@ -1,4 +1,7 @@
-import type {Training, TrainingKind} from '@boxing-club/contract/views';
+import type {
+  Training,
+  TrainingKind,
+} from '@boxing-club/contract/subjects/trainings';
 import {useNavigation} from '@react-navigation/native';
 import People from 'iconsax-react-native/dist/esm/People';
 import UserTick from 'iconsax-react-native/dist/esm/UserTick';

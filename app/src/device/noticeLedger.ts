@@ -1,5 +1,5 @@
 // What the device knows of notices, and how a feed from the server changes it.
-import type {Notice} from '@boxing-club/contract/models';
+import type {Notice} from '@boxing-club/contract/subjects/notices';
 
 export interface NoticeFeed {
   items: Notice[];

@@ -1,5 +1,5 @@
+import type {Notice} from '@boxing-club/contract/subjects/notices';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import type {Notice} from '@boxing-club/contract/models';
 import {
   comingReminders,
   listedNotices,

@@ -1,5 +1,5 @@
 import type {SentOf} from '@boxing-club/contract/endpoints';
-import type {User} from '@boxing-club/contract/models';
+import type {User} from '@boxing-club/contract/subjects/users';
 import {useMutation, type UseMutationResult} from '@tanstack/react-query';
 import {callClub} from '../services/api';
 import {readKey} from '../store/readCache';

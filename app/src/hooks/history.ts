@@ -1,5 +1,5 @@
 import type {ReplyOf} from '@boxing-club/contract/endpoints';
-import type {Admission} from '@boxing-club/contract/views';
+import type {Admission} from '@boxing-club/contract/subjects/door';
 import {
   infiniteQueryOptions,
   useInfiniteQuery,

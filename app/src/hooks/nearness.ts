@@ -1,4 +1,4 @@
-import type {Branch} from '@boxing-club/contract/models';
+import type {Branch} from '@boxing-club/contract/subjects/branches';
 import {useEffect, useState} from 'react';
 import {
   askAndLocate,

@@ -1,5 +1,5 @@
 import {MINUTE} from '@boxing-club/contract/club-time';
-import type {Notice} from '@boxing-club/contract/models';
+import type {Notice} from '@boxing-club/contract/subjects/notices';
 import {
   useQuery,
   useQueryClient,

@@ -1,6 +1,6 @@
 import {WAITING_STATUSES} from '@boxing-club/contract/club-rules';
 import {SECOND} from '@boxing-club/contract/club-time';
-import type {Order} from '@boxing-club/contract/models';
+import type {Order} from '@boxing-club/contract/subjects/orders';
 import {useQueryClient} from '@tanstack/react-query';
 import {useEffect} from 'react';
 import {readKey} from '../store/readCache';

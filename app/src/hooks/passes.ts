@@ -1,6 +1,6 @@
 import {PASS_ENDING_DAYS} from '@boxing-club/contract/club-rules';
 import {daysBetween} from '@boxing-club/contract/club-time';
-import type {Pass} from '@boxing-club/contract/models';
+import type {Pass} from '@boxing-club/contract/subjects/passes';
 import {serverToday} from '../store/serverClock';
 import {useRead, type Read} from './calls';
 

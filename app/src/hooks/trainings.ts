@@ -1,5 +1,5 @@
 import {SECOND} from '@boxing-club/contract/club-time';
-import type {TrainingKey} from '@boxing-club/contract/inputs';
+import type {TrainingKey} from '@boxing-club/contract/subjects/trainings';
 import {useRead, useWrite, type Read, type Write} from './calls';
 
 export const useCalendarMonth = (month: string): Read<'GET /me/calendar'> =>

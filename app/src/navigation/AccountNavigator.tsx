@@ -1,11 +1,12 @@
-import type {Notice, User} from '@boxing-club/contract/models';
+import type {Notice} from '@boxing-club/contract/subjects/notices';
+import type {User} from '@boxing-club/contract/subjects/users';
 import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {lazyPart} from '../components/lazyPart';
 import {Page} from '../components/Page';
 import {Loaded} from '../components/states';
-import {flashNotice, ToastHost} from '../components/toasts';
+import {ToastHost, flashNotice} from '../components/toasts';
 import {isStaff, useAccount} from '../hooks/account';
 import {useNoticeSync} from '../hooks/notices';
 import {usePalette} from '../hooks/palette';

@@ -8,29 +8,15 @@ import {useTranslation} from 'react-i18next';
 import {preloadSheet} from '../components/Sheet';
 import {useMe} from '../hooks/account';
 import {ClubScreen} from '../screens/club/ClubScreen';
-import {CoachEditorScreen} from '../screens/club/CoachEditorScreen';
-import {StaffEditorScreen} from '../screens/club/StaffEditorScreen';
-import {AttendanceScreen} from '../screens/coaching/AttendanceScreen';
 import {CoachDayScreen} from '../screens/coaching/CoachDayScreen';
-import {CoachSlotsScreen} from '../screens/coaching/CoachSlotsScreen';
-import {SlotEditorScreen} from '../screens/coaching/SlotEditorScreen';
-import {DeskMemberScreen} from '../screens/desk/DeskMemberScreen';
 import {DeskScreen} from '../screens/desk/DeskScreen';
-import {DoorCodeScreen} from '../screens/desk/DoorCodeScreen';
-import {ManualCheckInScreen} from '../screens/desk/ManualCheckInScreen';
-import {MemberSearchScreen} from '../screens/desk/MemberSearchScreen';
 import {TillScreen} from '../screens/desk/TillScreen';
-import {BranchEditorScreen} from '../screens/settings/BranchEditorScreen';
-import {BranchPhotosScreen} from '../screens/settings/BranchPhotosScreen';
-import {
-  BranchSettingsScreen,
-  OwnBranchScreen,
-} from '../screens/settings/BranchSettingsScreen';
-import {GroupEditorScreen} from '../screens/settings/GroupEditorScreen';
-import {HoursEditorScreen} from '../screens/settings/HoursEditorScreen';
-import {ProductEditorScreen} from '../screens/settings/ProductEditorScreen';
+import {OwnBranchScreen} from '../screens/settings/BranchSettingsScreen';
+import {clubScreens} from './clubScreens';
+import {deskScreens} from './deskScreens';
 import {NO_HEADER, Stack, TabSet, type TabEntry} from './navigators';
 import {accountScreens} from './sharedScreens';
+import {timetableScreens} from './timetableScreens';
 
 function StaffTabs(): ReactNode {
   const {t} = useTranslation();
@@ -74,21 +60,9 @@ export function StaffNavigator(): ReactNode {
   return (
     <Stack.Navigator screenOptions={NO_HEADER}>
       <Stack.Screen name="Tabs" component={StaffTabs} />
-      <Stack.Screen name="MemberSearch" component={MemberSearchScreen} />
-      <Stack.Screen name="DeskMember" component={DeskMemberScreen} />
-      <Stack.Screen name="ManualCheckIn" component={ManualCheckInScreen} />
-      <Stack.Screen name="DoorCode" component={DoorCodeScreen} />
-      <Stack.Screen name="BranchSettings" component={BranchSettingsScreen} />
-      <Stack.Screen name="BranchEditor" component={BranchEditorScreen} />
-      <Stack.Screen name="HoursEditor" component={HoursEditorScreen} />
-      <Stack.Screen name="BranchPhotos" component={BranchPhotosScreen} />
-      <Stack.Screen name="ProductEditor" component={ProductEditorScreen} />
-      <Stack.Screen name="GroupEditor" component={GroupEditorScreen} />
-      <Stack.Screen name="CoachEditor" component={CoachEditorScreen} />
-      <Stack.Screen name="StaffEditor" component={StaffEditorScreen} />
-      <Stack.Screen name="Attendance" component={AttendanceScreen} />
-      <Stack.Screen name="CoachSlots" component={CoachSlotsScreen} />
-      <Stack.Screen name="SlotEditor" component={SlotEditorScreen} />
+      {deskScreens}
+      {timetableScreens}
+      {clubScreens}
       {accountScreens}
     </Stack.Navigator>
   );

@@ -1,65 +1,40 @@
-import type {TrainingKey} from '@boxing-club/contract/inputs';
-import type {
-  Branch,
-  Coach,
-  CoachSlot,
-  Group,
-  Product,
-} from '@boxing-club/contract/models';
-import type {UserContact, StaffMember} from '@boxing-club/contract/views';
-
-type AtBranch = {branchId: string};
+import type {AtBranch} from './params/atBranch';
+import type {BuyingParams} from './params/buying';
+import type {ClubParams} from './params/club';
+import type {DeskParams} from './params/desk';
+import type {TimetableParams} from './params/timetable';
 
 /** Every screen, and what it is opened with. An editor with no record adds one. */
-export type ScreenParams = {
-  ProfileSetup: undefined;
-  BranchPicker: undefined;
+export type ScreenParams = DeskParams &
+  TimetableParams &
+  ClubParams &
+  BuyingParams & {
+    ProfileSetup: undefined;
+    BranchPicker: undefined;
 
-  Tabs: undefined;
-  Profile: undefined;
-  ProfileEditor: undefined;
-  Notices: undefined;
+    Tabs: undefined;
+    Profile: undefined;
+    ProfileEditor: undefined;
+    Notices: undefined;
 
-  Home: undefined;
-  Calendar: undefined;
-  History: undefined;
-  BranchesMap: undefined;
-  Coaches: undefined;
-  Door: undefined;
-  Branch: AtBranch;
-  Group: {groupId: string};
-  Coach: {coachId: string};
-  Buy: AtBranch;
-  Order: {orderId: string};
-  BookTraining: AtBranch & {coachId?: string};
-  Booking: {bookingId: string};
+    Home: undefined;
+    Calendar: undefined;
+    History: undefined;
+    BranchesMap: undefined;
+    Coaches: undefined;
+    Door: undefined;
+    Branch: AtBranch;
+    Group: {groupId: string};
+    Coach: {coachId: string};
+    BookTraining: AtBranch & {coachId?: string};
+    Booking: {bookingId: string};
 
-  Desk: undefined;
-  Till: undefined;
-  OwnBranch: undefined;
-  CoachDay: undefined;
-  Club: undefined;
-  MemberSearch: AtBranch;
-  DeskMember: AtBranch & {person: UserContact};
-  ManualCheckIn: AtBranch & {person: Omit<UserContact, 'phone'>};
-  DoorCode: {codeId: string; name: string};
-  BranchSettings: AtBranch;
-  BranchEditor: {branch?: Branch};
-  HoursEditor: {branch: Branch};
-  BranchPhotos: AtBranch;
-  ProductEditor: AtBranch & {product?: Product};
-  GroupEditor: AtBranch & {group?: Group};
-  CoachEditor: {coach?: Coach};
-  StaffEditor: {person?: StaffMember};
-  Attendance: TrainingKey;
-  CoachSlots: {coachId: string};
-  SlotEditor: {
-    coachId: string;
-    branchIds: string[];
-    others: CoachSlot[];
-    slot?: CoachSlot;
+    Desk: undefined;
+    Till: undefined;
+    OwnBranch: undefined;
+    CoachDay: undefined;
+    Club: undefined;
   };
-};
 
 export interface OpenedWith<Name extends keyof ScreenParams> {
   route: {params: ScreenParams[Name]};

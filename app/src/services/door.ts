@@ -1,6 +1,5 @@
-import type {DoorRefusal} from '@boxing-club/contract/refusals';
-import type {Admission} from '@boxing-club/contract/views';
 import {SECOND} from '@boxing-club/contract/club-time';
+import type {Admission, DoorRefusal} from '@boxing-club/contract/subjects/door';
 import {serverNow} from '../store/serverClock';
 import {refusalIn} from './api';
 

@@ -1,18 +1,16 @@
 import {screen} from '@testing-library/react-native';
 import {phone} from '../../testing/native/phone';
-import {
-  NOW,
-  pass as passRecord,
-  user,
-  usualAnswers,
-} from '../../testing/records';
+import {usualAnswers} from '../../testing/records/answers';
+import {NOW} from '../../testing/records/now';
+import {pass as passRecord} from '../../testing/records/passes';
+import {user} from '../../testing/records/users';
 import {refuse, server} from '../../testing/standIn';
 import {
+  advanceClock,
   button,
   everythingStored,
   launchSignedIn,
   moveApp,
-  advanceClock,
   relaunch,
   tap,
   type,

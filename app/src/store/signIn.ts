@@ -1,4 +1,4 @@
-import type {User} from '@boxing-club/contract/models';
+import type {User} from '@boxing-club/contract/subjects/users';
 import type {QueryClient} from '@tanstack/react-query';
 import {create} from 'zustand';
 import {pushChannel} from '../device/pushChannel';

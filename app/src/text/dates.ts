@@ -10,7 +10,7 @@ import {
 import {
   hoursOn,
   type DayHours,
-  type WeekHours,
+  type OpeningTimes,
 } from '@boxing-club/contract/hours';
 import {t} from 'i18next';
 import {serverToday} from '../store/serverClock';
@@ -62,8 +62,8 @@ export function hoursInWords(hours: DayHours): string {
     : `${hours.open}–${hours.close}`;
 }
 
-export const hoursToday = (hours: WeekHours): string =>
-  t('hours.today', {hours: hoursInWords(hoursOn(hours, serverToday()))});
+export const hoursToday = (times: OpeningTimes): string =>
+  t('hours.today', {hours: hoursInWords(hoursOn(times, serverToday()))});
 
 export const waitInWords = (seconds: number): string =>
   seconds > 90

@@ -2,8 +2,8 @@ import {LANGUAGES, type Language} from '@boxing-club/contract/club-rules';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import i18next from 'i18next';
 import {initReactI18next} from 'react-i18next';
-import kk from '../../translations/kk.json';
-import ru from '../../translations/ru.json';
+import {kk} from '../../translations/kk';
+import {ru} from '../../translations/ru';
 
 declare module 'i18next' {
   interface CustomTypeOptions {

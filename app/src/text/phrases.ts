@@ -1,7 +1,9 @@
 // The club's things in words.
-import type {Group, Pass, Product} from '@boxing-club/contract/models';
+import type {Group} from '@boxing-club/contract/subjects/groups';
+import type {Pass} from '@boxing-club/contract/subjects/passes';
+import type {Product} from '@boxing-club/contract/subjects/products';
+import type {Training} from '@boxing-club/contract/subjects/trainings';
 import {spacedPhone} from '@boxing-club/contract/typed-input';
-import type {Training} from '@boxing-club/contract/views';
 import {t} from 'i18next';
 import {dateInWords, weekdayShort} from './dates';
 

@@ -1,7 +1,7 @@
 import {PROBLEMS} from '@boxing-club/contract/problems';
 import {REASONS} from '@boxing-club/contract/refusals';
-import kk from '../../translations/kk.json';
-import ru from '../../translations/ru.json';
+import {kk} from '../../translations/kk';
+import {ru} from '../../translations/ru';
 
 // That each key in the source exists in Russian is proven by the type checker.
 

@@ -1,5 +1,5 @@
 import {DAY, clubDate} from '@boxing-club/contract/club-time';
-import type {IndividualBooking} from '@boxing-club/contract/models';
+import type {IndividualBooking} from '@boxing-club/contract/subjects/bookings';
 import {
   bookingById,
   bookingView,
@@ -18,13 +18,13 @@ import {found} from '../../errors/refusal';
 import {requestBooking} from '../../rules/booking-requests';
 import {freeSlots} from '../../schedule/free-slots';
 import {
-  ownOrClubAdminOf,
   anyCoach,
   coachIdOf,
   coachNamed,
   either,
   linked,
   memberNamed,
+  ownOrClubAdminOf,
 } from '../access';
 import type {Routes} from '../route';
 

@@ -1,4 +1,4 @@
-import type {PrintableCode} from '@boxing-club/contract/views';
+import type {PrintableCode} from '@boxing-club/contract/subjects/door-codes';
 import type {FastifyReply} from 'fastify';
 import {
   codeImage,

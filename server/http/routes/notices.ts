@@ -1,4 +1,4 @@
-import type {Notice} from '@boxing-club/contract/models';
+import type {Notice} from '@boxing-club/contract/subjects/notices';
 import {isoMoment} from '../../database/queries';
 import {noticesOf, type Message} from '../../notices/notices';
 import {remindersOf} from '../../schedule/reminders';
@@ -15,7 +15,7 @@ export const notificationRoutes: Routes = (route, {store}) => {
     const worded = ({id, topic, facts, sentAt}: Message): Notice => ({
       id,
       ...wordMessage(language, topic, facts),
-      type: TOPICS[topic],
+      type: TOPICS[topic].type,
       sentAt: isoMoment(sentAt),
       read: sentAt <= caller.noticesReadAt,
     });

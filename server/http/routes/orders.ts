@@ -1,4 +1,4 @@
-import type {Order} from '@boxing-club/contract/models';
+import type {Order} from '@boxing-club/contract/subjects/orders';
 import {digitsIn} from '@boxing-club/contract/typed-input';
 import {
   cashOrdersAt,
@@ -16,11 +16,11 @@ import {
 import {confirmCash, recordRefund} from '../../orders/paying';
 import {placeCashOrder, placeMobileOrder} from '../../orders/placing';
 import {
-  ownOrClubAdminOf,
-  ownAdminOf,
   either,
   linked,
   memberNamed,
+  ownAdminOf,
+  ownOrClubAdminOf,
   pathBranch,
 } from '../access';
 import type {Routes} from '../route';

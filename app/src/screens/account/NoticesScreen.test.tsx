@@ -1,12 +1,13 @@
 import notifee from '@notifee/react-native';
 import {screen} from '@testing-library/react-native';
 import {phone} from '../../../testing/native/phone';
-import {NOW, user} from '../../../testing/records';
+import {NOW} from '../../../testing/records/now';
+import {user} from '../../../testing/records/users';
 import {server} from '../../../testing/standIn';
 import {
+  advanceClock,
   launchSignedIn,
   moveApp,
-  advanceClock,
   tap,
 } from '../../../testing/wholeApp';
 

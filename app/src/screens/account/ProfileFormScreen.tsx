@@ -1,13 +1,12 @@
 import {dateInDigits} from '@boxing-club/contract/club-time';
-import {ProfileInput} from '@boxing-club/contract/inputs';
-import {Gender} from '@boxing-club/contract/models';
+import {Gender, ProfileInput} from '@boxing-club/contract/subjects/users';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {PillButton} from '../../components/PillButton';
-import {IconNote} from '../../components/IconNote';
-import {FormPage} from '../../components/form/FormPage';
 import {FormChips, FormText} from '../../components/form/fields';
+import {FormPage} from '../../components/form/FormPage';
 import {useClubForm} from '../../components/form/useClubForm';
+import {IconNote} from '../../components/IconNote';
+import {PillButton} from '../../components/PillButton';
 import {signOut, useEditMe, useMe} from '../../hooks/account';
 
 /** Profile setup for a new member, and the same form for editing later. */

@@ -2,7 +2,7 @@ import {
   OPEN_STATUSES,
   cancellationIsFree,
 } from '@boxing-club/contract/club-rules';
-import type {IndividualBooking} from '@boxing-club/contract/models';
+import type {IndividualBooking} from '@boxing-club/contract/subjects/bookings';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Card, FactRow} from '../../components/Card';
@@ -12,7 +12,7 @@ import {InnerPage} from '../../components/InnerPage';
 import {Loaded} from '../../components/states';
 import {useBooking, useCancelBooking} from '../../hooks/bookings';
 import {useTickingNow} from '../../hooks/clock';
-import {type OpenedWith} from '../../navigation/screenParams';
+import type {OpenedWith} from '../../navigation/screenParams';
 import {dayAndTime} from '../../text/dates';
 
 function CancelButton({booking}: {booking: IndividualBooking}): ReactNode {

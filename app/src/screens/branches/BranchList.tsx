@@ -21,13 +21,13 @@ export function BranchList({branches, disabled, onPress}: Props): ReactNode {
   if (branches.length === 0) {
     return <Empty icon={Location} title={t('branch.none')} />;
   }
-  return branches.map(({id, name, hours, metres}) => (
+  return branches.map(({id, name, metres, ...times}) => (
     <LinkCard
       key={id}
       icon={id === homeBranchId ? Home2 : Location}
       title={name}
       lines={[
-        hoursToday(hours),
+        hoursToday(times),
         factLine(
           metres !== null && distanceInWords(metres),
           id === homeBranchId && t('branch.home'),

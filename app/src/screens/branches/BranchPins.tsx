@@ -1,4 +1,4 @@
-import type {Branch} from '@boxing-club/contract/models';
+import type {Branch} from '@boxing-club/contract/subjects/branches';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import {lazyPart} from '../../components/lazyPart';

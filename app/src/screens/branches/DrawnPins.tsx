@@ -1,4 +1,4 @@
-import type {Branch} from '@boxing-club/contract/models';
+import type {Branch} from '@boxing-club/contract/subjects/branches';
 import Location from 'iconsax-react-native/dist/esm/Location';
 import {useState, type ReactNode} from 'react';
 import {Pressable, StyleSheet, View} from 'react-native';

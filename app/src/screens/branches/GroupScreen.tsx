@@ -1,18 +1,18 @@
-import type {GroupDetail} from '@boxing-club/contract/views';
+import type {GroupDetail} from '@boxing-club/contract/subjects/groups';
 import {useNavigation} from '@react-navigation/native';
 import TickCircle from 'iconsax-react-native/dist/esm/TickCircle';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Card, FactRow} from '../../components/Card';
-import {FailureNote} from '../../components/ErrorNote';
 import {ConfirmButton} from '../../components/ConfirmButton';
-import {InnerPage} from '../../components/InnerPage';
+import {FailureNote} from '../../components/ErrorNote';
 import {IconNote} from '../../components/IconNote';
+import {InnerPage} from '../../components/InnerPage';
 import {ServerButton} from '../../components/ServerButton';
 import {Loaded} from '../../components/states';
 import {useGroup, useJoinGroup, useLeaveGroup} from '../../hooks/groups';
 import {useOfferReminders} from '../../hooks/notices';
-import {type OpenedWith} from '../../navigation/screenParams';
+import type {OpenedWith} from '../../navigation/screenParams';
 import {weekdayShort} from '../../text/dates';
 
 function Seat({group}: {group: GroupDetail}): ReactNode {

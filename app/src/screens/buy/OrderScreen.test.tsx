@@ -1,8 +1,9 @@
 import {screen} from '@testing-library/react-native';
 import {Linking} from 'react-native';
-import {order, pass} from '../../../testing/records';
+import {order} from '../../../testing/records/orders';
+import {pass} from '../../../testing/records/passes';
 import {refuse, server} from '../../../testing/standIn';
-import {launchSignedIn, advanceClock, tap} from '../../../testing/wholeApp';
+import {advanceClock, launchSignedIn, tap} from '../../../testing/wholeApp';
 
 const PRODUCT = {
   id: 'eight',

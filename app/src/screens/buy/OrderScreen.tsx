@@ -1,4 +1,4 @@
-import type {Order} from '@boxing-club/contract/models';
+import type {Order} from '@boxing-club/contract/subjects/orders';
 import {StackActions, useNavigation} from '@react-navigation/native';
 import CloseCircle from 'iconsax-react-native/dist/esm/CloseCircle';
 import Moneys from 'iconsax-react-native/dist/esm/Moneys';
@@ -17,7 +17,7 @@ import {Loaded} from '../../components/states';
 import {useOfferReminders} from '../../hooks/notices';
 import {useFollowedOrder} from '../../hooks/orders';
 import {usePasses} from '../../hooks/passes';
-import {type OpenedWith} from '../../navigation/screenParams';
+import type {OpenedWith} from '../../navigation/screenParams';
 import {dateAndTime, dateInWords} from '../../text/dates';
 import {sessionsInWords, tenge} from '../../text/phrases';
 import {openPayment, useCheckout} from './useCheckout';

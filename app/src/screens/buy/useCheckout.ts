@@ -1,4 +1,4 @@
-import type {Order, PayMethod} from '@boxing-club/contract/models';
+import type {Order, PayMethod} from '@boxing-club/contract/subjects/orders';
 import {StackActions, useNavigation} from '@react-navigation/native';
 import {Linking} from 'react-native';
 import {usePlaceOrder} from '../../hooks/orders';

@@ -1,6 +1,6 @@
-import {shiftDate, WEEKDAYS} from '@boxing-club/contract/club-time';
+import {WEEKDAYS, shiftDate} from '@boxing-club/contract/club-time';
 import type {ReplyOf} from '@boxing-club/contract/endpoints';
-import type {TrainingKind} from '@boxing-club/contract/views';
+import type {TrainingKind} from '@boxing-club/contract/subjects/trainings';
 import ArrowLeft2 from 'iconsax-react-native/dist/esm/ArrowLeft2';
 import ArrowRight2 from 'iconsax-react-native/dist/esm/ArrowRight2';
 import {createContext, useContext, type ReactNode} from 'react';

@@ -1,22 +1,21 @@
-import {CoachInput} from '@boxing-club/contract/inputs';
-import type {Coach} from '@boxing-club/contract/models';
+import {CoachInput, type Coach} from '@boxing-club/contract/subjects/coaches';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {BranchChips} from '../../components/form/BranchChips';
+import {FormText, FormToggle} from '../../components/form/fields';
+import {FormPage} from '../../components/form/FormPage';
+import {useClubForm} from '../../components/form/useClubForm';
+import {IconNote} from '../../components/IconNote';
 import {PhotoButton} from '../../components/PhotoButton';
 import {Portrait} from '../../components/Portrait';
-import {IconNote} from '../../components/IconNote';
-import {BranchChips} from '../../components/form/BranchChips';
-import {FormPage} from '../../components/form/FormPage';
-import {FormText, FormToggle} from '../../components/form/fields';
-import {useClubForm} from '../../components/form/useClubForm';
 import {
   useAddCoach,
   useCoaches,
   useEditCoach,
   useSetCoachPhoto,
 } from '../../hooks/coaches';
-import {type OpenedWith} from '../../navigation/screenParams';
+import type {OpenedWith} from '../../navigation/screenParams';
 
 const CoachEdit = CoachInput.omit({phone: true});
 

@@ -1,15 +1,15 @@
-import {StaffInput} from '@boxing-club/contract/inputs';
+import {StaffInput} from '@boxing-club/contract/subjects/staff';
 import {spacedPhone} from '@boxing-club/contract/typed-input';
 import type {ReactNode} from 'react';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {IconNote} from '../../components/IconNote';
 import {BranchChips} from '../../components/form/BranchChips';
-import {FormPage} from '../../components/form/FormPage';
 import {FormChips, FormText} from '../../components/form/fields';
+import {FormPage} from '../../components/form/FormPage';
 import {useClubForm} from '../../components/form/useClubForm';
+import {IconNote} from '../../components/IconNote';
 import {useSaveStaff} from '../../hooks/club';
-import {type OpenedWith} from '../../navigation/screenParams';
+import type {OpenedWith} from '../../navigation/screenParams';
 import {nameInWords} from '../../text/phrases';
 
 const ADMIN_ROLES = ['branch_admin', 'club_admin'] as const;

@@ -1,5 +1,5 @@
 import {WEEKDAYS} from '@boxing-club/contract/club-time';
-import type {CoachDetail} from '@boxing-club/contract/views';
+import type {CoachDetail} from '@boxing-club/contract/subjects/trainings';
 import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -14,7 +14,7 @@ import {ServerButton} from '../../components/ServerButton';
 import {Loaded} from '../../components/states';
 import {useBranchNames} from '../../hooks/branches';
 import {useCoach} from '../../hooks/coaches';
-import {type OpenedWith} from '../../navigation/screenParams';
+import type {OpenedWith} from '../../navigation/screenParams';
 import {weekdayName} from '../../text/dates';
 
 function WeekAtBranch({

@@ -1,5 +1,7 @@
-import type {TrainingKey} from '@boxing-club/contract/inputs';
-import type {Attendee} from '@boxing-club/contract/views';
+import type {
+  Attendee,
+  TrainingKey,
+} from '@boxing-club/contract/subjects/trainings';
 import {useNavigation} from '@react-navigation/native';
 import Clock from 'iconsax-react-native/dist/esm/Clock';
 import CloseCircle from 'iconsax-react-native/dist/esm/CloseCircle';
@@ -12,12 +14,12 @@ import {AddButton} from '../../components/AddButton';
 import {Card} from '../../components/Card';
 import {ClubText} from '../../components/ClubText';
 import {FailureNote} from '../../components/ErrorNote';
-import {InnerPage} from '../../components/InnerPage';
 import {IconNote} from '../../components/IconNote';
+import {InnerPage} from '../../components/InnerPage';
 import {ServerButton} from '../../components/ServerButton';
 import {Empty, Loaded} from '../../components/states';
 import {useAttendance, useMarkAbsence} from '../../hooks/trainings';
-import {type OpenedWith} from '../../navigation/screenParams';
+import type {OpenedWith} from '../../navigation/screenParams';
 import {serverToday} from '../../store/serverClock';
 import {dayAndTime, timeOf} from '../../text/dates';
 import {

@@ -1,4 +1,4 @@
-import type {IndividualBooking} from '@boxing-club/contract/models';
+import type {IndividualBooking} from '@boxing-club/contract/subjects/bookings';
 import {useNavigation} from '@react-navigation/native';
 import Clock from 'iconsax-react-native/dist/esm/Clock';
 import type {ReactNode} from 'react';
@@ -7,8 +7,8 @@ import {View} from 'react-native';
 import {AddButton} from '../../components/AddButton';
 import {Card, LinkCard} from '../../components/Card';
 import {ClubText} from '../../components/ClubText';
-import {FailureNote} from '../../components/ErrorNote';
 import {ConfirmButton} from '../../components/ConfirmButton';
+import {FailureNote} from '../../components/ErrorNote';
 import {InnerPage} from '../../components/InnerPage';
 import {Section} from '../../components/Section';
 import {ServerButton} from '../../components/ServerButton';
@@ -20,7 +20,7 @@ import {
 } from '../../hooks/bookings';
 import {useBranchNames} from '../../hooks/branches';
 import {useCoach} from '../../hooks/coaches';
-import {type OpenedWith} from '../../navigation/screenParams';
+import type {OpenedWith} from '../../navigation/screenParams';
 import {dayAndTime, weekdayName} from '../../text/dates';
 import {capitalised, factLine, nameInWords} from '../../text/phrases';
 

@@ -1,16 +1,16 @@
-import {SlotInput} from '@boxing-club/contract/inputs';
+import {SlotInput} from '@boxing-club/contract/subjects/trainings';
 import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FailureNote} from '../../components/ErrorNote';
-import {IconNote} from '../../components/IconNote';
-import {ServerButton} from '../../components/ServerButton';
 import {BranchChips} from '../../components/form/BranchChips';
 import {FormPage} from '../../components/form/FormPage';
-import {WeeklyTimeFields} from '../../components/form/WeeklyTimeFields';
 import {useClubForm} from '../../components/form/useClubForm';
+import {WeeklyTimeFields} from '../../components/form/WeeklyTimeFields';
+import {IconNote} from '../../components/IconNote';
+import {ServerButton} from '../../components/ServerButton';
 import {useSaveSlots} from '../../hooks/coaches';
-import {type OpenedWith} from '../../navigation/screenParams';
+import type {OpenedWith} from '../../navigation/screenParams';
 
 /** One slot. The server takes the whole week, so the others are sent with it. */
 export function SlotEditorScreen({route}: OpenedWith<'SlotEditor'>): ReactNode {

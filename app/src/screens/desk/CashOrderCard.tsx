@@ -1,5 +1,5 @@
+import type {DeskOrder} from '@boxing-club/contract/subjects/orders';
 import {spacedPhone} from '@boxing-club/contract/typed-input';
-import type {DeskOrder} from '@boxing-club/contract/views';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Card, FactRow} from '../../components/Card';

@@ -1,10 +1,12 @@
 import {screen} from '@testing-library/react-native';
-import {admission, MEDEU, pass, TURKSIB, user} from '../../../testing/records';
+import {MEDEU, TURKSIB} from '../../../testing/records/branches';
+import {admission, pass} from '../../../testing/records/passes';
+import {user} from '../../../testing/records/users';
 import {bareError, refuse, server} from '../../../testing/standIn';
 import {
+  advanceClock,
   everythingStored,
   launchSignedIn,
-  advanceClock,
   tap,
   type,
 } from '../../../testing/wholeApp';

@@ -1,4 +1,7 @@
-import type {DoorRefusalRow, DoorCheckIn} from '@boxing-club/contract/views';
+import type {
+  DoorCheckIn,
+  DoorRefusalRow,
+} from '@boxing-club/contract/subjects/desk';
 import {useNavigation} from '@react-navigation/native';
 import CloseCircle from 'iconsax-react-native/dist/esm/CloseCircle';
 import Login from 'iconsax-react-native/dist/esm/Login';
@@ -11,8 +14,8 @@ import {View} from 'react-native';
 import {Card, LinkCard} from '../../components/Card';
 import {ClubText} from '../../components/ClubText';
 import {ConfirmButton} from '../../components/ConfirmButton';
-import {PillButton} from '../../components/PillButton';
 import {IconNote} from '../../components/IconNote';
+import {PillButton} from '../../components/PillButton';
 import {Section} from '../../components/Section';
 import {Empty, Loaded} from '../../components/states';
 import {WrappingColumn} from '../../components/WrappingColumn';

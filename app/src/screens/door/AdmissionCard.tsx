@@ -1,5 +1,5 @@
 import {clubTimeWithSeconds} from '@boxing-club/contract/club-time';
-import type {Admission} from '@boxing-club/contract/views';
+import type {Admission} from '@boxing-club/contract/subjects/door';
 import TickCircle from 'iconsax-react-native/dist/esm/TickCircle';
 import Verify from 'iconsax-react-native/dist/esm/Verify';
 import type {ReactNode} from 'react';

@@ -1,17 +1,14 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {phone} from '../../../testing/native/phone';
-import {
-  admission,
-  MEDEU,
-  TURKSIB,
-  usualAnswers,
-} from '../../../testing/records';
+import {usualAnswers} from '../../../testing/records/answers';
+import {MEDEU, TURKSIB} from '../../../testing/records/branches';
+import {admission} from '../../../testing/records/passes';
 import {refuse, server} from '../../../testing/standIn';
 import {
+  advanceClock,
   button,
   everythingStored,
   openScanner,
-  advanceClock,
   scan,
   tap,
 } from '../../../testing/wholeApp';

@@ -1,5 +1,5 @@
 import {doorAdmits} from '@boxing-club/contract/hours';
-import type {Branch} from '@boxing-club/contract/models';
+import type {Branch} from '@boxing-club/contract/subjects/branches';
 import Clock from 'iconsax-react-native/dist/esm/Clock';
 import Home2 from 'iconsax-react-native/dist/esm/Home2';
 import TickCircle from 'iconsax-react-native/dist/esm/TickCircle';
@@ -11,7 +11,7 @@ import {ClubText} from '../../components/ClubText';
 import {IconNote} from '../../components/IconNote';
 import {Sheet} from '../../components/Sheet';
 import {Empty, Loaded} from '../../components/states';
-import {type Coordinates} from '../../device/location';
+import type {Coordinates} from '../../device/location';
 import {useMe} from '../../hooks/account';
 import {useBranches} from '../../hooks/branches';
 import {nearestFirst} from '../../hooks/nearness';
@@ -39,7 +39,7 @@ function BranchRows({
   const [rows] = useState(() =>
     nearestFirst(branches, position).map(branch => ({
       ...branch,
-      open: doorAdmits(branch.hours, serverNow()),
+      open: doorAdmits(branch, serverNow()),
       pass: passes.find(pass => pass.branchId === branch.id),
     })),
   );

@@ -1,4 +1,4 @@
-import type {DoorRefusal} from '@boxing-club/contract/refusals';
+import type {DoorRefusal} from '@boxing-club/contract/subjects/door';
 import TicketExpired from 'iconsax-react-native/dist/esm/TicketExpired';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';

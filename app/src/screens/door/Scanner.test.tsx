@@ -1,18 +1,18 @@
 import {act, screen} from '@testing-library/react-native';
 import {Platform, Vibration} from 'react-native';
 import {phone} from '../../../testing/native/phone';
-import {admission} from '../../../testing/records';
-import {server, SILENCE} from '../../../testing/standIn';
-import {useConnection} from '../../store/connection';
+import {admission} from '../../../testing/records/passes';
+import {SILENCE, server} from '../../../testing/standIn';
 import {
+  advanceClock,
   button,
   launchSignedIn,
   moveApp,
   openScanner,
-  advanceClock,
   scan,
   tap,
 } from '../../../testing/wholeApp';
+import {useConnection} from '../../store/connection';
 
 const BRANCH_CODE = 'chk1|medeu|gym-secret';
 const DESK_CAN_HELP = /Администратор на стойке может отметить/;

@@ -1,12 +1,14 @@
 import {screen} from '@testing-library/react-native';
 import {AccessibilityInfo, Linking} from 'react-native';
-import {admission, ALATAU, MEDEU, order, pass} from '../../../testing/records';
-import {bareError, refuse, server, SILENCE} from '../../../testing/standIn';
+import {ALATAU, MEDEU} from '../../../testing/records/branches';
+import {order} from '../../../testing/records/orders';
+import {admission, pass} from '../../../testing/records/passes';
+import {SILENCE, bareError, refuse, server} from '../../../testing/standIn';
 import {
+  advanceClock,
   button,
   everythingStored,
   openScanner,
-  advanceClock,
   scan,
   tap,
 } from '../../../testing/wholeApp';

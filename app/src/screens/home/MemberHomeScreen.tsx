@@ -1,4 +1,4 @@
-import type {BranchDetail} from '@boxing-club/contract/views';
+import type {BranchDetail} from '@boxing-club/contract/subjects/branches';
 import {useNavigation} from '@react-navigation/native';
 import Calendar from 'iconsax-react-native/dist/esm/Calendar';
 import Location from 'iconsax-react-native/dist/esm/Location';
@@ -10,18 +10,18 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {LinkCard} from '../../components/Card';
 import {ClubText} from '../../components/ClubText';
+import {IconNote} from '../../components/IconNote';
 import {PhotoStrip} from '../../components/PhotoStrip';
 import {PillButton} from '../../components/PillButton';
-import {IconNote} from '../../components/IconNote';
 import {Section} from '../../components/Section';
 import {ServerButton} from '../../components/ServerButton';
+import {Loaded} from '../../components/states';
 import {TabPage} from '../../components/TabPage';
 import {TrainingCard} from '../../components/TrainingCard';
-import {Loaded} from '../../components/states';
 import {useMe} from '../../hooks/account';
 import {useBranch, useBranches} from '../../hooks/branches';
 import {useWaitingOrders} from '../../hooks/orders';
-import {passForHome, livePasses, usePasses} from '../../hooks/passes';
+import {livePasses, passForHome, usePasses} from '../../hooks/passes';
 import {useCalendarMonth, useNextTraining} from '../../hooks/trainings';
 import {useOffline} from '../../store/connection';
 import {serverToday} from '../../store/serverClock';
@@ -45,7 +45,7 @@ function BranchHeading({
             {branch.name}
           </ClubText>
           <ClubText kind="small" tone="muted">
-            {branch.active ? hoursToday(branch.hours) : t('branch.inactive')}
+            {branch.active ? hoursToday(branch) : t('branch.inactive')}
           </ClubText>
         </View>
       )}

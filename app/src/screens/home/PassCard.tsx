@@ -1,4 +1,4 @@
-import type {Pass} from '@boxing-club/contract/models';
+import type {Pass} from '@boxing-club/contract/subjects/passes';
 import Warning2 from 'iconsax-react-native/dist/esm/Warning2';
 import {useId, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';

@@ -1,4 +1,4 @@
-import type {Order} from '@boxing-club/contract/models';
+import type {Order} from '@boxing-club/contract/subjects/orders';
 import {useNavigation} from '@react-navigation/native';
 import Moneys from 'iconsax-react-native/dist/esm/Moneys';
 import type {ReactNode} from 'react';

@@ -1,4 +1,4 @@
-import type {Branch} from '@boxing-club/contract/models';
+import type {Branch} from '@boxing-club/contract/subjects/branches';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ClubText} from '../../components/ClubText';

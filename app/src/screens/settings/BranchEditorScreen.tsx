@@ -1,13 +1,13 @@
-import {BranchInput} from '@boxing-club/contract/inputs';
+import {BranchInput} from '@boxing-club/contract/subjects/branches';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {FormText} from '../../components/form/fields';
+import {FormPage} from '../../components/form/FormPage';
+import {useClubForm} from '../../components/form/useClubForm';
 import {IconNote} from '../../components/IconNote';
 import {Section} from '../../components/Section';
-import {FormPage} from '../../components/form/FormPage';
-import {FormText} from '../../components/form/fields';
-import {useClubForm} from '../../components/form/useClubForm';
 import {useAddBranch, useEditBranch} from '../../hooks/branches';
-import {type OpenedWith} from '../../navigation/screenParams';
+import type {OpenedWith} from '../../navigation/screenParams';
 import {HoursFields, USUAL_WEEK} from './HoursFields';
 
 export function BranchEditorScreen({

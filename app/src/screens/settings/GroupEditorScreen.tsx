@@ -1,18 +1,17 @@
-import {GroupInput} from '@boxing-club/contract/inputs';
-import {Audience} from '@boxing-club/contract/models';
+import {Audience, GroupInput} from '@boxing-club/contract/subjects/groups';
 import {spacedPhone} from '@boxing-club/contract/typed-input';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Card, FactRow} from '../../components/Card';
 import {ClubText} from '../../components/ClubText';
 import {ConfirmButton} from '../../components/ConfirmButton';
+import {FormChips, FormText, FormToggle} from '../../components/form/fields';
+import {FormPage} from '../../components/form/FormPage';
+import {useClubForm} from '../../components/form/useClubForm';
+import {WeeklyTimeFields} from '../../components/form/WeeklyTimeFields';
 import {IconNote} from '../../components/IconNote';
 import {Section} from '../../components/Section';
 import {Loaded} from '../../components/states';
-import {FormPage} from '../../components/form/FormPage';
-import {WeeklyTimeFields} from '../../components/form/WeeklyTimeFields';
-import {FormChips, FormText, FormToggle} from '../../components/form/fields';
-import {useClubForm} from '../../components/form/useClubForm';
 import {useBranch} from '../../hooks/branches';
 import {
   useAddGroup,
@@ -20,7 +19,7 @@ import {
   useGroupMembers,
   useRemoveFromGroup,
 } from '../../hooks/groups';
-import {type OpenedWith} from '../../navigation/screenParams';
+import type {OpenedWith} from '../../navigation/screenParams';
 import {nameInWords} from '../../text/phrases';
 
 function Roster({id}: {id: string}): ReactNode {

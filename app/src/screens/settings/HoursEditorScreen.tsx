@@ -1,11 +1,11 @@
-import {BranchInput} from '@boxing-club/contract/inputs';
+import {BranchInput} from '@boxing-club/contract/subjects/branches';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {IconNote} from '../../components/IconNote';
 import {FormPage} from '../../components/form/FormPage';
 import {useClubForm} from '../../components/form/useClubForm';
+import {IconNote} from '../../components/IconNote';
 import {useEditBranch} from '../../hooks/branches';
-import {type OpenedWith} from '../../navigation/screenParams';
+import type {OpenedWith} from '../../navigation/screenParams';
 import {HoursFields} from './HoursFields';
 
 const HoursInput = BranchInput.pick({hours: true});

@@ -1,15 +1,14 @@
-import {ProductInput} from '@boxing-club/contract/inputs';
-import {PassKind} from '@boxing-club/contract/models';
+import {PassKind, ProductInput} from '@boxing-club/contract/subjects/products';
 import type {ReactNode} from 'react';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import {FormChips, FormText, FormToggle} from '../../components/form/fields';
+import {FormPage} from '../../components/form/FormPage';
+import {useClubForm} from '../../components/form/useClubForm';
 import {IconNote} from '../../components/IconNote';
 import {ToggleRow} from '../../components/ToggleRow';
-import {FormPage} from '../../components/form/FormPage';
-import {FormChips, FormText, FormToggle} from '../../components/form/fields';
-import {useClubForm} from '../../components/form/useClubForm';
 import {useAddProduct, useEditProduct} from '../../hooks/products';
-import {type OpenedWith} from '../../navigation/screenParams';
+import type {OpenedWith} from '../../navigation/screenParams';
 
 export function ProductEditorScreen({
   route,

@@ -1,11 +1,11 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {phone} from '../../../testing/native/phone';
-import {user} from '../../../testing/records';
+import {user} from '../../../testing/records/users';
 import {refuse, server} from '../../../testing/standIn';
 import {
+  advanceClock,
   button,
   launch,
-  advanceClock,
   relaunch,
   tap,
   type,

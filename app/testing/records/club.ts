@@ -1,0 +1,6 @@
+export const clubInfo = (fields = {}) => ({
+  mobilePayment: true,
+  webMapsKey: null,
+  demo: false,
+  ...fields,
+});

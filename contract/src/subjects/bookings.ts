@@ -1,0 +1,45 @@
+import * as z from 'zod';
+import {idField} from '../fields';
+import {memberAtBranch, momentText, type EndpointShape} from '../shapes';
+
+export const IndividualBooking = z.object({
+  ...memberAtBranch,
+  memberName: z.string(),
+  coachId: z.string(),
+  coachName: z.string(),
+  startsAt: momentText,
+  durationMin: z.number(),
+  status: z.enum([
+    'requested',
+    'confirmed',
+    'declined',
+    'cancelled',
+    'done',
+    'no_show',
+  ]),
+  passId: z.string().nullable(),
+});
+export type IndividualBooking = z.infer<typeof IndividualBooking>;
+
+export const BOOKING_REASONS = {
+  too_soon: [409, 'A session is booked at least two hours ahead'],
+  slot_unavailable: [409, 'This slot is not free'],
+  booking_closed: [409, 'This booking can no longer be changed that way'],
+} as const;
+
+export const BOOKING_CALLS = {
+  'POST /bookings': {
+    body: z.object({
+      coachId: idField,
+      branchId: idField,
+      startsAt: z.iso.datetime({offset: true}),
+    }),
+    reply: IndividualBooking,
+  },
+  'GET /bookings/:id': {reply: IndividualBooking},
+  'POST /bookings/:id/cancel': {reply: IndividualBooking},
+  'POST /bookings/:id/accept': {reply: IndividualBooking},
+  'POST /bookings/:id/decline': {reply: IndividualBooking},
+  /** The caller's requested and confirmed bookings, soonest first. */
+  'GET /coach/bookings': {reply: z.array(IndividualBooking)},
+} as const satisfies Record<string, EndpointShape>;

@@ -1,0 +1,154 @@
+import * as z from 'zod';
+import {minutesOfDay} from '../club-time';
+import {
+  dateField,
+  durationField,
+  failsWith,
+  idField,
+  timeField,
+  weekdayField,
+} from '../fields';
+import {
+  Nothing,
+  dateText,
+  momentText,
+  timeText,
+  type EndpointShape,
+} from '../shapes';
+import {IndividualBooking} from './bookings';
+import {Coach} from './coaches';
+import {Audience, Group} from './groups';
+import {UserContact} from './users';
+
+export const CoachSlot = z.object({
+  id: z.string(),
+  coachId: z.string(),
+  branchId: z.string(),
+  weekday: weekdayField,
+  startTime: timeText,
+  durationMin: z.number(),
+});
+export type CoachSlot = z.infer<typeof CoachSlot>;
+
+export const TrainingKind = z.enum(['group', 'individual']);
+export type TrainingKind = z.infer<typeof TrainingKind>;
+
+/** One dated session: a group's on one day, or an individual booking. */
+export const Training = z.object({
+  kind: TrainingKind,
+  /** The group's or the booking's id. */
+  id: z.string(),
+  branchId: z.string(),
+  branchName: z.string(),
+  coachName: z.string(),
+  startsAt: momentText,
+  durationMin: z.number(),
+  /** A group's; null for a booking. */
+  audience: Audience.nullable(),
+  /** A booking's; null for a group. */
+  status: IndividualBooking.shape.status.nullable(),
+});
+export type Training = z.infer<typeof Training>;
+
+export const CoachDetail = Coach.extend({
+  groups: z.array(Group),
+  slots: z.array(CoachSlot),
+});
+export type CoachDetail = z.infer<typeof CoachDetail>;
+
+export const CoachTraining = Training.extend({
+  /** Who booked it; null for a group. */
+  memberName: z.string().nullable(),
+  expected: z.number(),
+  arrived: z.number(),
+});
+export type CoachTraining = z.infer<typeof CoachTraining>;
+
+export const Attendee = UserContact.omit({phone: true}).extend({
+  checkedInAt: momentText.nullable(),
+  absent: z.boolean(),
+});
+export type Attendee = z.infer<typeof Attendee>;
+
+export const SlotInput = z.object({
+  branchId: idField,
+  weekday: weekdayField,
+  startTime: timeField,
+  durationMin: durationField,
+});
+
+const DAY_MINUTES = 24 * 60;
+
+const WEEK_MINUTES = 7 * DAY_MINUTES;
+
+type Slot = z.output<typeof SlotInput>;
+
+const minuteOfWeek = (slot: Slot): number =>
+  slot.weekday * DAY_MINUTES + minutesOfDay(slot.startTime);
+
+const startsDuring = (slot: Slot, other: Slot): boolean =>
+  (minuteOfWeek(slot) - minuteOfWeek(other) + WEEK_MINUTES) % WEEK_MINUTES <
+  other.durationMin;
+
+/** Slots at different branches may overlap: a booking takes the time from both. */
+export const SlotsInput = z.object({
+  slots: z
+    .array(SlotInput)
+    .max(300, {...failsWith('too_many'), abort: true})
+    .superRefine((slots, context) => {
+      const clash = slots.findIndex((slot, index) =>
+        slots
+          .slice(0, index)
+          .some(
+            other =>
+              other.branchId === slot.branchId &&
+              (startsDuring(slot, other) || startsDuring(other, slot)),
+          ),
+      );
+      if (clash >= 0) {
+        context.addIssue({
+          code: 'custom',
+          message: failsWith('slots_overlap').error,
+          path: [clash, 'startTime'],
+        });
+      }
+    }),
+});
+
+/** Names one dated session. */
+export const TrainingKey = z.object({
+  kind: TrainingKind,
+  id: idField,
+  date: dateField,
+});
+export type TrainingKey = z.infer<typeof TrainingKey>;
+
+export const TRAINING_CALLS = {
+  'GET /me/calendar': {
+    query: z.object({month: z.string().regex(/^2\d{3}-(0[1-9]|1[0-2])$/)}),
+    reply: z.object({
+      trainings: z.array(Training),
+      attendedDates: z.array(dateText),
+    }),
+  },
+  'GET /me/next-training': {reply: z.object({training: Training.nullable()})},
+  'GET /coaches/:id': {reply: CoachDetail},
+  'PUT /coaches/:id/slots': {body: SlotsInput, reply: CoachDetail},
+  /** What can be booked in the next 28 days, soonest first. */
+  'GET /coaches/:id/free-slots': {
+    query: z.object({branchId: idField}),
+    reply: z.array(z.object({startsAt: momentText, durationMin: z.number()})),
+  },
+  'GET /coach/trainings': {
+    query: z.object({date: dateField}),
+    reply: z.array(CoachTraining),
+  },
+  'GET /coach/attendance': {
+    query: TrainingKey,
+    reply: z.object({training: CoachTraining, attendees: z.array(Attendee)}),
+  },
+  'PUT /coach/absence': {
+    body: TrainingKey.extend({userId: idField, absent: z.boolean()}),
+    reply: Nothing,
+  },
+} as const satisfies Record<string, EndpointShape>;

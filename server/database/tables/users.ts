@@ -1,0 +1,22 @@
+import type {Gender} from '@boxing-club/contract/subjects/users';
+import type {Flag} from './columns';
+
+export interface UserTables {
+  users: {
+    id: string;
+    phone: string;
+    firstName: string;
+    lastName: string;
+    birthDate: string | null;
+    gender: Gender;
+    homeBranchId: string | null;
+    remindersOn: Flag;
+    noticesReadAt: number;
+    createdAt: number;
+    consentAt: number | null;
+    deletedAt: number | null;
+    /** Set from deletion until the personal data is removed. */
+    purgeAt: number | null;
+  };
+  phoneSuffixes: {suffix: string; userId: string};
+}

@@ -1,0 +1,18 @@
+import {about} from '../client';
+import {byMember, type Recipes} from './recipe';
+
+export const DOOR_RECIPES = {
+  'GET /me/checkins': byMember,
+  'POST /checkins': ({branch}, member) => [
+    member,
+    {body: {branchId: branch.id, secret: branch.secret, attemptId: member.id}},
+  ],
+  'POST /checkins/manual': ({branch}, member) => [
+    branch.admin,
+    {body: {branchId: branch.id, userId: member.id}},
+  ],
+  'POST /checkins/:id/undo': async ({branch}, member) => [
+    branch.admin,
+    about((await member.scan(branch)).body.checkIn),
+  ],
+} satisfies Recipes;

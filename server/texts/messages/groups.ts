@@ -1,0 +1,3 @@
+import type {Messages} from './wording';
+
+export const GROUP_MESSAGES = {} satisfies Messages;
