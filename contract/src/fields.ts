@@ -2,16 +2,18 @@
 // takes the clean value or the text that a person typed, and gives the clean one.
 import * as z from 'zod';
 import {MIN_SEARCH_DIGITS} from './club-rules';
-import {WEEKDAYS, clubDate} from './club-time';
+import {DAY, WEEKDAYS, clubDate} from './club-time';
 import type {Problem} from './problems';
 import {
   digitsIn,
+  readCoordinates,
   readDate,
   readDecimal,
   readPhone,
   readSignInCode,
   readTime,
   readWholeNumber,
+  tidy,
   type Reading,
 } from './typed-input';
 
@@ -22,9 +24,9 @@ export const failsWith = (problem: Problem): {error: Problem} => ({
 
 const anyText = z.string(failsWith('required'));
 
-function typed(
-  read: (text: string) => Reading<string>,
-): z.ZodType<string, string> {
+function typed<Value>(
+  read: (text: string) => Reading<Value>,
+): z.ZodType<Value, string> {
   return anyText
     .trim()
     .min(1, failsWith('required'))
@@ -50,7 +52,7 @@ function numberField(
     .refine(accepts, failsWith(problem));
 }
 
-const wholeNumber = (
+export const wholeNumber = (
   least: number,
   most: number,
   problem: Problem,
@@ -75,14 +77,22 @@ export const textField = (most: number): z.ZodString =>
     .max(most, failsWith('too_long'))
     .refine(text => !text.includes('\0'), failsWith('invalid'));
 
-export const nameField = textField(80).min(1, failsWith('required'));
+/** Text that shows something: invisible characters alone are no answer. */
+const requiredText = (most: number): z.ZodString =>
+  textField(most).refine(text => tidy(text) !== '', failsWith('required'));
+
+export const nameField = requiredText(80);
+export const noteField = requiredText(500);
 export const idField = textField(100).min(1, failsWith('required'));
 export const phoneField = typed(readPhone);
 export const signInCodeField = typed(readSignInCode);
 export const dateField = typed(readDate);
 
+/** Nobody this young trains: such a date is a slip, most often in the year. */
+const LEAST_AGE = 3 * 365 * DAY;
+
 export const birthDateField = dateField.refine(
-  date => date >= '1900-01-01' && date <= clubDate(Date.now()),
+  date => date >= '1900-01-01' && date <= clubDate(Date.now() - LEAST_AGE),
   failsWith('birth_date_range'),
 );
 
@@ -102,11 +112,14 @@ export const timeField = closingTimeField.refine(
 export const weekdayField = z.literal(WEEKDAYS);
 export const priceField = wholeNumber(1, 10_000_000, 'price_range');
 export const sessionsField = wholeNumber(1, 10_000, 'sessions_range');
+export const amountField = wholeNumber(0, 10_000_000, 'amount_range');
+export const sessionsLeftField = wholeNumber(0, 10_000, 'sessions_left_range');
 export const validDaysField = wholeNumber(1, 3660, 'days_range');
 export const durationField = wholeNumber(5, 720, 'duration_range');
 export const capacityField = wholeNumber(1, 1000, 'capacity_range');
 export const latitudeField = degrees(90, 'latitude_range');
 export const longitudeField = degrees(180, 'longitude_range');
+export const coordinatesField = typed(readCoordinates);
 
 export const idListField = z
   .array(idField)

@@ -1,4 +1,5 @@
 import {expect, test} from 'vitest';
+import {DAY, clubDate} from './club-time';
 import {StaffInput} from './subjects/staff';
 import {SlotsInput} from './subjects/trainings';
 import {ProfileInput} from './subjects/users';
@@ -35,6 +36,18 @@ test.each([
   ],
 ])('slots %s', (_name, slots, problems) => {
   expect(problemsOf(SlotsInput, {slots})).toEqual(problems);
+});
+
+test.each([
+  ['birthDate', clubDate(Date.now()), 'birth_date_range'],
+  ['birthDate', clubDate(Date.now() - 300 * DAY), 'birth_date_range'],
+  ['birthDate', '31.02.1999', 'date_unreal'],
+  ['birthDate', '17.05.99', 'date_format'],
+  ['firstName', '\u00ad\u200b \u3164', 'required'],
+])('a profile with %s %j', (field, value, problem) => {
+  expect(problemsOf(ProfileInput.partial(), {[field]: value})).toEqual([
+    `${field} ${problem}`,
+  ]);
 });
 
 test('a birth date lies in the past, and a branch admin has a branch', () => {

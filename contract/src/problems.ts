@@ -11,8 +11,9 @@ export const PROBLEMS = {
   phone_foreign: 'a Kazakhstan number (+7 7xx) is needed',
   code_format: 'the code has six digits',
   search_short: 'at least three digits are needed',
-  date_format: 'a real date is needed, such as 17.05.1995 or 1995-05-17',
-  birth_date_range: 'a date of birth lies between 1900 and today',
+  date_format:
+    'a date with its full year is needed, such as 17.05.1995 or 1995-05-17',
+  birth_date_range: 'a date of birth lies between 1900 and three years ago',
   time_format: 'a time is needed, such as 07:00',
   hours_equal: 'opening and closing differ; round the clock is 00:00 to 24:00',
   price_range: 'a price is whole tenge, from 1 to 10,000,000',
@@ -27,6 +28,12 @@ export const PROBLEMS = {
   slots_overlap: 'this slot overlaps another',
   unknown_id: 'nothing has this id',
   not_a_picture: 'the file is not a JPEG, PNG, WebP or AVIF picture',
+  date_unreal: 'the calendar has no such date',
+  amount_range: 'an amount is whole tenge, from 0 to 10,000,000',
+  sessions_left_range: 'sessions left are a whole number from 0 to 10,000',
+  coordinates_format:
+    'a latitude and a longitude are needed, such as 43.2389, 76.8897',
+  trial_unlimited: 'a trial has a number of sessions',
 } as const;
 
 export type Problem = keyof typeof PROBLEMS;

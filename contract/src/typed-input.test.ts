@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import {expect, test} from 'vitest';
 import {DAY} from './club-time';
 import {
+  readCoordinates,
   readDate,
   readDecimal,
   readPhone,
@@ -26,8 +27,9 @@ test.each([
   [readSignInCode, '12345', 'code_format'],
   [readDate, '17051995', '1995-05-17'],
   [readDate, '29.02.2024', '2024-02-29'],
-  [readDate, '29.02.2023', 'date_format'],
-  [readDate, '05/17/1995', 'date_format'],
+  [readDate, '29.02.2023', 'date_unreal'],
+  [readDate, '31.02.1999', 'date_unreal'],
+  [readDate, '05/17/1995', 'date_unreal'],
   [readDate, '17.05.95', 'date_format'],
   [readDate, '', 'date_format'],
   [readTime, '7', '07:00'],
@@ -53,6 +55,46 @@ test.each([
   [readDecimal, '', NaN],
 ])('%#: "$1" reads as the number $2', (read, text, expected) => {
   expect(read(text)).toBe(expected);
+});
+
+test('no invisible character changes a number', () => {
+  const softHyphen = 0xad;
+  const others = [0x0, 0x7f, 0x34f, 0x61c, 0x180e, 0x3164, 0xfe0f, 0xe0020];
+  for (const code of [softHyphen, ...others]) {
+    const unseen = String.fromCodePoint(code);
+    expect(readPhone(`${unseen}8 701 123${unseen}45 67`)).toEqual({
+      value: '+77011234567',
+    });
+    expect(readWholeNumber(`24${unseen}000`)).toBe(24_000);
+  }
+});
+
+test.each([
+  '43.2389, 76.8897',
+  '43.2389,76.8897',
+  '43,2389 76,8897',
+  '43,2389, 76,8897',
+  '43,2389,76,8897',
+  '(43.2389; 76.8897)',
+  '43.2389° N, 76.8897° E',
+  '43,2389° С, 76,8897° В',
+  '43°14\'20.04"N 76°53\'22.92"E',
+  '43°14′20.04″N, 76°53′22.92″E',
+])('the place %s', text => {
+  expect(readCoordinates(text)).toEqual({value: {lat: 43.2389, lng: 76.8897}});
+});
+
+test.each([
+  ['-33.9 −70.6', {lat: -33.9, lng: -70.6}],
+  ['33.9°S 70.6°W', {lat: -33.9, lng: -70.6}],
+  ['43, 76', {lat: 43, lng: 76}],
+  ['43.2389', 'coordinates_format'],
+  ['43,23', 'coordinates_format'],
+  ['Абая 10, 5', 'coordinates_format'],
+  ['91.5, 76.8', 'latitude_range'],
+  ['43.2, 181.5', 'longitude_range'],
+])('the place %s reads as %o', (text, expected) => {
+  expect(outcome(readCoordinates(text))).toEqual(expected);
 });
 
 test('any Kazakhstan number reads the same with any prefix', () => {

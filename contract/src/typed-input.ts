@@ -5,12 +5,14 @@ import type {Problem} from './problems';
 
 export type Reading<Value> = {value: Value} | {problem: Problem};
 
-// Numbers copied from a phone's contacts come wrapped in direction marks.
-const INVISIBLE = /[\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
+// Pasted text brings direction marks, soft hyphens and the like. These are
+// Unicode's own classes of what is not drawn, less the white space among them.
+const INVISIBLE = /(?![\t-\r])[\p{Default_Ignorable_Code_Point}\p{Cf}\p{Cc}]/gu;
 const SEPARATORS = /[\s().\-\u2010-\u2015\u2212]/g;
 
-const tidy = (text: string): string =>
-  text.normalize('NFKC').replace(INVISIBLE, '').trim();
+/** What a person sees of a text, with each character in its plain form. */
+export const tidy = (text: string): string =>
+  text.replace(INVISIBLE, '').normalize('NFKC').trim();
 
 const compact = (text: string): string => tidy(text).replace(SEPARATORS, '');
 
@@ -46,11 +48,14 @@ export function readDate(text: string): Reading<string> {
   const [, first = '', month = '', last = ''] = parts ?? [];
   const [year, day] = first.length === 4 ? [first, last] : [last, first];
   const date = `${year}-${twoDigits(month)}-${twoDigits(day)}`;
+  if (!/^\d{4}-\d\d-\d\d$/.test(date)) {
+    return {problem: 'date_format'};
+  }
   const moment = Date.parse(`${date}T00:00:00Z`);
   return !Number.isNaN(moment) &&
     new Date(moment).toISOString().slice(0, 10) === date
     ? {value: date}
-    : {problem: 'date_format'};
+    : {problem: 'date_unreal'};
 }
 
 /** `7`, `7:00`, `07.00` or `0700`, up to `24:00`. */
@@ -76,4 +81,41 @@ export function readWholeNumber(text: string): number {
 export function readDecimal(text: string): number {
   const typed = tidy(text).replace(',', '.').replace('\u2212', '-');
   return /^-?\d+(?:\.\d+)?$/.test(typed) ? Number(typed) : NaN;
+}
+
+export interface Coordinates {
+  lat: number;
+  lng: number;
+}
+
+const DECIMAL = String.raw`\d+(?:[.,]\d+)?`;
+const ANGLE = String.raw`([-\u2212]?)(${DECIMAL})(?:°\s*(?:(\d+)['′]\s*(?:(${DECIMAL})(?:"|′′|''))?)?)?\s*([NSEWСЮВЗ]?)`;
+const ANGLE_PAIR = new RegExp(
+  String.raw`^\(?${ANGLE}(?:\s*[,;]\s*|\s+)${ANGLE}\)?$`,
+  'i',
+);
+
+function angleOf(parts: Array<string | undefined>): number {
+  const [minus, degrees = '', minutes = '0', seconds = '0', side = ''] = parts;
+  const size =
+    readDecimal(degrees) + Number(minutes) / 60 + readDecimal(seconds) / 3600;
+  const sign = minus || /[SWЮЗ]/i.test(side) ? -1 : 1;
+  return sign * Number(size.toFixed(7));
+}
+
+/** A place as maps copy it: `43.2389, 76.8897`, `43,2389 76,8897` or `43°14'20"N 76°53'23"E`. */
+export function readCoordinates(text: string): Reading<Coordinates> {
+  const typed = tidy(text);
+  const parts = ANGLE_PAIR.exec(typed);
+  // `43,23` is one number with a decimal comma, not two.
+  if (!parts || !Number.isNaN(readDecimal(typed))) {
+    return {problem: 'coordinates_format'};
+  }
+  const [lat, lng] = [angleOf(parts.slice(1, 6)), angleOf(parts.slice(6))];
+  if (Math.abs(lat) > 90) {
+    return {problem: 'latitude_range'};
+  }
+  return Math.abs(lng) > 180
+    ? {problem: 'longitude_range'}
+    : {value: {lat, lng}};
 }
