@@ -3,8 +3,10 @@ import {expect, test} from 'vitest';
 import {MINUTE, WEEKDAYS, clubMoment} from './club-time';
 import {
   doorAdmits,
+  earlyEntryUntil,
   isOpenThroughout,
   nextAdmission,
+  workingDate,
   type WeekHours,
 } from './hours';
 
@@ -85,4 +87,46 @@ test('a gym open round the clock holds a session across midnight', () => {
   expect(
     isOpenThroughout(times, MONDAY - 2 * QUARTER, MONDAY + 2 * QUARTER),
   ).toBe(true);
+});
+
+const SATURDAY_NIGHTS = {
+  hours: Object.fromEntries(
+    WEEKDAYS.map(day => [
+      day,
+      day === 6 ? {open: '18:00', close: '02:00'} : 'closed',
+    ]),
+  ) as WeekHours,
+  closedDates: [],
+};
+
+test("the small hours belong to the evening's date until the gym closes", () => {
+  const onSunday = time =>
+    workingDate(SATURDAY_NIGHTS, clubMoment('2031-06-08', time));
+  expect([onSunday('01:59'), onSunday('02:00')]).toEqual([
+    '2031-06-07',
+    '2031-06-08',
+  ]);
+});
+
+test('early entry is the half hour before opening', () => {
+  const onSaturday = time =>
+    earlyEntryUntil(SATURDAY_NIGHTS, clubMoment('2031-06-07', time));
+  const opening = clubMoment('2031-06-07', '18:00');
+  expect(['17:29', '17:30', '17:59', '18:00'].map(onSaturday)).toEqual([
+    null,
+    opening,
+    opening,
+    null,
+  ]);
+});
+
+test('a closed date removes the hours that start on it, small hours included', () => {
+  const times = {
+    ...SATURDAY_NIGHTS,
+    closedDates: ['2031-06-07', '2031-06-14', '2031-06-22'],
+  };
+  expect(nextAdmission(times, clubMoment('2031-06-08', '01:00'))).toBe(
+    clubMoment('2031-06-21', '17:30'),
+  );
+  expect(doorAdmits(times, clubMoment('2031-06-22', '01:00'))).toBe(true);
 });
