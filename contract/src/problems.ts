@@ -34,6 +34,8 @@ export const PROBLEMS = {
   coordinates_format:
     'a latitude and a longitude are needed, such as 43.2389, 76.8897',
   trial_unlimited: 'a trial has a number of sessions',
+  already_saved: 'this attempt was saved already, with other values',
+  date_past: 'this date has passed',
 } as const;
 
 export type Problem = keyof typeof PROBLEMS;

@@ -44,7 +44,7 @@ export async function productsAt(db: Db, branchId: string): Promise<Product[]> {
 
 export async function createProduct(
   db: Db,
-  input: ParsedOf<'POST /products', 'body'>,
+  input: Omit<ParsedOf<'POST /products', 'body'>, 'attemptId'>,
 ): Promise<Product> {
   found(await findBranch(db, input.branchId), 'branchId');
   const product = {active: true, ...input, id: newId()};

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import {
   activeField,
+  attemptIdField,
   idField,
   nameField,
   priceField,
@@ -46,7 +47,10 @@ export const PRODUCT_CALLS = {
   'GET /branches/:id/catalog': {
     reply: z.object({products: z.array(Product), groups: z.array(Group)}),
   },
-  'POST /products': {body: ProductInput, reply: Product},
+  'POST /products': {
+    body: ProductInput.extend({attemptId: attemptIdField}),
+    reply: Product,
+  },
   'PATCH /products/:id': {
     body: ProductInput.omit({branchId: true}).partial(),
     reply: Product,

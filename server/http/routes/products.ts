@@ -1,7 +1,13 @@
 import {findBranch} from '../../branches/branches';
+import {createOnce} from '../../database/attempts';
 import {found} from '../../errors/refusal';
 import {trialIsUsed} from '../../orders/trials';
-import {createProduct, editProduct, productsAt} from '../../products/products';
+import {
+  createProduct,
+  editProduct,
+  findProduct,
+  productsAt,
+} from '../../products/products';
 import {ownOrClubAdminOf, bodyBranch, linked} from '../access';
 import type {Routes} from '../route';
 
@@ -16,8 +22,16 @@ export const productRoutes: Routes = (route, {store, keyed}) => {
     );
   });
 
-  route('POST /products', ownOrClubAdminOf(bodyBranch), ({body}) =>
-    store.write(({db}) => createProduct(db, body)),
+  route('POST /products', ownOrClubAdminOf(bodyBranch), call =>
+    store.write(async scope => {
+      const {db} = scope;
+      const id = await createOnce(scope, call, {
+        kind: 'product',
+        create: async input => (await createProduct(db, input)).id,
+        revise: (made, input) => editProduct(db, made, input),
+      });
+      return found(await findProduct(db, id));
+    }),
   );
 
   route(

@@ -4,7 +4,7 @@ import {
   type NavigationAction,
 } from '@react-navigation/native';
 import {useMutation} from '@tanstack/react-query';
-import {useEffect, useState, type ReactNode} from 'react';
+import {useEffect, useEffectEvent, useState, type ReactNode} from 'react';
 import {FormProvider, type FieldValues, type Path} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {refusalIn} from '../../services/api';
@@ -13,12 +13,14 @@ import {ConfirmSheet} from '../ConfirmButton';
 import {InnerPage} from '../InnerPage';
 import {ServerButton} from '../ServerButton';
 import {flashNotice} from '../toasts';
-import type {ClubForm} from './useClubForm';
+import type {ClubForm, Save} from './useClubForm';
 
-interface Props<Typed extends FieldValues, Clean> {
+interface Props<Typed extends FieldValues, Clean, Saved> {
   title: string;
   form: ClubForm<Typed, Clean>;
-  save: (clean: Clean) => Promise<unknown>;
+  save: Save<Clean, Saved>;
+  /** In place of going back. */
+  onSaved?: (saved: Saved) => void;
   saveLabel?: string;
   children: ReactNode;
   /** Buttons under Save. */
@@ -29,20 +31,21 @@ interface Props<Typed extends FieldValues, Clean> {
  * A form's screen. It goes back once saved, keeps what was typed when saving
  * fails, and asks before unsaved changes are left behind.
  */
-export function FormPage<Typed extends FieldValues, Clean>({
+export function FormPage<Typed extends FieldValues, Clean, Saved>({
   title,
   form,
   save,
+  onSaved,
   saveLabel,
   children,
   actions,
-}: Props<Typed, Clean>): ReactNode {
+}: Props<Typed, Clean, Saved>): ReactNode {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState<NavigationAction | null>(null);
   const {isDirty, errors} = form.formState;
   const saving = useMutation({
-    mutationFn: save,
+    mutationFn: (clean: Clean) => form.saveWith(save, clean),
     onError: error => {
       const {field = '', problem} = refusalIn(error) ?? {};
       // A form may edit one item of the list that it sends: `slots.3.startTime`.
@@ -58,12 +61,20 @@ export function FormPage<Typed extends FieldValues, Clean>({
   usePreventRemove(isDirty && !saving.isSuccess, ({data}) =>
     setLeaving(data.action),
   );
-  useEffect(() => {
-    if (saving.isSuccess && navigation.canGoBack()) {
+  // An effect, so that the guard above is down before the screen is left.
+  const leaveSaved = useEffectEvent(() => {
+    if (onSaved) {
+      onSaved(saving.data as Saved);
+    } else if (navigation.canGoBack()) {
       flashNotice(t('common.saved'));
       navigation.goBack();
     }
-  }, [saving.isSuccess, navigation, t]);
+  });
+  useEffect(() => {
+    if (saving.isSuccess) {
+      leaveSaved();
+    }
+  }, [saving.isSuccess]);
 
   return (
     <InnerPage

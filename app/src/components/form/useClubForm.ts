@@ -1,4 +1,6 @@
 import {zodResolver} from '@hookform/resolvers/zod';
+import {nanoid} from 'nanoid/non-secure';
+import {useState} from 'react';
 import {
   useForm,
   type DefaultValues,
@@ -6,19 +8,66 @@ import {
   type UseFormReturn,
 } from 'react-hook-form';
 import type {ZodType} from 'zod';
+import {refusalIn} from '../../services/api';
+import {changesSince} from './changes';
+
+/** What a save needs beside the form's clean values. */
+export interface Submission<Clean> {
+  /** For a call that makes a record: the same at each try, so that it makes one. */
+  attemptId: string;
+  /** For an edit: the fields that were changed here, so that it undoes nobody's work. */
+  changes: Partial<Clean>;
+  /** The same within a field that has parts, such as the days of `hours`. */
+  changesIn: <Name extends keyof Clean>(name: Name) => Partial<Clean[Name]>;
+}
+
+export type Save<Clean, Saved> = (
+  clean: Clean,
+  submission: Submission<Clean>,
+) => Promise<Saved>;
 
 export type ClubForm<Typed extends FieldValues, Clean> = UseFormReturn<
   Typed,
   unknown,
   Clean
->;
+> & {
+  saveWith: <Saved>(save: Save<Clean, Saved>, clean: Clean) => Promise<Saved>;
+};
 
 /** A form that checks what was typed with the server's own schema. */
-export const useClubForm = <
+export function useClubForm<
   Typed extends FieldValues,
   Clean extends FieldValues,
 >(
   schema: ZodType<Clean, Typed>,
   defaultValues: DefaultValues<Typed>,
-): ClubForm<Typed, Clean> =>
-  useForm({resolver: zodResolver(schema), defaultValues});
+): ClubForm<Typed, Clean> {
+  const form = useForm({resolver: zodResolver(schema), defaultValues});
+  const [{attemptId, states}] = useState(() => ({
+    attemptId: nanoid(),
+    // A blank form does not pass its schema; all that is typed is then a change.
+    states: [schema.safeParse(defaultValues).data ?? (defaultValues as Clean)],
+  }));
+  async function saveWith<Saved>(
+    save: Save<Clean, Saved>,
+    clean: Clean,
+  ): Promise<Saved> {
+    try {
+      return await save(clean, {
+        attemptId,
+        changes: changesSince(states, clean),
+        changesIn: name =>
+          changesSince(
+            states.map(state => state[name]),
+            clean[name],
+          ),
+      });
+    } catch (error) {
+      if (!refusalIn(error)) {
+        states.push(clean);
+      }
+      throw error;
+    }
+  }
+  return {...form, saveWith};
+}
