@@ -83,6 +83,7 @@ export const Settings = z
       "the proxy's addresses or ranges with commas between them, or loopback",
     ).optional(),
     GOOGLE_MAPS_WEB_KEY: z.string().optional(),
+    PRIVACY_URL: webAddress.optional(),
     LOG_LEVEL: z
       .enum(
         ['info', 'warn', 'error', 'silent'],

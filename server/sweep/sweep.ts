@@ -2,19 +2,21 @@ import {SECOND} from '@boxing-club/contract/club-time';
 import {setTimeout as sleep} from 'node:timers/promises';
 import {settleAllBookings} from '../bookings/outcomes';
 import type {Club} from '../club';
+import type {Chore} from '../database/chore';
+import type {Work} from '../database/store';
 import {forgetOldRefusals} from '../door/door-log';
 import {askAboutDueLinks} from '../orders/links';
 import {expireOrders} from '../orders/orders';
-import {expirePasses} from '../passes/passes';
 import {purgeDeletedAccounts} from '../rules/account-deletion';
 import {forgetOldCodes} from '../sign-in/codes';
 import {forgetOldTokens} from '../sign-in/tokens';
+import {doChores, type Round} from './chores';
+import {steadyClock} from './steady-clock';
 
 const SWEEP_EVERY = 5 * SECOND;
 
-const CHORES = [
+const CHORES: Array<Chore | Work<unknown>> = [
   settleAllBookings,
-  expirePasses,
   expireOrders,
   purgeDeletedAccounts,
   forgetOldRefusals,
@@ -22,27 +24,34 @@ const CHORES = [
   forgetOldTokens,
 ];
 
-/**
- * Does what time alone changes. Each chore finds its work under the write lock,
- * so a second process finds it done, and one that fails holds up no other.
- */
-export async function sweep({store, log}: Club): Promise<void> {
+/** Does what time alone changes. */
+export async function sweep(
+  club: Club,
+  round: Round = {steadyNow: club.clock()},
+): Promise<void> {
   for (const chore of CHORES) {
-    await store
-      .write(chore)
-      .catch(err => log.error({err}, `the sweep failed at ${chore.name}`));
+    await (typeof chore === 'function'
+      ? club.store.write(chore).catch(err => club.log.error({err}))
+      : doChores(club, [chore], round));
   }
 }
 
-/** Sweeps now and from then on. The function returned stops it, once a round in hand is over. */
-export function keepSweeping(club: Club): () => Promise<void> {
+export type Duty = (club: Club, round: Round) => Promise<unknown>;
+
+/** Sweeps now and from then on. The function returned stops it, once the work in hand is over. */
+export function keepSweeping(
+  club: Club,
+  moreDuties: Duty[] = [],
+): () => Promise<void> {
   const stopped = new AbortController();
   const {signal} = stopped;
-  // Payments have a loop of their own, so that a silent provider delays nothing else.
-  const loops = [sweep, askAboutDueLinks].map(async round => {
+  const steadyNow = steadyClock(club.clock);
+  const askProvider: Duty = () => askAboutDueLinks(club);
+  // Each has a loop of its own, so that a silent provider delays nothing else.
+  const loops = [sweep, askProvider, ...moreDuties].map(async duty => {
     while (!signal.aborted) {
-      await round(club).catch(err =>
-        club.log.error({err}, `${round.name} failed`),
+      await duty(club, {steadyNow: steadyNow(), signal}).catch(err =>
+        club.log.error({err}, `${duty.name} failed`),
       );
       await sleep(SWEEP_EVERY, null, {signal}).catch(() => {});
     }

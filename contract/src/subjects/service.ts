@@ -7,6 +7,8 @@ export const SERVICE_CALLS = {
     reply: z.object({
       mobilePayment: z.boolean(),
       webMapsKey: z.string().nullable(),
+      /** The club's privacy policy. */
+      privacyUrl: z.string().nullable(),
       demo: z.boolean(),
     }),
   },

@@ -10,6 +10,7 @@ export const serviceRoutes: Routes = (route, club, app) => {
   route('GET /club', 'anyone', () => ({
     mobilePayment: club.payments !== null,
     webMapsKey: club.settings.GOOGLE_MAPS_WEB_KEY ?? null,
+    privacyUrl: club.settings.PRIVACY_URL ?? null,
     demo: club.demo,
   }));
 
