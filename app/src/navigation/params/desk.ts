@@ -2,13 +2,21 @@ import type {TrainingKey} from '@boxing-club/contract/subjects/trainings';
 import type {UserContact} from '@boxing-club/contract/subjects/users';
 import type {AtBranch} from './atBranch';
 
+interface FromAttendance {
+  /** The coach's list that the check-in is made from. */
+  training?: TrainingKey;
+}
+
+type AboutPass = {passId: string};
+
 export type DeskParams = {
-  MemberSearch: AtBranch;
+  MemberSearch: AtBranch & FromAttendance;
   DeskMember: AtBranch & {person: UserContact};
-  ManualCheckIn: AtBranch & {
-    person: Omit<UserContact, 'phone'>;
-    /** The coach's list that the check-in is made from. */
-    training?: TrainingKey;
-  };
+  ManualCheckIn: AtBranch &
+    FromAttendance & {person: Omit<UserContact, 'phone'>};
   DoorCode: {codeId: string; name: string};
+  Statement: AboutPass;
+  CorrectPass: AboutPass;
+  CancelPass: AboutPass;
+  MoveNumber: {oldPhone?: string};
 };
