@@ -21,6 +21,8 @@ export default defineConfig({
   use: {
     viewport: {width: 390, height: 844},
     permissions: ['camera'],
+    // A worker would hide requests from `page.route`. Its own tests allow it.
+    serviceWorkers: 'block',
     // Far from the club's own zone, so that any use of it shows.
     timezoneId: 'America/Los_Angeles',
     actionTimeout: 20_000,
