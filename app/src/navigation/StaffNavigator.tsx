@@ -16,6 +16,7 @@ import {clubScreens} from './clubScreens';
 import {deskScreens} from './deskScreens';
 import {NO_HEADER, Stack, TabSet, type TabEntry} from './navigators';
 import {accountScreens} from './sharedScreens';
+import {tillScreens} from './tillScreens';
 import {timetableScreens} from './timetableScreens';
 
 function StaffTabs(): ReactNode {
@@ -61,6 +62,7 @@ export function StaffNavigator(): ReactNode {
     <Stack.Navigator screenOptions={NO_HEADER}>
       <Stack.Screen name="Tabs" component={StaffTabs} />
       {deskScreens}
+      {tillScreens}
       {timetableScreens}
       {clubScreens}
       {accountScreens}

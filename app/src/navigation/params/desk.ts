@@ -13,7 +13,11 @@ export type DeskParams = {
   MemberSearch: AtBranch & FromAttendance;
   DeskMember: AtBranch & {person: UserContact};
   ManualCheckIn: AtBranch &
-    FromAttendance & {person: Omit<UserContact, 'phone'>};
+    FromAttendance & {
+      person: Omit<UserContact, 'phone'>;
+      /** The name was confirmed on the screen before, so nothing more is asked. */
+      confirmed?: boolean;
+    };
   DoorCode: {codeId: string; name: string};
   Statement: AboutPass;
   CorrectPass: AboutPass;
