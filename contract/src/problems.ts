@@ -10,7 +10,8 @@ export const PROBLEMS = {
   phone_format: 'a phone number is +7 and ten digits',
   phone_foreign: 'a Kazakhstan number (+7 7xx) is needed',
   code_format: 'the code has six digits',
-  search_short: 'at least three digits are needed',
+  search_short:
+    'at least three digits of a number, or two letters of a name, are needed',
   date_format:
     'a date with its full year is needed, such as 17.05.1995 or 1995-05-17',
   birth_date_range: 'a date of birth lies between 1900 and three years ago',
@@ -27,7 +28,7 @@ export const PROBLEMS = {
   branches_empty: 'at least one branch is needed',
   slots_overlap: 'this slot overlaps another',
   unknown_id: 'nothing has this id',
-  not_a_picture: 'the file is not a JPEG, PNG, WebP or AVIF picture',
+  not_a_picture: 'the file is not a JPEG, PNG, WebP, GIF or AVIF picture',
   date_unreal: 'the calendar has no such date',
   amount_range: 'an amount is whole tenge, from 0 to 10,000,000',
   sessions_left_range: 'sessions left are a whole number from 0 to 10,000',
@@ -36,6 +37,12 @@ export const PROBLEMS = {
   trial_unlimited: 'a trial has a number of sessions',
   already_saved: 'this attempt was saved already, with other values',
   date_past: 'this date has passed',
+  end_date_range: 'an end date lies between today and ten years on',
+  note_required: 'say why the terms differ',
+  photo_heic: 'HEIC cannot be read; save the photo as JPEG',
+  photo_pixels:
+    'the picture has too many pixels; make it smaller or save it as an ordinary JPEG',
+  roles_empty: 'at least one role is needed',
 } as const;
 
 export type Problem = keyof typeof PROBLEMS;

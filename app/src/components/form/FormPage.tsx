@@ -13,13 +13,14 @@ import {ConfirmSheet} from '../ConfirmButton';
 import {InnerPage} from '../InnerPage';
 import {ServerButton} from '../ServerButton';
 import {flashNotice} from '../toasts';
+import {SubmitForm} from './fields';
 import type {ClubForm, Save} from './useClubForm';
 
 interface Props<Typed extends FieldValues, Clean, Saved> {
   title: string;
   form: ClubForm<Typed, Clean>;
   save: Save<Clean, Saved>;
-  /** In place of going back. */
+  /** In place of going back. To take another entry, mount the form anew with a `key`. */
   onSaved?: (saved: Saved) => void;
   saveLabel?: string;
   children: ReactNode;
@@ -58,6 +59,12 @@ export function FormPage<Typed extends FieldValues, Clean, Saved>({
     },
   });
 
+  const submit = form.handleSubmit(clean => {
+    if (!saving.isPending) {
+      saving.mutate(clean);
+    }
+  });
+
   usePreventRemove(isDirty && !saving.isSuccess, ({data}) =>
     setLeaving(data.action),
   );
@@ -89,12 +96,14 @@ export function FormPage<Typed extends FieldValues, Clean, Saved>({
           <ServerButton
             label={saveLabel ?? t('common.save')}
             busy={saving.isPending}
-            onPress={form.handleSubmit(clean => saving.mutate(clean))}
+            onPress={submit}
           />
           {actions}
         </>
       }>
-      <FormProvider {...form}>{children}</FormProvider>
+      <FormProvider {...form}>
+        <SubmitForm value={submit}>{children}</SubmitForm>
+      </FormProvider>
       {leaving && (
         <ConfirmSheet
           title={t('form.leaveTitle')}

@@ -1,5 +1,5 @@
 // Inputs bound by name to the form of the `FormPage` around them.
-import type {ReactNode} from 'react';
+import {createContext, useContext, type ReactNode} from 'react';
 import {useController} from 'react-hook-form';
 import {problemInWords} from '../../text/failures';
 import {Chips, type ChipOption} from '../Chips';
@@ -11,10 +11,16 @@ interface Named {
   label: string;
 }
 
-export function FormText({
-  name,
-  ...input
-}: Named & LabelledInputProps): ReactNode {
+/** Does what the form's Save button does. */
+export const SubmitForm = createContext<(() => void) | undefined>(undefined);
+
+interface TextProps extends Named, LabelledInputProps {
+  /** Its Enter key saves the form. */
+  submits?: boolean;
+}
+
+export function FormText({name, submits, ...input}: TextProps): ReactNode {
+  const submit = useContext(SubmitForm);
   const {field, fieldState} = useController({name});
   return (
     <LabelledInput
@@ -22,6 +28,7 @@ export function FormText({
       value={String(field.value ?? '')}
       onChangeText={field.onChange}
       onBlur={field.onBlur}
+      onSubmitEditing={submits ? submit : undefined}
       error={fieldState.error && problemInWords(fieldState.error.message)}
       {...input}
     />
@@ -29,7 +36,7 @@ export function FormText({
 }
 
 /** Phones' number pads have no colon; `1900`, `19.00` and `19,00` all work. */
-export const FormTime = (props: Named & LabelledInputProps): ReactNode => (
+export const FormTime = (props: TextProps): ReactNode => (
   <FormText inputMode="decimal" placeholder="19:00" {...props} />
 );
 
