@@ -43,6 +43,7 @@ export const PROBLEMS = {
   photo_pixels:
     'the picture has too many pixels; make it smaller or save it as an ordinary JPEG',
   roles_empty: 'at least one role is needed',
+  at_range: 'a check-in is entered for an earlier time of today or yesterday',
 } as const;
 
 export type Problem = keyof typeof PROBLEMS;
