@@ -18,6 +18,7 @@ module.exports = {
   extends: '@react-native',
   ignorePatterns: [
     'dist',
+    '.dev',
     'test-results',
     'app/build',
     'app/android',

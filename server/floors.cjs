@@ -16,5 +16,5 @@ module.exports = [
   ['club.ts'],
   ['providers', 'live'],
   ['database', 'texts', 'settings.ts', 'secrets.ts'],
-  ['errors', 'escape.ts'],
+  ['errors', 'escape.ts', 'threads.ts', 'turns.ts'],
 ];

@@ -6,8 +6,15 @@ import type {Order} from './subjects/orders';
 export const SIGN_IN_CODE_LENGTH = 6;
 /** A second check-in at a branch within this time deducts nothing. */
 export const REPEAT_WINDOW = 3 * HOUR;
+/** A rescan later than this after the check-in is flagged: accounts get shared. */
+export const RESCAN_GRACE = 15 * MINUTE;
 export const MAX_GROUPS_PER_MEMBER = 3;
 export const BOOKING_NOTICE = 2 * HOUR;
+/** Bookings are taken for this many dates, today being the first. */
+export const BOOKING_HORIZON_DAYS = 28;
+export const MAX_OPEN_BOOKINGS = 12;
+/** A booking covers a check-in from this long before its start, until its end. */
+export const COVER_LEAD = 3 * HOUR;
 export const FREE_CANCELLATION_NOTICE = 12 * HOUR;
 export const CASH_ORDER_LIFE = 7 * DAY;
 export const MOBILE_ORDER_LIFE = 30 * MINUTE;
@@ -28,6 +35,9 @@ export const WAITING_STATUSES: Order['status'][] = [
   'awaiting_cash',
   'awaiting_mobile',
 ];
+
+/** Two servers' clocks may differ by this much. A record dated further ahead was made by a wrong one. */
+export const CLOCK_SLACK = MINUTE;
 
 export const LANGUAGES = ['ru', 'kk'] as const;
 export type Language = (typeof LANGUAGES)[number];

@@ -6,6 +6,7 @@ import {COACH_REASONS} from './subjects/coaches';
 import {DOOR_REASONS} from './subjects/door';
 import {GROUP_REASONS} from './subjects/groups';
 import {ORDER_REASONS} from './subjects/orders';
+import {PASS_REASONS} from './subjects/passes';
 import {SIGN_IN_REASONS} from './subjects/sign-in';
 import {STAFF_REASONS} from './subjects/staff';
 
@@ -22,6 +23,7 @@ export const REASONS = {
   ...ORDER_REASONS,
   ...GROUP_REASONS,
   ...BOOKING_REASONS,
+  ...PASS_REASONS,
   ...COACH_REASONS,
   ...STAFF_REASONS,
   ...BRANCH_REASONS,

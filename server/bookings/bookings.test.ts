@@ -247,7 +247,7 @@ describe('covering a check-in', () => {
       booking.id,
       'Ерлан Тренеров',
     ]);
-    expect(await state()).toEqual(['done', 7]);
+    expect(await state()).toEqual(['requested', 7]);
     await branch.admin.call('POST /checkins/:id/undo', about(checkIn));
     expect(await state()).toEqual(['requested', 7]);
   });

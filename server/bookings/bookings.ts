@@ -1,20 +1,22 @@
-import {OPEN_STATUSES} from '@boxing-club/contract/club-rules';
-import {DAY, HOUR, endOf} from '@boxing-club/contract/club-time';
+import {COVER_LEAD, OPEN_STATUSES} from '@boxing-club/contract/club-rules';
+import {DAY, endOf} from '@boxing-club/contract/club-time';
 import type {IndividualBooking} from '@boxing-club/contract/subjects/bookings';
 import {compiledOnce} from '../database/compiled';
 import {isoMoment, type Query} from '../database/queries';
-import type {Db} from '../database/store';
+import type {Db, Scope} from '../database/store';
 import type {Tables} from '../database/tables';
 import {found} from '../errors/refusal';
 import {NAME_COLUMNS, memberNameOf, type Named} from '../users/users';
 
-export type BookingStatus = IndividualBooking['status'];
-
 export type BookingRecord = Tables['bookings'] &
-  Named & {branchName: string; coachName: string; coachUserId: string};
+  Named & {
+    branchName: string;
+    coachName: string;
+    coachUserId: string;
+    passSessions: number | null;
+  };
 
-/** A booking covers a check-in from this long before its start, until its end. */
-export const COVER_LEAD = 3 * HOUR;
+export {COVER_LEAD};
 
 export const isOpen = ({status}: BookingRecord): boolean =>
   OPEN_STATUSES.includes(status);
@@ -28,14 +30,16 @@ export const selectBookings = (db: Db): Query<'bookings', BookingRecord> =>
     .innerJoin('users', 'users.id', 'bookings.userId')
     .innerJoin('branches', 'branches.id', 'bookings.branchId')
     .innerJoin('coaches', 'coaches.id', 'bookings.coachId')
+    .innerJoin('passes', 'passes.id', 'bookings.passId')
     .selectAll('bookings')
     .select(NAME_COLUMNS)
     .select([
       'branches.name as branchName',
       'coaches.displayName as coachName',
       'coaches.userId as coachUserId',
+      'passes.sessions as passSessions',
     ])
-    .orderBy('startsAt');
+    .orderBy('bookings.startsAt');
 
 export const bookingById = async (db: Db, id: string): Promise<BookingRecord> =>
   found(
@@ -47,8 +51,8 @@ const bookingRows = (whose: 'userId' | 'coachId') =>
     (db, {id, from, until}: {id: string; from: number; until: number}) =>
       selectBookings(db)
         .where(`bookings.${whose}`, '=', id)
-        .where('startsAt', '>=', from)
-        .where('startsAt', '<', until),
+        .where('bookings.startsAt', '>=', from)
+        .where('bookings.startsAt', '<', until),
   );
 
 const BOOKING_ROWS = {
@@ -78,16 +82,32 @@ export const bookingsAround = (
 ): Promise<BookingRecord[]> =>
   bookingsBetween(db, 'userId', userId, moment - DAY, moment + COVER_LEAD + 1);
 
-export async function setBookingStatus(
+/** The member's bookings that hold a session and have not ended, soonest first. */
+export async function standingBookingsOf(
+  {db, now}: Scope,
+  userId: string,
+): Promise<BookingRecord[]> {
+  const bookings = await bookingsBetween(
+    db,
+    'userId',
+    userId,
+    now - DAY,
+    Number.MAX_SAFE_INTEGER,
+  );
+  return bookings.filter(booking => endOf(booking) > now);
+}
+
+export async function updateBooking(
   db: Db,
   id: string,
-  status: BookingStatus,
+  changes: Partial<Tables['bookings']>,
 ): Promise<void> {
-  await db.updateTable('bookings').set({status}).where('id', '=', id).execute();
+  await db.updateTable('bookings').set(changes).where('id', '=', id).execute();
 }
 
 export const bookingView = (booking: BookingRecord): IndividualBooking => ({
   ...booking,
   memberName: memberNameOf(booking),
+  unlimited: booking.passSessions === null,
   startsAt: isoMoment(booking.startsAt),
 });

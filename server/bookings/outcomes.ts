@@ -4,23 +4,29 @@ import {
   OPEN_STATUSES,
   cancellationIsFree,
 } from '@boxing-club/contract/club-rules';
-import {MINUTE, endOf} from '@boxing-club/contract/club-time';
-import {checkInsOf} from '../check-ins/check-ins';
-import type {Db, Scope} from '../database/store';
+import {MINUTE} from '@boxing-club/contract/club-time';
+import {checkInById} from '../check-ins/check-ins';
+import {chore} from '../database/chore';
+import type {Scope} from '../database/store';
 import {Refusal} from '../errors/refusal';
 import {notify} from '../notices/notices';
-import {returnSession} from '../passes/passes';
+import {moveSessions} from '../passes/ledger';
 import type {Topic} from '../texts/topics';
 import {
-  COVER_LEAD,
+  adoptCheckIn,
+  checkInWithin,
+  completeBooking,
+  disownCheckIn,
+} from './adoption';
+import {
   bookingById,
   isOpen,
   selectBookings,
-  setBookingStatus,
+  updateBooking,
   type BookingRecord,
 } from './bookings';
 
-const NO_SHOW_AFTER = 30 * MINUTE;
+export const NO_SHOW_AFTER = 30 * MINUTE;
 
 /** A stored notice names nobody: it would outlive the purge of their account. */
 export const tellOf = (
@@ -35,23 +41,37 @@ export const tellOf = (
     moment: booking.startsAt,
   });
 
-async function decline(scope: Scope, booking: BookingRecord): Promise<void> {
-  await setBookingStatus(scope.db, booking.id, 'declined');
-  await returnSession(scope, booking.passId);
-  await tellOf(scope, booking, booking.userId, 'booking_declined');
+/** Returns the session, which a check-in that has happened then takes. */
+async function callOff(
+  scope: Scope,
+  booking: BookingRecord,
+  status: 'declined' | 'cancelled',
+  byUserId: string | null,
+): Promise<BookingRecord['sessionFate']> {
+  const {id, passId, checkInId} = booking;
+  await updateBooking(scope.db, id, {status, checkInId: null});
+  await moveSessions(scope, passId, 1, {
+    kind: 'booking_returned',
+    byUserId,
+    bookingId: id,
+  });
+  const spent = checkInId && (await disownCheckIn(scope, booking, checkInId));
+  const sessionFate = spent ? 'spent_on_check_in' : 'returned';
+  await updateBooking(scope.db, id, {sessionFate});
+  return sessionFate;
 }
 
-export async function memberCame(
-  db: Db,
+async function decline(
+  scope: Scope,
   booking: BookingRecord,
-): Promise<boolean> {
-  const visits = await checkInsOf(
-    db,
-    booking.userId,
-    booking.startsAt - COVER_LEAD,
-    endOf(booking),
-  );
-  return visits.some(({branchId}) => branchId === booking.branchId);
+  byUserId: string | null,
+): Promise<void> {
+  const fate = await callOff(scope, booking, 'declined', byUserId);
+  const topic =
+    fate === 'returned'
+      ? 'booking_declined'
+      : 'booking_declined_after_check_in';
+  await tellOf(scope, booking, booking.userId, topic);
 }
 
 export const isOverdue = (
@@ -61,43 +81,77 @@ export const isOverdue = (
   (status === 'requested' && now >= startsAt) ||
   (status === 'confirmed' && now >= startsAt + NO_SHOW_AFTER);
 
+/** Makes a confirmed booking `done` if the member has come. */
+async function completeIfAttended(
+  scope: Scope,
+  booking: BookingRecord,
+): Promise<boolean> {
+  const checkIn = booking.checkInId
+    ? await checkInById(scope.db, booking.checkInId)
+    : await checkInWithin(scope, booking).then(
+        found => found && adoptCheckIn(scope, [booking], found),
+      );
+  if (checkIn) {
+    await completeBooking(scope.db, booking, checkIn);
+  }
+  return checkIn !== undefined;
+}
+
 /** Does what the passing of time has decided for these bookings. */
 export async function settleBookings(
   scope: Scope,
   bookings: BookingRecord[],
 ): Promise<void> {
   const {db, now} = scope;
-  for (const booking of bookings.filter(each => isOverdue(each, now))) {
+  for (const {id} of bookings.filter(each => isOverdue(each, now))) {
+    // Settling one booking can hand its check-in to the next.
+    const booking = await bookingById(db, id);
     if (booking.status === 'requested') {
-      await decline(scope, booking);
-    } else if (await memberCame(db, booking)) {
-      await setBookingStatus(db, booking.id, 'done');
-    } else {
-      await setBookingStatus(db, booking.id, 'no_show');
+      await decline(scope, booking, null);
+      await updateBooking(db, id, {lapsedAt: now});
+    } else if (isOpen(booking) && !(await completeIfAttended(scope, booking))) {
+      await updateBooking(db, id, {status: 'no_show', lapsedAt: now});
       await tellOf(scope, booking, booking.userId, 'booking_missed');
     }
   }
 }
 
-export async function settleAllBookings(scope: Scope): Promise<void> {
-  const begun = await selectBookings(scope.db)
-    .where('status', 'in', OPEN_STATUSES)
-    .where('startsAt', '<=', scope.now)
-    .execute();
-  await settleBookings(scope, begun);
-}
+export const settleAllBookings = chore({
+  name: 'settling bookings',
+  due: ({db, now}, limit) =>
+    selectBookings(db)
+      .where('bookings.status', 'in', OPEN_STATUSES)
+      .where('bookings.startsAt', '<=', now)
+      .where(eb =>
+        eb('bookings.status', '=', 'requested').or(
+          'bookings.startsAt',
+          '<=',
+          now - NO_SHOW_AFTER,
+        ),
+      )
+      .clearOrderBy()
+      .limit(limit)
+      .execute(),
+  settle: (scope, booking) => settleBookings(scope, [booking]),
+});
 
 /** For a change by the club that breaks bookings: it never costs a member a session. */
 export async function declineBookingsThat(
   scope: Scope,
   areBroken: (booking: BookingRecord) => boolean,
+  byUserId: string | null = null,
 ): Promise<void> {
-  await settleAllBookings(scope);
-  const open = await selectBookings(scope.db)
-    .where('status', 'in', OPEN_STATUSES)
+  const {db, now} = scope;
+  const open = await selectBookings(db)
+    .where('bookings.status', 'in', OPEN_STATUSES)
     .execute();
-  for (const booking of open.filter(areBroken)) {
-    await decline(scope, booking);
+  const broken = open.filter(areBroken);
+  await settleBookings(scope, broken);
+  for (const {id} of broken.filter(each => !isOverdue(each, now))) {
+    const booking = await bookingById(db, id);
+    if (isOpen(booking)) {
+      await decline(scope, booking, byUserId);
+    }
   }
 }
 
@@ -112,23 +166,54 @@ async function openBooking(
   return booking;
 }
 
-export async function declineBooking(scope: Scope, id: string): Promise<void> {
-  await decline(scope, await openBooking(scope, id));
+export async function declineBooking(
+  scope: Scope,
+  id: string,
+  byUserId: string,
+): Promise<void> {
+  await decline(scope, await openBooking(scope, id), byUserId);
 }
 
+/** Accepting again, as after a lost reply, changes nothing. */
 export async function acceptBooking(scope: Scope, id: string): Promise<void> {
+  const {db} = scope;
+  const {status} = await bookingById(db, id);
+  if (status === 'confirmed' || status === 'done') {
+    return;
+  }
   const booking = await openBooking(scope, id);
-  if (booking.status === 'requested') {
-    await setBookingStatus(scope.db, id, 'confirmed');
-    await tellOf(scope, booking, booking.userId, 'booking_confirmed');
+  await updateBooking(db, id, {status: 'confirmed'});
+  await tellOf(scope, booking, booking.userId, 'booking_confirmed');
+  const checkIn =
+    booking.checkInId && (await checkInById(db, booking.checkInId));
+  if (checkIn && checkIn.bookingId === id) {
+    await completeBooking(db, {...booking, status: 'confirmed'}, checkIn);
   }
 }
 
-export async function cancelBooking(scope: Scope, id: string): Promise<void> {
+export async function cancelBooking(
+  scope: Scope,
+  id: string,
+  onlyIfFree: boolean = false,
+): Promise<void> {
+  const {db, now} = scope;
   const booking = await openBooking(scope, id);
-  await setBookingStatus(scope.db, id, 'cancelled');
-  if (cancellationIsFree(booking.startsAt, scope.now)) {
-    await returnSession(scope, booking.passId);
+  const checkIn =
+    booking.checkInId && (await checkInById(db, booking.checkInId));
+  // The session of a booking that pays for a check-in is spent either way, and only once.
+  if (
+    cancellationIsFree(booking.startsAt, now) ||
+    (checkIn && checkIn.bookingId === id)
+  ) {
+    await callOff(scope, booking, 'cancelled', booking.userId);
+  } else if (onlyIfFree) {
+    throw new Refusal('cancellation_late');
+  } else {
+    await updateBooking(db, id, {
+      status: 'cancelled',
+      sessionFate: 'forfeited',
+      checkInId: null,
+    });
   }
   await tellOf(scope, booking, booking.coachUserId, 'booking_cancelled');
 }

@@ -24,9 +24,9 @@ export const selectNamedCheckIns = (db: Db): Query<'checkIns', NamedCheckIn> =>
     .select(['branches.name as branchName', 'passes.title as passTitle'])
     .orderBy('at', 'desc');
 
-export const checkInView = (visit: NamedCheckIn): CheckIn => ({
-  ...visit,
-  at: isoMoment(visit.at),
+export const checkInView = (checkIn: NamedCheckIn): CheckIn => ({
+  ...checkIn,
+  at: isoMoment(checkIn.at),
 });
 
 const checkInRows = compiledOnce(
@@ -46,15 +46,36 @@ export const checkInsOf = (
   until: number = Number.MAX_SAFE_INTEGER,
 ): Promise<CheckInRow[]> => checkInRows(db, {userId, from, until});
 
+/** Undone ones too. */
 export const checkInsOfAttempt = compiledOnce(
   (db, {userId, attemptId}: {userId: string; attemptId: string}) =>
-    selectCheckIns(db)
+    db
+      .selectFrom('checkIns')
+      .selectAll()
       .where('userId', '=', userId)
       .where('attemptId', '=', attemptId),
 );
 
-export const saveCheckIn = compiledOnce((db, visit: CheckInRow) =>
-  db.insertInto('checkIns').values(visit),
+/** Also an undone one. */
+export const checkInById = async (db: Db, id: string): Promise<CheckInRow> =>
+  found(
+    await db
+      .selectFrom('checkIns')
+      .selectAll()
+      .where('id', '=', id)
+      .executeTakeFirst(),
+  );
+
+export async function updateCheckIn(
+  db: Db,
+  id: string,
+  changes: Partial<CheckInRow>,
+): Promise<void> {
+  await db.updateTable('checkIns').set(changes).where('id', '=', id).execute();
+}
+
+export const saveCheckIn = compiledOnce((db, checkIn: CheckInRow) =>
+  db.insertInto('checkIns').values(checkIn),
 );
 
 /** The cursor is the last id of the page before, so a new check-in shifts no page. */
@@ -77,11 +98,11 @@ export async function historyPage(
       .where('at', '<=', at)
       .where(eb => eb('at', '<', at).or('checkIns.id', '<', cursor));
   }
-  const visits = await query.limit(PAGE_SIZE + 1).execute();
-  const items = visits.slice(0, PAGE_SIZE).map(checkInView);
+  const checkIns = await query.limit(PAGE_SIZE + 1).execute();
+  const items = checkIns.slice(0, PAGE_SIZE).map(checkInView);
   return {
     items,
-    next: visits.length > PAGE_SIZE ? (items.at(-1)?.id ?? null) : null,
+    next: checkIns.length > PAGE_SIZE ? (items.at(-1)?.id ?? null) : null,
   };
 }
 

@@ -14,8 +14,7 @@ export const everyBranchId = (
 ): SelectQueryBuilder<Tables, 'branches', {id: string}> =>
   db.selectFrom('branches').select('branches.id');
 
-/** Neither database sorts Cyrillic and Kazakh letters the same way; this does. */
-export const compareNames = new Intl.Collator('kk').compare;
+export {compareNames} from '@boxing-club/contract/names';
 
 /** For an update: SQLite scans every table that points to a key which is set, even to itself. */
 export const withoutId = <Row extends {id: string}>(

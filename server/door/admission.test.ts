@@ -60,7 +60,7 @@ test.each([
       await club.group(coach),
       await club.group(coach, {startTime: '19:00'}),
     ];
-    await club.group(coach, {startTime: '18:00'});
+    await club.group(await club.coach(branch), {startTime: '18:00'});
     for (const group of groups) {
       await member.call('POST /groups/:id/join', about(group));
     }

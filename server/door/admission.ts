@@ -1,7 +1,8 @@
 import {clubDate} from '@boxing-club/contract/club-time';
 import type {Admission} from '@boxing-club/contract/subjects/door';
 import type {Training} from '@boxing-club/contract/subjects/trainings';
-import {bookingById, setBookingStatus} from '../bookings/bookings';
+import {joinVisit} from '../bookings/adoption';
+import {bookingById, type BookingRecord} from '../bookings/bookings';
 import {
   checkInView,
   saveCheckIn,
@@ -10,10 +11,11 @@ import {
 import {newId} from '../database/ids';
 import type {Db, Scope} from '../database/store';
 import {groupById} from '../groups/groups';
+import {changePass} from '../passes/ledger';
 import {
+  livePassesOf,
   passById,
   passView,
-  takeSession,
   type PassRecord,
 } from '../passes/passes';
 import {nearestGroup} from '../schedule/group-arrival';
@@ -27,72 +29,115 @@ export interface Arrival {
   attemptId?: string;
   /** A scanned secret, or the member of staff who vouches in its place. */
   proof: {secret: string} | {byUserId: string};
+  /** When the member came, if staff enter it later. */
+  at?: number;
+  /** The coach's list that it is made from. */
+  training?: Training;
+  /** A coach never learns where else a member holds a pass. */
+  hereOnly?: boolean;
 }
 
 async function trainingOf(
   db: Db,
-  {bookingId, groupId, at}: CheckInRow,
+  {trainingId, bookingId, groupId, at}: CheckInRow,
 ): Promise<Training | null> {
-  if (bookingId) {
-    return bookingTraining(await bookingById(db, bookingId));
+  const id = trainingId ?? bookingId ?? groupId;
+  if (!id) {
+    return null;
   }
-  return groupId
-    ? groupTraining(await groupById(db, groupId), clubDate(at))
-    : null;
+  return id === groupId
+    ? groupTraining(await groupById(db, id), clubDate(at))
+    : bookingTraining(await bookingById(db, id));
 }
 
-/** `paidFrom` spares a lookup when the pass is at hand. */
-export async function admissionOf(
+async function describe(
   {db, now}: Scope,
   member: Named,
-  visit: CheckInRow,
-  paidFrom?: PassRecord,
+  checkIn: CheckInRow,
+  pass: PassRecord,
+  livePasses: PassRecord[],
 ): Promise<Admission> {
-  const pass = paidFrom ?? (await passById(db, visit.passId));
+  const next = livePasses.find(
+    ({id, branchId}) => branchId === pass.branchId && id !== pass.id,
+  );
   return {
     checkIn: checkInView({
-      ...visit,
+      ...checkIn,
       branchName: pass.branchName,
       passTitle: pass.title,
     }),
     pass: passView(pass, now),
+    nextPass: next ? passView(next, now) : null,
     memberName: memberNameOf(member),
-    training: await trainingOf(db, visit),
+    training: await trainingOf(db, checkIn),
   };
+}
+
+/** An earlier check-in, with the balance as it is now. */
+export async function admissionOf(
+  scope: Scope,
+  member: Named,
+  checkIn: CheckInRow,
+): Promise<Admission> {
+  const {db, now} = scope;
+  const livePasses = await livePassesOf(db, checkIn.userId, clubDate(now));
+  return describe(
+    scope,
+    member,
+    checkIn,
+    await passById(db, checkIn.passId),
+    livePasses,
+  );
+}
+
+/** What the member holds at the time of arrival. */
+export interface Holdings {
+  /** At any branch, in spending order. */
+  livePasses: PassRecord[];
+  /** At any branch: those that cover the arrival, and have no check-in yet. */
+  bookings: BookingRecord[];
 }
 
 export async function admit(
   scope: Scope,
-  arrival: Arrival,
+  {member, branchId, attemptId, proof, at, training}: Arrival,
   {pass, booking, source}: Entry,
+  {livePasses, bookings}: Holdings,
 ): Promise<Admission> {
   const {db, now} = scope;
-  const {member, branchId, attemptId = null, proof} = arrival;
-  const group = await nearestGroup(scope, member.id, branchId);
-  const visit: CheckInRow = {
+  const byUserId = 'byUserId' in proof ? proof.byUserId : null;
+  const group = training
+    ? training.kind === 'group'
+      ? training
+      : undefined
+    : await nearestGroup({db, now: at ?? now}, member.id, branchId);
+  const checkIn: CheckInRow = {
     id: newId(),
     userId: member.id,
     branchId,
     passId: pass.id,
     groupId: group?.id ?? null,
     bookingId: booking?.id ?? null,
-    bookingStatusBefore: booking?.status ?? null,
-    at: now,
+    trainingId: training?.id ?? null,
+    bookingStatusBefore: null,
+    at: at ?? now,
+    enteredAt: at === undefined ? null : now,
     source,
-    byUserId: 'byUserId' in proof ? proof.byUserId : null,
-    attemptId,
+    byUserId,
+    attemptId: attemptId ?? null,
     undoneAt: null,
     undoneBy: null,
   };
-  await saveCheckIn(db, visit);
-  if (booking) {
-    // The booking took its session when it was requested.
-    await setBookingStatus(db, booking.id, 'done');
+  await saveCheckIn(db, checkIn);
+  for (const covering of bookings.filter(each => each.branchId === branchId)) {
+    await joinVisit(db, covering, checkIn);
   }
-  return admissionOf(
+  const charged = await changePass(
     scope,
-    member,
-    visit,
-    booking ? pass : await takeSession(db, pass),
+    pass,
+    // A booking took its session when it was requested.
+    {sessions: booking ? 0 : -1},
+    {kind: 'check_in', byUserId: byUserId ?? member.id, checkInId: checkIn.id},
   );
+  return describe(scope, member, checkIn, charged, livePasses);
 }

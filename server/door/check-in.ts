@@ -1,16 +1,23 @@
-import {REPEAT_WINDOW} from '@boxing-club/contract/club-rules';
-import {clubDate} from '@boxing-club/contract/club-time';
+import {
+  CLOCK_SLACK,
+  COVER_LEAD,
+  REPEAT_WINDOW,
+} from '@boxing-club/contract/club-rules';
+import {clubDate, endOf} from '@boxing-club/contract/club-time';
 import {DoorRefusal, type Admission} from '@boxing-club/contract/subjects/door';
+import {adoptCheckIn} from '../bookings/adoption';
 import {bookingsAround, withinCover} from '../bookings/bookings';
 import {isOverdue, settleBookings} from '../bookings/outcomes';
 import {findBranch, type BranchRecord} from '../branches/branches';
-import {checkInsOf, checkInsOfAttempt} from '../check-ins/check-ins';
+import {checkInsOf, type CheckInRow} from '../check-ins/check-ins';
 import type {Db, Scope} from '../database/store';
 import {clubSecret} from '../door-codes/door-codes';
 import {Refusal} from '../errors/refusal';
 import {livePassesOf, passById} from '../passes/passes';
+import {timeSpanOf} from '../schedule/trainings';
 import {sameSecret} from '../secrets';
-import {admissionOf, admit, type Arrival} from './admission';
+import {admissionOf, admit, type Arrival, type Holdings} from './admission';
+import {checkInOfAttempt} from './attempts';
 import {recordRefusal} from './door-log';
 import {explain} from './explanation';
 import {climbLadder, type DoorFacts, type Ticket} from './ladder';
@@ -30,23 +37,59 @@ async function sourceOf(
   return sameSecret(proof.secret, await clubSecret(db)) ? 'club_qr' : null;
 }
 
-/** A covering booking comes before any pass: it is paid for already. */
-async function ticketsOf(scope: Scope, userId: string): Promise<Ticket[]> {
+async function holdingsOf(scope: Scope, arrival: Arrival): Promise<Holdings> {
   const {db, now} = scope;
-  const bookings = await bookingsAround(db, userId, now);
+  const {member, at = now, training} = arrival;
+  const bookings = await bookingsAround(db, member.id, at);
   if (bookings.some(booking => isOverdue(booking, now))) {
     // The door never waits for the sweep: an unanswered request gives its session back now.
     await settleBookings(scope, bookings);
-    return ticketsOf(scope, userId);
+    return holdingsOf(scope, arrival);
   }
+  const date = clubDate(at);
+  const livePasses = await livePassesOf(db, member.id, date);
+  return {
+    // A pass sold under a clock that ran ahead admits today; no pass admits on a past day before its own.
+    livePasses: livePasses.filter(
+      ({startsAt}) => startsAt <= date || date === clubDate(now),
+    ),
+    bookings: bookings
+      .filter(booking => !booking.checkInId && withinCover(booking, at))
+      .sort(
+        (one, other) =>
+          Number(other.id === training?.id) - Number(one.id === training?.id),
+      ),
+  };
+}
+
+/** A covering booking comes before any pass: it is paid for already. */
+async function ticketsOf(
+  db: Db,
+  {bookings, livePasses}: Holdings,
+): Promise<Ticket[]> {
   const tickets: Ticket[] = [];
   for (const booking of bookings) {
-    if (booking.status !== 'done' && withinCover(booking, now)) {
-      tickets.push({booking, pass: await passById(db, booking.passId)});
-    }
+    tickets.push({booking, pass: await passById(db, booking.passId)});
   }
-  const passes = await livePassesOf(db, userId, clubDate(now));
-  return tickets.concat(passes.map(pass => ({pass, booking: null})));
+  return tickets.concat(livePasses.map(pass => ({pass, booking: null})));
+}
+
+/** The check-in that makes this arrival a repeat: one within three hours, or for the same training. */
+async function earlierCheckIn(
+  {db, now}: Scope,
+  {member, branchId, at = now, training}: Arrival,
+): Promise<CheckInRow | undefined> {
+  const span = training && timeSpanOf(training);
+  const checkIns = await checkInsOf(
+    db,
+    member.id,
+    Math.min(at - REPEAT_WINDOW + 1, span ? span.startsAt - COVER_LEAD : at),
+    Math.min(
+      Math.max(at + REPEAT_WINDOW, span ? endOf(span) : at),
+      now + CLOCK_SLACK,
+    ),
+  );
+  return checkIns.findLast(each => each.branchId === branchId);
 }
 
 /** Runs under the member's lock. A refusal is returned, so that its record is kept. */
@@ -55,34 +98,45 @@ export async function checkIn(
   arrival: Arrival,
 ): Promise<Admission | Refusal> {
   const {db, now} = scope;
-  const {member, branchId, attemptId} = arrival;
-  const [earlier] = attemptId
-    ? await checkInsOfAttempt(db, {userId: member.id, attemptId})
-    : [];
-  if (earlier) {
-    return admissionOf(scope, member, earlier);
+  const {member, branchId, attemptId, at} = arrival;
+  const attempted =
+    attemptId && (await checkInOfAttempt(db, member.id, attemptId));
+  if (attempted) {
+    return attempted.undoneAt === null
+      ? admissionOf(scope, member, attempted)
+      : new Refusal('attempt_undone');
   }
   const branch = await findBranch(db, branchId);
   if (!branch) {
     return new Refusal('code_invalid');
   }
 
-  const visits = await checkInsOf(db, member.id, now - REPEAT_WINDOW);
+  const holdings = await holdingsOf(scope, arrival);
+  const tickets = await ticketsOf(db, holdings);
   const verdict = climbLadder({
-    now,
+    at: at ?? now,
     branch,
     source: await sourceOf(db, branch, arrival),
-    lastCheckIn: visits.findLast(visit => visit.branchId === branchId),
-    tickets: await ticketsOf(scope, member.id),
+    earlier: await earlierCheckIn(scope, arrival),
+    tickets: tickets.filter(
+      ({pass}) => !arrival.hereOnly || pass.branchId === branchId,
+    ),
   });
   if (!('reason' in verdict)) {
-    return admit(scope, arrival, verdict);
+    return admit(scope, arrival, verdict, holdings);
+  }
+  if (verdict.reason === 'already_checked_in') {
+    const here = holdings.bookings.filter(each => each.branchId === branchId);
+    verdict.checkIn = await adoptCheckIn(scope, here, verdict.checkIn);
   }
 
   // Parsing keeps only the contract's fields: a branch's record holds its secret.
   const refusal = DoorRefusal.parse(
     await explain(scope, arrival, branch, verdict),
   );
-  await recordRefusal(scope, arrival, refusal);
+  if (at === undefined) {
+    // Only someone who is at the door now is the desk's to settle.
+    await recordRefusal(scope, arrival, refusal);
+  }
   return new Refusal(refusal.reason, refusal);
 }

@@ -1,11 +1,13 @@
 import {nextAdmission} from '@boxing-club/contract/hours';
+import type {IndividualBooking} from '@boxing-club/contract/subjects/bookings';
 import type {DoorRefusal} from '@boxing-club/contract/subjects/door';
+import {bookingView, standingBookingsOf} from '../bookings/bookings';
 import {findBranch, type BranchRecord} from '../branches/branches';
 import {isoMomentOrNull} from '../database/queries';
 import type {Scope} from '../database/store';
 import {found} from '../errors/refusal';
 import {orderView, waitingOrdersOf} from '../orders/orders';
-import {passView, passesOf} from '../passes/passes';
+import {passView, passesOf, type PassRecord} from '../passes/passes';
 import {admissionOf, type Arrival} from './admission';
 import type {LadderRefusal} from './ladder';
 
@@ -36,6 +38,28 @@ async function whyNoPass(
     : {detail: 'none', order: null, pass: null};
 }
 
+async function nextBookingHere(
+  scope: Scope,
+  {member, branchId}: Arrival,
+): Promise<IndividualBooking | null> {
+  const bookings = await standingBookingsOf(scope, member.id);
+  const next = bookings.find(
+    each => each.branchId === branchId && !each.checkInId,
+  );
+  return next ? bookingView(next) : null;
+}
+
+/** A closed branch is named only when the member holds nothing at an open one. */
+async function whereToGo(
+  {db}: Scope,
+  passes: PassRecord[],
+): Promise<BranchRecord> {
+  const branches = await Promise.all(
+    passes.map(pass => findBranch(db, pass.branchId)),
+  );
+  return found(branches.find(branch => branch?.active) ?? branches[0]);
+}
+
 /** The facts that tell a refused member what to do next. */
 export async function explain(
   scope: Scope,
@@ -50,18 +74,25 @@ export async function explain(
     case 'already_checked_in':
       return {
         reason,
-        ...(await admissionOf(scope, arrival.member, refused.visit)),
+        ...(await admissionOf(scope, arrival.member, refused.checkIn)),
       };
     case 'wrong_branch':
       return {
         reason,
         branch,
-        passBranch: found(await findBranch(scope.db, refused.pass.branchId)),
+        passBranch: await whereToGo(scope, refused.passes),
       };
     case 'no_valid_pass':
-      return {reason, branch, ...(await whyNoPass(scope, arrival))};
+      return {
+        reason,
+        branch,
+        ...(await whyNoPass(scope, arrival)),
+        booking: await nextBookingHere(scope, arrival),
+      };
     case 'branch_closed': {
-      const opensAt = branch.active ? nextAdmission(branch, scope.now) : null;
+      const opensAt = branch.active
+        ? nextAdmission(branch, arrival.at ?? scope.now)
+        : null;
       return {reason, branch, opensAt: isoMomentOrNull(opensAt)};
     }
   }

@@ -117,10 +117,11 @@ describe('the order of the rungs', () => {
     expect(await expectOutcome(member.scan(here), 'wrong_branch')).toEqual({
       reason: 'wrong_branch',
       message: expect.any(String),
-      branch: {id: here.id, name: here.name},
+      branch: {id: here.id, name: here.name, active: true},
       passBranch: {
         id: sooner.id,
         name: sooner.name,
+        active: true,
         lat: sooner.lat,
         lng: sooner.lng,
       },

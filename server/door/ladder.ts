@@ -1,10 +1,10 @@
-import {REPEAT_WINDOW} from '@boxing-club/contract/club-rules';
 import {doorAdmits} from '@boxing-club/contract/hours';
+import {FIRST_TO_END} from '@boxing-club/contract/pass-rules';
 import type {CheckIn} from '@boxing-club/contract/subjects/door';
 import type {BookingRecord} from '../bookings/bookings';
 import type {BranchRecord} from '../branches/branches';
 import type {CheckInRow} from '../check-ins/check-ins';
-import {FIRST_TO_END, type PassRecord} from '../passes/passes';
+import type {PassRecord} from '../passes/passes';
 
 /** Something that admits the member now: a live pass, or a booking and the pass that paid for it. */
 export interface Ticket {
@@ -13,20 +13,21 @@ export interface Ticket {
 }
 
 export interface DoorFacts {
-  now: number;
+  /** The time as of which the arrival is judged. */
+  at: number;
   branch: BranchRecord;
   /** Null if the secret is neither the branch's nor the club's. */
   source: CheckIn['source'] | null;
-  /** The member's latest check-in at this branch. */
-  lastCheckIn: CheckInRow | undefined;
+  /** The check-in at this branch that this arrival would repeat. */
+  earlier: CheckInRow | undefined;
   /** At any branch, in the order in which they are used. */
   tickets: Ticket[];
 }
 
 export type LadderRefusal =
   | {reason: 'code_invalid'}
-  | {reason: 'already_checked_in'; visit: CheckInRow}
-  | {reason: 'wrong_branch'; pass: PassRecord}
+  | {reason: 'already_checked_in'; checkIn: CheckInRow}
+  | {reason: 'wrong_branch'; passes: PassRecord[]}
   | {reason: 'no_valid_pass'}
   | {reason: 'branch_closed'};
 
@@ -40,28 +41,30 @@ export interface Entry extends Ticket {
  * valid pass" though the gym is shut.
  */
 export function climbLadder({
-  now,
+  at,
   branch,
   source,
-  lastCheckIn,
+  earlier,
   tickets,
 }: DoorFacts): LadderRefusal | Entry {
   const here = tickets.find(({pass}) => pass.branchId === branch.id);
-  const [firstToEnd] = tickets.map(({pass}) => pass).sort(FIRST_TO_END);
 
   if (!source) {
     return {reason: 'code_invalid'};
   }
-  if (lastCheckIn && now - lastCheckIn.at < REPEAT_WINDOW) {
-    return {reason: 'already_checked_in', visit: lastCheckIn};
+  if (earlier) {
+    return {reason: 'already_checked_in', checkIn: earlier};
   }
-  if (!here && firstToEnd) {
-    return {reason: 'wrong_branch', pass: firstToEnd};
+  if (!here && tickets.length > 0) {
+    return {
+      reason: 'wrong_branch',
+      passes: tickets.map(({pass}) => pass).sort(FIRST_TO_END),
+    };
   }
   if (!here) {
     return {reason: 'no_valid_pass'};
   }
-  if (!branch.active || !doorAdmits(branch, now)) {
+  if (!branch.active || !doorAdmits(branch, at)) {
     return {reason: 'branch_closed'};
   }
   return {...here, source};

@@ -1,24 +1,32 @@
 import {clubDate} from '@boxing-club/contract/club-time';
 import {
-  bookingsAround,
-  setBookingStatus,
-  withinCover,
-} from '../bookings/bookings';
-import {memberCame} from '../bookings/outcomes';
-import type {CheckInRow} from '../check-ins/check-ins';
-import type {Db, Scope} from '../database/store';
-import {Refusal, found} from '../errors/refusal';
-import {returnSession} from '../passes/passes';
+  adoptCheckIn,
+  bookingsThatAdopted,
+  checkInWithin,
+} from '../bookings/adoption';
+import {bookingById, updateBooking} from '../bookings/bookings';
+import {
+  checkInById,
+  updateCheckIn,
+  type CheckInRow,
+} from '../check-ins/check-ins';
+import type {Scope} from '../database/store';
+import {Refusal} from '../errors/refusal';
+import {releaseCheckIn} from '../passes/ledger';
 
-/** Other bookings that were `done` only because of this visit wait for one again. */
-async function reopenBookings(db: Db, visit: CheckInRow): Promise<void> {
-  for (const booking of await bookingsAround(db, visit.userId, visit.at)) {
-    if (
-      booking.status === 'done' &&
-      withinCover(booking, visit.at) &&
-      !(await memberCame(db, booking))
-    ) {
-      await setBookingStatus(db, booking.id, 'confirmed');
+/** Its bookings return to their former status, and take another check-in if their cover holds one. */
+async function reopenBookings(scope: Scope, undone: CheckInRow): Promise<void> {
+  const {db} = scope;
+  for (const booking of await bookingsThatAdopted(db, undone)) {
+    const {id, status} = booking;
+    const before = id === undone.bookingId ? undone.bookingStatusBefore : null;
+    await updateBooking(db, id, {
+      checkInId: null,
+      status: status === 'done' ? (before ?? 'confirmed') : status,
+    });
+    const other = await checkInWithin(scope, booking);
+    if (other) {
+      await adoptCheckIn(scope, [await bookingById(db, id)], other);
     }
   }
 }
@@ -29,28 +37,17 @@ export async function undoCheckIn(
   adminId: string,
 ): Promise<void> {
   const {db, now} = scope;
-  const visit = found(
-    await db
-      .selectFrom('checkIns')
-      .selectAll()
-      .where('id', '=', id)
-      .executeTakeFirst(),
-  );
-  if (visit.undoneAt !== null) {
+  const checkIn = await checkInById(db, id);
+  if (checkIn.undoneAt !== null) {
     throw new Refusal('already_undone');
   }
-  if (clubDate(visit.at) !== clubDate(now)) {
+  if (clubDate(checkIn.enteredAt ?? checkIn.at) < clubDate(now)) {
     throw new Refusal('undo_too_late');
   }
-  await db
-    .updateTable('checkIns')
-    .set({undoneAt: now, undoneBy: adminId})
-    .where('id', '=', id)
-    .execute();
-  if (visit.bookingId && visit.bookingStatusBefore) {
-    await setBookingStatus(db, visit.bookingId, visit.bookingStatusBefore);
-  } else {
-    await returnSession(scope, visit.passId);
-  }
-  await reopenBookings(db, visit);
+  await updateCheckIn(db, id, {undoneAt: now, undoneBy: adminId});
+  await releaseCheckIn(scope, checkIn, {
+    kind: 'check_in_undone',
+    byUserId: adminId,
+  });
+  await reopenBookings(scope, checkIn);
 }

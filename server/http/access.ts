@@ -31,8 +31,9 @@ export const bodyBranch: Locator = ({body}) =>
   (body as {branchId?: unknown} | null | undefined)?.branchId;
 
 interface Links {
-  branchId: 'orders' | 'bookings' | 'checkIns' | 'products' | 'groups';
-  userId: 'orders' | 'bookings';
+  branchId:
+    'orders' | 'bookings' | 'checkIns' | 'products' | 'groups' | 'passes';
+  userId: 'orders' | 'bookings' | 'checkIns' | 'passes';
   coachId: 'bookings';
 }
 

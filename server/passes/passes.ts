@@ -1,7 +1,8 @@
 import {clubDate} from '@boxing-club/contract/club-time';
+import {FIRST_TO_END, passStatusOn} from '@boxing-club/contract/pass-rules';
 import type {Pass} from '@boxing-club/contract/subjects/passes';
 import {compiledOnce} from '../database/compiled';
-import {everyBranchId, type Query} from '../database/queries';
+import {isoMoment, type Query} from '../database/queries';
 import type {Db, Scope} from '../database/store';
 import type {Tables} from '../database/tables';
 
@@ -14,21 +15,17 @@ export const selectPasses = (db: Db): Query<'passes', PassRecord> =>
     .selectAll('passes')
     .select('branches.name as branchName');
 
-/** A pass is expired from midnight on, whether or not the sweep has been by. */
+const statusOn = (pass: PassRecord, date: string): Pass['status'] =>
+  passStatusOn(pass, pass.cancelledAt !== null, date);
+
 export const passView = (pass: PassRecord, now: number): Pass => ({
   ...pass,
-  status:
-    pass.status === 'active' && pass.endsAt < clubDate(now)
-      ? 'expired'
-      : pass.status,
+  createdAt: isoMoment(pass.createdAt),
+  status: statusOn(pass, clubDate(now)),
 });
 
 export const NEWEST_FIRST = (one: PassRecord, other: PassRecord): number =>
   other.createdAt - one.createdAt || other.id.localeCompare(one.id);
-
-/** The order in which passes are spent. */
-export const FIRST_TO_END = (one: PassRecord, other: PassRecord): number =>
-  one.endsAt.localeCompare(other.endsAt) || NEWEST_FIRST(other, one);
 
 export const passById = (db: Db, id: string): Promise<PassRecord> =>
   selectPasses(db).where('passes.id', '=', id).executeTakeFirstOrThrow();
@@ -44,10 +41,8 @@ const unendedPasses = compiledOnce(
 );
 
 /** Those that have a session for `date`, in spending order. */
-export const liveAmong = (passes: PassRecord[], date: string): PassRecord[] =>
-  passes
-    .filter(pass => pass.status === 'active' && pass.endsAt >= date)
-    .sort(FIRST_TO_END);
+const liveAmong = (passes: PassRecord[], date: string): PassRecord[] =>
+  passes.filter(pass => statusOn(pass, date) === 'active').sort(FIRST_TO_END);
 
 /** The member's passes that have a session for `date`, at any branch, in spending order. */
 export async function livePassesOf(
@@ -58,72 +53,33 @@ export async function livePassesOf(
   return liveAmong(await unendedPasses(db, {userId, date}), date);
 }
 
-const setSessionsLeft = compiledOnce(
-  (db, {id, sessionsLeft}: {id: string; sessionsLeft: number}) =>
-    db.updateTable('passes').set({sessionsLeft}).where('id', '=', id),
-);
+/** The same rule as `passStatusOn`, for the database to narrow by. */
+const selectLiveAt = (db: Db, branchId: string, date: string) =>
+  db
+    .selectFrom('passes')
+    .where('branchId', '=', branchId)
+    .where('endsAt', '>=', date)
+    .where('cancelledAt', 'is', null)
+    .where(eb => eb('sessionsLeft', 'is', null).or('sessionsLeft', '>', 0));
 
-/** Takes one session from a live pass, under the member's lock. */
-export async function takeSession(
+/** The branch's passes that have a session for `date`. */
+export const livePassesAt = (
   db: Db,
-  pass: PassRecord,
-): Promise<PassRecord> {
-  if (pass.sessionsLeft === null) {
-    return pass;
-  }
-  const sessionsLeft = pass.sessionsLeft - 1;
-  await setSessionsLeft(db, {id: pass.id, sessionsLeft});
-  if (sessionsLeft > 0) {
-    return {...pass, sessionsLeft};
-  }
-  await db
-    .updateTable('passes')
-    .set({status: 'used_up'})
-    .where('id', '=', pass.id)
+  branchId: string,
+  date: string,
+): Promise<PassRecord[]> =>
+  selectLiveAt(db, branchId, date)
+    .innerJoin('branches', 'branches.id', 'passes.branchId')
+    .selectAll('passes')
+    .select('branches.name as branchName')
     .execute();
-  return {...pass, sessionsLeft, status: 'used_up'};
-}
-
-/** Revives a used-up pass, but never extends it. */
-export async function returnSession(
-  {db, now}: Scope,
-  passId: string,
-): Promise<void> {
-  const pass = await passById(db, passId);
-  if (pass.sessionsLeft !== null) {
-    const revived =
-      pass.status === 'used_up' ? {...pass, status: 'active' as const} : pass;
-    await db
-      .updateTable('passes')
-      .set({
-        sessionsLeft: pass.sessionsLeft + 1,
-        status: passView(revived, now).status,
-      })
-      .where('id', '=', passId)
-      .execute();
-  }
-}
 
 export async function countLivePasses(
   {db, now}: Scope,
   branchId: string,
 ): Promise<number> {
-  const {count} = await db
-    .selectFrom('passes')
+  const {count} = await selectLiveAt(db, branchId, clubDate(now))
     .select(({fn}) => fn.countAll<number>().as('count'))
-    .where('status', '=', 'active')
-    .where('branchId', '=', branchId)
-    .where('endsAt', '>=', clubDate(now))
     .executeTakeFirstOrThrow();
   return count;
-}
-
-export async function expirePasses({db, now}: Scope): Promise<void> {
-  await db
-    .updateTable('passes')
-    .set({status: 'expired'})
-    .where('status', '=', 'active')
-    .where('branchId', 'in', everyBranchId(db))
-    .where('endsAt', '<', clubDate(now))
-    .execute();
 }

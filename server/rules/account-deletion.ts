@@ -1,7 +1,11 @@
-import {OPEN_STATUSES} from '@boxing-club/contract/club-rules';
-import {DAY} from '@boxing-club/contract/club-time';
+import {DAY, clubDate} from '@boxing-club/contract/club-time';
+import {bookingById, isOpen, standingBookingsOf} from '../bookings/bookings';
+import {cancelBooking, settleBookings} from '../bookings/outcomes';
+import {chore} from '../database/chore';
 import type {Scope} from '../database/store';
 import {cancelOrders, waitingOrdersOf} from '../orders/orders';
+import {eraseNotes, voidPass} from '../passes/ledger';
+import {livePassesOf} from '../passes/passes';
 import {setStaffRoles} from '../staff/staff';
 import {unindexPhone} from '../users/phone-search';
 import {BLANK_PROFILE, freshCaller} from '../users/users';
@@ -21,24 +25,15 @@ export async function deleteAccount(
     await retireCoach(scope, coachId);
   }
   await cancelOrders(db, await waitingOrdersOf(scope, userId));
-  await db
-    .updateTable('bookings')
-    .set({status: 'cancelled'})
-    .where('userId', '=', userId)
-    .where('status', 'in', OPEN_STATUSES)
-    .execute();
-  await db
-    .updateTable('passes')
-    .set(({eb}) => ({
-      status: eb
-        .case('status')
-        .when('active')
-        .then('cancelled' as const)
-        .else(eb.ref('status'))
-        .end(),
-    }))
-    .where('userId', '=', userId)
-    .execute();
+  await settleBookings(scope, await standingBookingsOf(scope, userId));
+  for (const {id} of await standingBookingsOf(scope, userId)) {
+    if (isOpen(await bookingById(db, id))) {
+      await cancelBooking(scope, id);
+    }
+  }
+  for (const pass of await livePassesOf(db, userId, clubDate(now))) {
+    await voidPass(scope, pass, {byUserId: userId});
+  }
   for (const table of ['sessions', 'seats'] as const) {
     await db.deleteFrom(table).where('userId', '=', userId).execute();
   }
@@ -51,15 +46,24 @@ export async function deleteAccount(
 }
 
 /** Check-ins and orders stay, pointing to a row that no longer says who it was. */
-export async function purgeDeletedAccounts({db, now}: Scope): Promise<void> {
-  const purged = await db
-    .updateTable('users')
-    .set({...BLANK_PROFILE, phone: '', purgeAt: null})
-    .where('purgeAt', '<=', now)
-    .returning('id')
-    .execute();
-  for (const {id} of purged) {
+export const purgeDeletedAccounts = chore({
+  name: 'purging deleted accounts',
+  erases: true,
+  due: ({db, now}, limit) =>
+    db
+      .selectFrom('users')
+      .select('id')
+      .where('purgeAt', '<=', now)
+      .limit(limit)
+      .execute(),
+  async settle({db}, {id}) {
+    await db
+      .updateTable('users')
+      .set({...BLANK_PROFILE, phone: '', purgeAt: null})
+      .where('id', '=', id)
+      .execute();
     await db.deleteFrom('notices').where('userId', '=', id).execute();
+    await eraseNotes(db, id);
     await eraseCoach(db, id);
-  }
-}
+  },
+});

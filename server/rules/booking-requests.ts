@@ -1,59 +1,107 @@
-import {BOOKING_NOTICE} from '@boxing-club/contract/club-rules';
-import {DAY, clubDate} from '@boxing-club/contract/club-time';
+import {
+  BOOKING_HORIZON_DAYS,
+  BOOKING_NOTICE,
+  MAX_OPEN_BOOKINGS,
+} from '@boxing-club/contract/club-rules';
+import {
+  clubDate,
+  clubMoment,
+  overlap,
+  shiftDate,
+  type TimeSpan,
+} from '@boxing-club/contract/club-time';
 import type {ParsedOf} from '@boxing-club/contract/endpoints';
-import {bookingById, type BookingRecord} from '../bookings/bookings';
+import {checkInWithin, coverCheckIn, joinVisit} from '../bookings/adoption';
+import {
+  bookingById,
+  isOpen,
+  standingBookingsOf,
+  type BookingRecord,
+} from '../bookings/bookings';
 import {tellOf} from '../bookings/outcomes';
-import {findCoach} from '../coaches/coaches';
+import {findCoach, type CoachRecord} from '../coaches/coaches';
 import {newId} from '../database/ids';
 import type {Scope} from '../database/store';
 import {Refusal, found} from '../errors/refusal';
-import {livePassesOf, takeSession} from '../passes/passes';
+import {changePass} from '../passes/ledger';
+import {livePassesOf} from '../passes/passes';
 import {freeSlots} from '../schedule/free-slots';
 
-/** A pass ends within about ten years, and far dates do not fit `YYYY-MM-DD`. */
-const FARTHEST = 4000 * DAY;
+async function freeSlotAt(
+  scope: Scope,
+  coach: CoachRecord,
+  branchId: string,
+  startsAt: number,
+): Promise<TimeSpan> {
+  if (startsAt - scope.now < BOOKING_NOTICE) {
+    throw new Refusal('too_soon');
+  }
+  const horizon = clubMoment(
+    shiftDate(clubDate(scope.now), BOOKING_HORIZON_DAYS),
+  );
+  const slots =
+    startsAt < horizon
+      ? await freeSlots(scope, coach, branchId, clubDate(startsAt), 1)
+      : [];
+  const slot = slots.find(free => free.startsAt === startsAt);
+  if (!slot) {
+    throw new Refusal('slot_unavailable');
+  }
+  return slot;
+}
 
 export async function requestBooking(
   scope: Scope,
   userId: string,
   {coachId, branchId, ...wanted}: ParsedOf<'POST /bookings', 'body'>,
 ): Promise<BookingRecord> {
-  const {db, now} = scope;
+  const {db} = scope;
   const coach = found(await findCoach(db, coachId), 'coachId');
   const startsAt = Date.parse(wanted.startsAt);
-  if (startsAt - now < BOOKING_NOTICE) {
-    throw new Refusal('too_soon');
+  const held = await standingBookingsOf(scope, userId);
+  const same = held.find(
+    booking =>
+      booking.coachId === coachId &&
+      booking.branchId === branchId &&
+      booking.startsAt === startsAt,
+  );
+  if (same) {
+    return same;
   }
-  const date = clubDate(startsAt);
-  const slots =
-    startsAt - now < FARTHEST
-      ? await freeSlots(scope, coach, branchId, date, 1)
-      : [];
-  const slot = slots.find(free => free.startsAt === startsAt);
-  if (!slot) {
-    throw new Refusal('slot_unavailable');
+  const {durationMin} = await freeSlotAt(scope, coach, branchId, startsAt);
+  const cover = {userId, branchId, startsAt, durationMin};
+  if (held.some(booking => overlap(booking, cover))) {
+    throw new Refusal('booking_overlap');
   }
-  const passes = await livePassesOf(db, userId, date);
+  if (held.filter(isOpen).length >= MAX_OPEN_BOOKINGS) {
+    throw new Refusal('booking_limit');
+  }
+
+  const id = newId();
+  // First, because that check-in may have taken the member's last session.
+  const checkIn = await checkInWithin(scope, cover);
+  if (checkIn && !checkIn.bookingId) {
+    await coverCheckIn(scope, checkIn, id);
+  }
+  const passes = await livePassesOf(db, userId, clubDate(startsAt));
   const pass = passes.find(live => live.branchId === branchId);
   if (!pass) {
     throw new Refusal('no_valid_pass');
   }
-
-  const id = newId();
-  await takeSession(db, pass);
   await db
     .insertInto('bookings')
-    .values({
-      id,
-      userId,
-      coachId,
-      branchId,
-      ...slot,
-      passId: pass.id,
-      status: 'requested',
-    })
+    .values({id, coachId, ...cover, passId: pass.id, status: 'requested'})
     .execute();
+  await changePass(
+    scope,
+    pass,
+    {sessions: -1},
+    {kind: 'booking', byUserId: userId, bookingId: id},
+  );
   const booking = await bookingById(db, id);
   await tellOf(scope, booking, coach.userId, 'booking_requested');
-  return booking;
+  if (checkIn) {
+    await joinVisit(db, booking, checkIn);
+  }
+  return bookingById(db, id);
 }

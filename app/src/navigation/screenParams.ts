@@ -2,10 +2,12 @@ import type {AtBranch} from './params/atBranch';
 import type {BuyingParams} from './params/buying';
 import type {ClubParams} from './params/club';
 import type {DeskParams} from './params/desk';
+import type {TillParams} from './params/till';
 import type {TimetableParams} from './params/timetable';
 
 /** Every screen, and what it is opened with. An editor with no record adds one. */
 export type ScreenParams = DeskParams &
+  TillParams &
   TimetableParams &
   ClubParams &
   BuyingParams & {

@@ -21,6 +21,7 @@ export const pass = (fields = {}) => ({
   sessionsLeft: 8,
   startsAt: '2030-03-01',
   endsAt: '2030-03-30',
+  createdAt: '2030-03-01T05:00:00.000Z',
   status: 'active',
   ...fields,
 });
@@ -38,6 +39,7 @@ export const admission = (passFields = {}, fields = {}) => ({
     byUserId: null,
   },
   pass: pass({sessionsLeft: 7, ...passFields}),
+  nextPass: null,
   memberName: 'Әлия Сынақ',
   training: null,
   ...fields,

@@ -18,16 +18,28 @@ export const IndividualBooking = z.object({
     'no_show',
   ]),
   passId: z.string().nullable(),
+  /** Its pass is unlimited, so it holds no session. */
+  unlimited: z.boolean(),
+  /** The check-in that it shares its one session with. */
+  checkInId: z.string().nullable(),
+  /** What became of that session once it was called off; else null. */
+  sessionFate: z
+    .enum(['returned', 'forfeited', 'spent_on_check_in'])
+    .nullable(),
 });
 export type IndividualBooking = z.infer<typeof IndividualBooking>;
 
 export const BOOKING_REASONS = {
   too_soon: [409, 'A session is booked at least two hours ahead'],
   slot_unavailable: [409, 'This slot is not free'],
+  booking_overlap: [409, 'The member has another booking at that time'],
+  booking_limit: [409, 'A member can hold twelve open bookings at most'],
+  cancellation_late: [409, 'Cancelling now would cost the session'],
   booking_closed: [409, 'This booking can no longer be changed that way'],
 } as const;
 
 export const BOOKING_CALLS = {
+  /** Asking again for one's own booking gives it back. */
   'POST /bookings': {
     body: z.object({
       coachId: idField,
@@ -37,7 +49,11 @@ export const BOOKING_CALLS = {
     reply: IndividualBooking,
   },
   'GET /bookings/:id': {reply: IndividualBooking},
-  'POST /bookings/:id/cancel': {reply: IndividualBooking},
+  'POST /bookings/:id/cancel': {
+    /** With `onlyIfFree`, a cancellation that would cost the session is refused. */
+    body: z.object({onlyIfFree: z.boolean().optional()}).nullish(),
+    reply: IndividualBooking,
+  },
   'POST /bookings/:id/accept': {reply: IndividualBooking},
   'POST /bookings/:id/decline': {reply: IndividualBooking},
   /** The caller's requested and confirmed bookings, soonest first. */

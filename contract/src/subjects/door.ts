@@ -6,10 +6,11 @@ import {
   momentText,
   type EndpointShape,
 } from '../shapes';
+import {IndividualBooking} from './bookings';
 import {Branch} from './branches';
 import {Order} from './orders';
 import {Pass} from './passes';
-import {Training} from './trainings';
+import {Training, TrainingKey} from './trainings';
 
 export const CheckIn = z.object({
   ...memberAtBranch,
@@ -27,6 +28,8 @@ export type CheckIn = z.infer<typeof CheckIn>;
 export const Admission = z.object({
   checkIn: CheckIn,
   pass: Pass,
+  /** Another live pass at the branch, which takes over after this one. */
+  nextPass: Pass.nullable(),
   memberName: z.string(),
   training: Training.nullable(),
 });
@@ -49,7 +52,7 @@ export const NoPassDetail = z.enum([
 ]);
 export type NoPassDetail = z.infer<typeof NoPassDetail>;
 
-const NamedBranch = Branch.pick({id: true, name: true});
+const NamedBranch = Branch.pick({id: true, name: true, active: true});
 
 /** Why the door said no, with the facts that the member needs. */
 export const DoorRefusal = z.discriminatedUnion('reason', [
@@ -58,7 +61,7 @@ export const DoorRefusal = z.discriminatedUnion('reason', [
   z.object({
     reason: z.literal(DoorReason.enum.wrong_branch),
     branch: NamedBranch,
-    passBranch: Branch.pick({id: true, name: true, lat: true, lng: true}),
+    passBranch: NamedBranch.extend(Branch.pick({lat: true, lng: true}).shape),
   }),
   z.object({
     reason: z.literal(DoorReason.enum.no_valid_pass),
@@ -68,6 +71,8 @@ export const DoorRefusal = z.discriminatedUnion('reason', [
     order: Order.nullable(),
     /** The newest pass here, with `used_up` and `expired`. */
     pass: Pass.nullable(),
+    /** The member's next booking here, which does not cover a check-in yet. */
+    booking: IndividualBooking.nullable(),
   }),
   z.object({
     reason: z.literal(DoorReason.enum.branch_closed),
@@ -84,6 +89,11 @@ export const DOOR_REASONS = {
   wrong_branch: [409, 'The pass is for another branch'],
   no_valid_pass: [409, 'No valid pass'],
   branch_closed: [409, 'The gym is closed'],
+  attempt_undone: [409, 'The desk undid this check-in; scan again'],
+  training_not_now: [
+    409,
+    'A list takes check-ins from three hours before its start, until the end of that day',
+  ],
   already_undone: [409, 'This check-in was undone already'],
   undo_too_late: [409, 'Only a check-in of today can be undone'],
 } as const;
@@ -109,8 +119,21 @@ export const DOOR_CALLS = {
       userId: idField,
       branchId: idField,
       attemptId: attemptIdField,
+      /** An earlier time of today or yesterday; an admin's alone. */
+      at: z.iso.datetime({offset: true}).optional(),
+      /** The coach's list that it is made from. */
+      training: TrainingKey.optional(),
     }),
     reply: Admission,
   },
+  /**
+   * What became of an attempt; it never deducts. With `userId`, of one that the
+   * caller made for that member. Null if it made no check-in that stands.
+   */
+  'GET /attempts/:id': {
+    query: z.object({userId: idField.optional()}),
+    reply: z.object({admission: Admission.nullable(), undone: z.boolean()}),
+  },
+  'GET /checkins/:id': {reply: z.object({undone: z.boolean()})},
   'POST /checkins/:id/undo': {reply: Nothing},
 } as const satisfies Record<string, EndpointShape>;

@@ -1,3 +1,4 @@
+import {BOOKING_HORIZON_DAYS} from '@boxing-club/contract/club-rules';
 import {DAY, clubDate} from '@boxing-club/contract/club-time';
 import type {IndividualBooking} from '@boxing-club/contract/subjects/bookings';
 import {
@@ -13,7 +14,7 @@ import {
 } from '../../bookings/outcomes';
 import {findCoach} from '../../coaches/coaches';
 import {isoMoment} from '../../database/queries';
-import type {Scope} from '../../database/store';
+import type {Work} from '../../database/store';
 import {found} from '../../errors/refusal';
 import {requestBooking} from '../../rules/booking-requests';
 import {freeSlots} from '../../schedule/free-slots';
@@ -28,20 +29,19 @@ import {
 } from '../access';
 import type {Routes} from '../route';
 
-const DAYS_OFFERED = 28;
-
 export const bookingRoutes: Routes = (route, {store}) => {
   const itsMember = memberNamed(linked('bookings', 'userId'));
   const itsCoach = coachNamed(linked('bookings', 'coachId'));
   const itsAdmin = ownOrClubAdminOf(linked('bookings', 'branchId'));
 
-  const changing =
-    (change: (scope: Scope, id: string) => Promise<void>) =>
-    ({params}: {params: {id: string}}): Promise<IndividualBooking> =>
-      store.write(async scope => {
-        await change(scope, params.id);
-        return bookingView(await bookingById(scope.db, params.id));
-      });
+  const changing = (
+    id: string,
+    change: Work<void>,
+  ): Promise<IndividualBooking> =>
+    store.write(async scope => {
+      await change(scope);
+      return bookingView(await bookingById(scope.db, id));
+    });
 
   route('GET /coaches/:id/free-slots', 'signed-in', async ({params, query}) => {
     const scope = store.read();
@@ -51,7 +51,7 @@ export const bookingRoutes: Routes = (route, {store}) => {
       coach,
       query.branchId,
       clubDate(scope.now),
-      DAYS_OFFERED,
+      BOOKING_HORIZON_DAYS,
     );
     return slots.map(slot => ({...slot, startsAt: isoMoment(slot.startsAt)}));
   });
@@ -68,9 +68,20 @@ export const bookingRoutes: Routes = (route, {store}) => {
     ({params}) => bookingById(store.read().db, params.id).then(bookingView),
   );
 
-  route('POST /bookings/:id/cancel', itsMember, changing(cancelBooking));
-  route('POST /bookings/:id/accept', itsCoach, changing(acceptBooking));
-  route('POST /bookings/:id/decline', itsCoach, changing(declineBooking));
+  route('POST /bookings/:id/cancel', itsMember, ({params: {id}, body}) =>
+    changing(id, scope => cancelBooking(scope, id, body?.onlyIfFree)),
+  );
+
+  route('POST /bookings/:id/accept', itsCoach, ({params: {id}}) =>
+    changing(id, scope => acceptBooking(scope, id)),
+  );
+
+  route(
+    'POST /bookings/:id/decline',
+    either(itsCoach, itsAdmin),
+    ({caller, params: {id}}) =>
+      changing(id, scope => declineBooking(scope, id, caller.id)),
+  );
 
   route('GET /coach/bookings', anyCoach, async ({caller}) => {
     const {db, now} = store.read();

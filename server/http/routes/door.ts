@@ -1,14 +1,17 @@
-import {historyPage} from '../../check-ins/check-ins';
+import {checkInById, historyPage} from '../../check-ins/check-ins';
+import {lookUpAttempt} from '../../door/attempts';
 import {checkIn} from '../../door/check-in';
 import {doorToday} from '../../door/door-log';
+import {checkInByHand} from '../../door/manual';
 import {undoCheckIn} from '../../door/undo';
-import {found, unlessRefused} from '../../errors/refusal';
-import {findUser} from '../../users/users';
+import {unlessRefused} from '../../errors/refusal';
 import {
-  ownOrClubAdminOf,
+  administers,
   bodyBranch,
   doorStaffOf,
   linked,
+  memberNamed,
+  ownOrClubAdminOf,
   pathBranch,
 } from '../access';
 import type {Routes} from '../route';
@@ -30,21 +33,25 @@ export const checkInRoutes: Routes = (route, {store}) => {
         .then(unlessRefused),
   );
 
+  route('POST /checkins/manual', doorStaffOf(bodyBranch), ({caller, body}) =>
+    store
+      .writeFor(body.userId, scope =>
+        checkInByHand(scope, caller, administers(caller, body.branchId), body),
+      )
+      .then(unlessRefused),
+  );
+
+  route('GET /attempts/:id', 'signed-in', ({caller, params, query}) =>
+    lookUpAttempt(store.read(), params.id, caller.id, query.userId),
+  );
+
   route(
-    'POST /checkins/manual',
-    doorStaffOf(bodyBranch),
-    ({caller, body: {userId, branchId, attemptId}}) =>
-      store
-        .writeFor(userId, async scope => {
-          const member = found(await findUser(scope.db, userId), 'userId');
-          return checkIn(scope, {
-            member,
-            branchId,
-            attemptId,
-            proof: {byUserId: caller.id},
-          });
-        })
-        .then(unlessRefused),
+    'GET /checkins/:id',
+    memberNamed(linked('checkIns', 'userId')),
+    async ({params}) => {
+      const {undoneAt} = await checkInById(store.read().db, params.id);
+      return {undone: undoneAt !== null};
+    },
   );
 
   route(

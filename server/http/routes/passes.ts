@@ -1,24 +1,33 @@
 import {clubDate} from '@boxing-club/contract/club-time';
+import {passForHome} from '@boxing-club/contract/pass-rules';
+import {bookingView, standingBookingsOf} from '../../bookings/bookings';
+import {countLivePasses, passView, passesOf} from '../../passes/passes';
+import {statementOf} from '../../passes/statement';
+import {cancelPass, correctPass} from '../../rules/pass-corrections';
 import {
-  countLivePasses,
-  liveAmong,
-  passView,
-  passesOf,
-} from '../../passes/passes';
-import {ownOrClubAdminOf, pathBranch} from '../access';
+  either,
+  linked,
+  memberNamed,
+  ownAdminOf,
+  ownOrClubAdminOf,
+  pathBranch,
+} from '../access';
 import type {Routes} from '../route';
 
 export const passRoutes: Routes = (route, {store}) => {
-  route('GET /me/pass', 'signed-in', async ({caller}) => {
-    const {db, now} = store.read();
-    const passes = await passesOf(db, caller.id);
-    const live = liveAmong(passes, clubDate(now));
-    const shown =
-      live.find(pass => pass.branchId === caller.homeBranchId) ?? live[0];
+  const itsBranch = linked('passes', 'branchId');
 
+  route('GET /me/pass', 'signed-in', async ({caller}) => {
+    const scope = store.read();
+    const {db, now} = scope;
+    const passes = (await passesOf(db, caller.id)).map(pass =>
+      passView(pass, now),
+    );
+    const bookings = await standingBookingsOf(scope, caller.id);
     return {
-      pass: shown ? passView(shown, now) : null,
-      passes: passes.map(pass => passView(pass, now)),
+      pass: passForHome(passes, caller.homeBranchId, clubDate(now)),
+      passes,
+      bookings: bookings.filter(({checkInId}) => !checkInId).map(bookingView),
     };
   });
 
@@ -28,5 +37,32 @@ export const passRoutes: Routes = (route, {store}) => {
     async ({params}) => ({
       count: await countLivePasses(store.read(), params.id),
     }),
+  );
+
+  route(
+    'GET /passes/:id/statement',
+    either(
+      memberNamed(linked('passes', 'userId')),
+      ownOrClubAdminOf(itsBranch),
+    ),
+    ({params}) => statementOf(store.read(), params.id),
+  );
+
+  route('PATCH /passes/:id', ownAdminOf(itsBranch), ({caller, params, body}) =>
+    store.write(async scope =>
+      passView(await correctPass(scope, params.id, body, caller.id), scope.now),
+    ),
+  );
+
+  route(
+    'POST /passes/:id/cancel',
+    ownAdminOf(itsBranch),
+    ({caller, params, body}) =>
+      store.write(async scope =>
+        passView(
+          await cancelPass(scope, params.id, body, caller.id),
+          scope.now,
+        ),
+      ),
   );
 };

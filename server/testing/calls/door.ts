@@ -11,6 +11,14 @@ export const DOOR_RECIPES = {
     branch.admin,
     {body: {branchId: branch.id, userId: member.id}},
   ],
+  'GET /attempts/:id': async ({branch}, member) => {
+    await member.scan(branch, {attemptId: member.id});
+    return [member, about(member)];
+  },
+  'GET /checkins/:id': async ({branch}, member) => [
+    member,
+    about((await member.scan(branch)).body.checkIn),
+  ],
   'POST /checkins/:id/undo': async ({branch}, member) => [
     branch.admin,
     about((await member.scan(branch)).body.checkIn),

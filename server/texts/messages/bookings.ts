@@ -53,6 +53,19 @@ export const BOOKING_MESSAGES = {
         `${branch}, ${date}, ${time}. Сабақ шегерілген жоқ.`,
     },
   },
+  booking_declined_after_check_in: {
+    type: 'booking',
+    ru: {
+      title: 'Тренировка не состоится',
+      body: ({branch, date, time}) =>
+        `${branch}, ${date}, ${time}. Учтено только само посещение зала.`,
+    },
+    kk: {
+      title: 'Жаттығу болмайды',
+      body: ({branch, date, time}) =>
+        `${branch}, ${date}, ${time}. Тек залға келгеніңіз есептелді.`,
+    },
+  },
   booking_missed: {
     type: 'booking',
     ru: {

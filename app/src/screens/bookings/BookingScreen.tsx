@@ -35,7 +35,8 @@ function CancelButton({booking}: {booking: IndividualBooking}): ReactNode {
           </ClubText>
         ),
         confirmLabel: t('booking.cancel'),
-        onConfirm: () => cancelling.mutateAsync({id: booking.id}),
+        onConfirm: () =>
+          cancelling.mutateAsync({id: booking.id, body: {onlyIfFree: free}}),
       }}
     />
   );
