@@ -1,12 +1,15 @@
 import type {ParsedOf} from '@boxing-club/contract/endpoints';
-import type {Product} from '@boxing-club/contract/subjects/products';
+import {
+  isUnlimitedTrial,
+  type Product,
+} from '@boxing-club/contract/subjects/products';
 import {findBranch} from '../branches/branches';
 import {newId} from '../database/ids';
 import {withoutId} from '../database/queries';
 import type {Db} from '../database/store';
 import type {Tables} from '../database/tables';
 import {flag} from '../database/tables/columns';
-import {found} from '../errors/refusal';
+import {badField, found} from '../errors/refusal';
 
 const productFrom = (row: Tables['products']): Product => ({
   ...row,
@@ -58,7 +61,12 @@ export async function editProduct(
   id: string,
   edits: ParsedOf<'PATCH /products/:id', 'body'>,
 ): Promise<Product> {
-  const product = {...found(await findProduct(db, id)), ...edits};
+  const before = found(await findProduct(db, id));
+  const product = {...before, ...edits, branchId: before.branchId};
+  // One that was saved before this rule can still be taken off sale.
+  if (product.active && isUnlimitedTrial(product)) {
+    throw badField('sessions', 'trial_unlimited');
+  }
   await db
     .updateTable('products')
     .set(withoutId(rowOf(product)))

@@ -11,6 +11,20 @@ import {groupsWhere} from '../groups/groups';
 import {setCoachPhoto} from '../photos/photos';
 import {ensureUser, findUser} from '../users/users';
 
+/** The account of a number that is free to be this coach, or a new one. */
+async function userToCoach(
+  scope: Scope,
+  phone: string,
+  coachId?: string,
+): Promise<string> {
+  const userId = await ensureUser(scope, phone);
+  const holder = await findCoach(scope.db, userId, 'userId');
+  if (holder && holder.id !== coachId) {
+    throw new Refusal('coach_exists');
+  }
+  return userId;
+}
+
 export async function createCoach(
   scope: Scope,
   {
@@ -23,10 +37,7 @@ export async function createCoach(
 ): Promise<Coach> {
   const {db} = scope;
   await requireBranches(db, branchIds, 'branchIds');
-  const userId = await ensureUser(scope, phone);
-  if (await findCoach(db, userId, 'userId')) {
-    throw new Refusal('coach_exists');
-  }
+  const userId = await userToCoach(scope, phone);
   const id = newId();
   await db
     .insertInto('coaches')
@@ -45,7 +56,7 @@ export async function createCoach(
 export async function editCoach(
   scope: Scope,
   id: string,
-  edits: ParsedOf<'PATCH /coaches/:id', 'body'>,
+  {phone, ...edits}: ParsedOf<'PATCH /coaches/:id', 'body'>,
 ): Promise<Coach> {
   const {db} = scope;
   const coach = {...found(await findCoach(db, id)), ...edits};
@@ -59,6 +70,7 @@ export async function editCoach(
   await db
     .updateTable('coaches')
     .set({
+      userId: phone ? await userToCoach(scope, phone, id) : coach.userId,
       displayName,
       bio,
       branchIds: JSON.stringify(branchIds),

@@ -73,3 +73,49 @@ test("the coach role follows the coach's record, which cannot leave groups behin
     {id: coach.coachId, active: false},
   ]);
 });
+
+const rolesOf = async phone =>
+  (await owner.call('GET /staff')).find(person => person.phone === phone);
+
+test('adding a number that is already staff adds to its roles', async () => {
+  const [one, other] = [await club.branch(), await club.branch()];
+  const add = (phone, staffBranchIds) =>
+    owner.call('POST /staff', {
+      body: {phone, roles: ['branch_admin'], staffBranchIds},
+    });
+  await add(OWNER_PHONE, [one.id]);
+  await add(one.admin.phone, [other.id]);
+  await add(one.admin.phone, [other.id]);
+  expect(await rolesOf(OWNER_PHONE)).toMatchObject({
+    roles: ['member', 'branch_admin', 'club_admin'],
+  });
+  expect(await rolesOf(one.admin.phone)).toMatchObject({
+    staffBranchIds: [one.id, other.id],
+  });
+  const {body} = await owner.attempt('POST /staff', {
+    body: {phone: club.newPhone(), roles: ['member'], staffBranchIds: []},
+  });
+  expect(body).toMatchObject({field: 'roles', problem: 'roles_empty'});
+});
+
+test('an edit changes only the roles that it names', async () => {
+  const [one, other] = [await club.branch(), await club.branch()];
+  const edit = (user, body) =>
+    owner.attempt('PATCH /staff/:id', {...about(user), body});
+  await expectOutcome(edit(owner, {clubAdmin: false}), 'last_club_admin');
+  await edit(one.admin, {clubAdmin: true});
+  await edit(one.admin, {staffBranchIds: [other.id]});
+  expect(await rolesOf(one.admin.phone)).toMatchObject({
+    roles: ['member', 'branch_admin', 'club_admin'],
+    staffBranchIds: [other.id],
+  });
+  await expectOutcome(edit({id: 'nobody'}, {clubAdmin: true}), 'not_found');
+});
+
+test('Staff names a coach who has not signed in yet', async () => {
+  const [branch, phone] = [await club.branch(), club.newPhone()];
+  await owner.call('POST /coaches', {
+    body: {phone, displayName: 'Асқар', bio: '', branchIds: [branch.id]},
+  });
+  expect(await rolesOf(phone)).toMatchObject({memberName: 'Асқар'});
+});

@@ -1,6 +1,11 @@
 import type {ParsedOf} from '@boxing-club/contract/endpoints';
-import type {StaffMember} from '@boxing-club/contract/subjects/staff';
+import {
+  rightsOf,
+  type AdminRights,
+  type StaffMember,
+} from '@boxing-club/contract/subjects/staff';
 import {requireBranches} from '../branches/branches';
+import {findCoach} from '../coaches/coaches';
 import {compareNames} from '../database/queries';
 import type {Db, Scope} from '../database/store';
 import {flag} from '../database/tables/columns';
@@ -16,12 +21,19 @@ import {
   type UserRecord,
 } from '../users/users';
 
-const staffView = (account: UserRecord): StaffMember => ({
-  ...contactView(account.id, account),
-  roles: rolesOf(account),
-  staffBranchIds: account.staffBranchIds,
-  coachId: account.coachId,
-});
+/** A coach goes by the name that members see, which is there before any sign-in. */
+async function staffView(db: Db, user: UserRecord): Promise<StaffMember> {
+  const {coachId, staffBranchIds} = user;
+  const contact = contactView(user.id, user);
+  const coach = coachId === null ? undefined : await findCoach(db, coachId);
+  return {
+    ...contact,
+    memberName: coach?.displayName ?? contact.memberName,
+    roles: rolesOf(user),
+    staffBranchIds,
+    coachId,
+  };
+}
 
 const clubAdmins = (db: Db): Promise<Array<{userId: string}>> =>
   db.selectFrom('staff').select('userId').where('clubAdmin', '=', 1).execute();
@@ -29,7 +41,7 @@ const clubAdmins = (db: Db): Promise<Array<{userId: string}>> =>
 export async function setStaffRoles(
   db: Db,
   userId: string,
-  {clubAdmin, staffBranchIds}: Pick<UserRecord, 'clubAdmin' | 'staffBranchIds'>,
+  {clubAdmin, staffBranchIds}: AdminRights,
 ): Promise<void> {
   const admins = await clubAdmins(db);
   if (!clubAdmin && admins.every(admin => admin.userId === userId)) {
@@ -61,18 +73,41 @@ export async function ensureClubAdmin(
   await setStaffRoles(scope.db, userId, {clubAdmin: true, staffBranchIds: []});
 }
 
-export async function appointStaff(
-  scope: Scope,
-  {phone, roles, staffBranchIds}: ParsedOf<'PUT /staff', 'body'>,
+/** Changes the rights that `change` names, given those held now. */
+export async function editStaff(
+  db: Db,
+  userId: string,
+  change: (held: AdminRights) => Partial<AdminRights>,
 ): Promise<StaffMember> {
-  const {db} = scope;
-  await requireBranches(db, staffBranchIds, 'staffBranchIds');
-  const userId = await ensureUser(scope, phone);
-  await setStaffRoles(db, userId, {
-    clubAdmin: roles.includes('club_admin'),
-    staffBranchIds: roles.includes('branch_admin') ? staffBranchIds : [],
-  });
-  return staffView(found(await findUser(db, userId)));
+  const user = found(await findUser(db, userId));
+  const edited = {...user, ...change(user)};
+  await requireBranches(db, edited.staffBranchIds, 'staffBranchIds');
+  await setStaffRoles(db, userId, edited);
+  return staffView(db, edited);
+}
+
+type Appointment = ParsedOf<'PUT /staff', 'body'>;
+
+export const appointStaff = async (
+  scope: Scope,
+  appointment: Appointment,
+): Promise<StaffMember> =>
+  editStaff(scope.db, await ensureUser(scope, appointment.phone), () =>
+    rightsOf(appointment),
+  );
+
+export async function addStaff(
+  scope: Scope,
+  appointment: Appointment,
+): Promise<StaffMember> {
+  const added = rightsOf(appointment);
+  const userId = await ensureUser(scope, appointment.phone);
+  return editStaff(scope.db, userId, held => ({
+    clubAdmin: held.clubAdmin || added.clubAdmin,
+    staffBranchIds: [
+      ...new Set([...held.staffBranchIds, ...added.staffBranchIds]),
+    ],
+  }));
 }
 
 export async function listStaff(db: Db): Promise<StaffMember[]> {
@@ -83,7 +118,10 @@ export async function listStaff(db: Db): Promise<StaffMember[]> {
   const rows = await selectUsers(db)
     .where('users.id', 'in', withRoles)
     .execute();
-  return rows
-    .map(row => staffView(userFrom(row)))
-    .sort((one, other) => compareNames(one.memberName, other.memberName));
+  const staff = await Promise.all(
+    rows.map(row => staffView(db, userFrom(row))),
+  );
+  return staff.sort((one, other) =>
+    compareNames(one.memberName, other.memberName),
+  );
 }

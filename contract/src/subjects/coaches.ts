@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import {
   activeField,
+  attemptIdField,
   failsWith,
   idListField,
   nameField,
@@ -18,6 +19,10 @@ export const Coach = z.object({
   active: z.boolean(),
 });
 export type Coach = z.infer<typeof Coach>;
+
+/** As the club admin edits it. Nobody else learns the number. */
+export const CoachWithPhone = Coach.extend({phone: z.string()});
+export type CoachWithPhone = z.infer<typeof CoachWithPhone>;
 
 export const CoachInput = z.object({
   phone: phoneField,
@@ -39,10 +44,12 @@ export const COACH_REASONS = {
 export const COACH_CALLS = {
   /** A club admin also gets the inactive ones. */
   'GET /coaches': {reply: z.array(Coach)},
-  'POST /coaches': {body: CoachInput, reply: Coach},
-  'PATCH /coaches/:id': {
-    body: CoachInput.omit({phone: true}).partial(),
+  'GET /coaches/:id/record': {reply: CoachWithPhone},
+  'POST /coaches': {
+    body: CoachInput.extend({attemptId: attemptIdField}),
     reply: Coach,
   },
+  /** A new `phone` hands the coach's work to that number; no account moves. */
+  'PATCH /coaches/:id': {body: CoachInput.partial(), reply: Coach},
   'POST /coaches/:id/photo': {upload: true, reply: Coach},
 } as const satisfies Record<string, EndpointShape>;

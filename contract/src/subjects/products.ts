@@ -2,6 +2,7 @@ import * as z from 'zod';
 import {
   activeField,
   attemptIdField,
+  failsWith,
   idField,
   nameField,
   priceField,
@@ -31,7 +32,7 @@ export const Product = z.object({
 });
 export type Product = z.infer<typeof Product>;
 
-export const ProductInput = z.object({
+const ProductFields = z.object({
   branchId: idField,
   kind: PassKind,
   title: nameField,
@@ -41,6 +42,20 @@ export const ProductInput = z.object({
   active: activeField,
 });
 
+/** A trial is had once a number, and an unlimited one would be a membership. */
+export const isUnlimitedTrial = ({
+  kind,
+  sessions,
+}: Pick<Product, 'kind' | 'sessions'>): boolean =>
+  kind === 'trial' && sessions === null;
+
+export const ProductInput = ProductFields.extend({
+  attemptId: attemptIdField,
+}).refine(product => !isUnlimitedTrial(product), {
+  ...failsWith('trial_unlimited'),
+  path: ['sessions'],
+});
+
 export const PRODUCT_CALLS = {
   'GET /branches/:id/products': {reply: z.array(Product)},
   /** What the branch's admin edits, inactive items included. */
@@ -48,11 +63,11 @@ export const PRODUCT_CALLS = {
     reply: z.object({products: z.array(Product), groups: z.array(Group)}),
   },
   'POST /products': {
-    body: ProductInput.extend({attemptId: attemptIdField}),
+    body: ProductInput,
     reply: Product,
   },
   'PATCH /products/:id': {
-    body: ProductInput.omit({branchId: true}).partial(),
+    body: ProductFields.omit({branchId: true}).partial(),
     reply: Product,
   },
 } as const satisfies Record<string, EndpointShape>;

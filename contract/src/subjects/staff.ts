@@ -23,11 +23,39 @@ export const StaffInput = z
     {...failsWith('branches_empty'), path: ['staffBranchIds']},
   );
 
+export const ADMIN_ROLES = ['branch_admin', 'club_admin'] as const;
+
+export const NewStaffInput = StaffInput.refine(
+  ({roles}) => ADMIN_ROLES.some(role => roles.includes(role)),
+  {...failsWith('roles_empty'), path: ['roles']},
+);
+
+/** The roles as two facts, so that one can change without the other. */
+const AdminRights = z.object({
+  clubAdmin: z.boolean(),
+  /** Empty for someone who is no branch admin. */
+  staffBranchIds: idListField,
+});
+export type AdminRights = z.infer<typeof AdminRights>;
+
+export const rightsOf = ({
+  roles,
+  staffBranchIds,
+}: Pick<StaffMember, 'roles' | 'staffBranchIds'>): AdminRights => ({
+  clubAdmin: roles.includes('club_admin'),
+  staffBranchIds: roles.includes('branch_admin') ? staffBranchIds : [],
+});
+
 export const STAFF_REASONS = {
   last_club_admin: [409, 'The club needs at least one club admin'],
 } as const;
 
 export const STAFF_CALLS = {
   'GET /staff': {reply: z.array(StaffMember)},
+  /** Adds to the roles that the number has, so a repeat changes nothing. */
+  'POST /staff': {body: NewStaffInput, reply: StaffMember},
+  /** Replaces the number's roles. */
   'PUT /staff': {body: StaffInput, reply: StaffMember},
+  /** `:id` is the user's. */
+  'PATCH /staff/:id': {body: AdminRights.partial(), reply: StaffMember},
 } as const satisfies Record<string, EndpointShape>;

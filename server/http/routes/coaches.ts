@@ -1,7 +1,10 @@
-import {allCoaches} from '../../coaches/coaches';
+import {allCoaches, findCoach} from '../../coaches/coaches';
+import {createOnce} from '../../database/attempts';
+import {found} from '../../errors/refusal';
 import {createCoach, editCoach} from '../../rules/coach-editing';
 import {coachDetail} from '../../schedule/coach-detail';
 import {replaceSlots} from '../../schedule/slot-editing';
+import {findUser} from '../../users/users';
 import {clubAdmin, coachNamed, either, pathId} from '../access';
 import type {Routes} from '../route';
 
@@ -15,8 +18,22 @@ export const coachRoutes: Routes = (route, {store}) => {
     coachDetail(store.read().db, params.id, caller.id),
   );
 
-  route('POST /coaches', clubAdmin, ({body}) =>
-    store.write(scope => createCoach(scope, body)),
+  route('GET /coaches/:id/record', clubAdmin, async ({params}) => {
+    const {db} = store.read();
+    const coach = found(await findCoach(db, params.id));
+    const {phone} = found(await findUser(db, coach.userId));
+    return {...coach, phone};
+  });
+
+  route('POST /coaches', clubAdmin, call =>
+    store.write(async scope => {
+      const id = await createOnce(scope, call, {
+        kind: 'coach',
+        create: async input => (await createCoach(scope, input)).id,
+        revise: (made, input) => editCoach(scope, made, input),
+      });
+      return found(await findCoach(scope.db, id));
+    }),
   );
 
   route('PATCH /coaches/:id', clubAdmin, ({params, body}) =>

@@ -4,6 +4,10 @@ import {byMember, smallPhoto, type Recipes} from './recipe';
 export const COACH_RECIPES = {
   'GET /coaches': byMember,
   'GET /coaches/:id': ({coach}, member) => [member, about({id: coach.coachId})],
+  'GET /coaches/:id/record': ({owner, coach}) => [
+    owner,
+    about({id: coach.coachId}),
+  ],
   'POST /coaches': ({owner, branch}, {phone}) => [
     owner,
     {body: {phone, displayName: 'Асқар', bio: '', branchIds: [branch.id]}},

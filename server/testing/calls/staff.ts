@@ -1,9 +1,17 @@
-import type {Recipes} from './recipe';
+import {about} from '../client';
+import type {Recipe, Recipes} from './recipe';
+
+const appointment: Recipe<'PUT /staff'> = ({owner, branch}, {phone}) => [
+  owner,
+  {body: {phone, roles: ['branch_admin'], staffBranchIds: [branch.id]}},
+];
 
 export const STAFF_RECIPES = {
   'GET /staff': ({owner}) => [owner],
-  'PUT /staff': ({owner, branch}, {phone}) => [
+  'POST /staff': appointment,
+  'PUT /staff': appointment,
+  'PATCH /staff/:id': ({owner, branch}, member) => [
     owner,
-    {body: {phone, roles: ['branch_admin'], staffBranchIds: [branch.id]}},
+    {...about(member), body: {staffBranchIds: [branch.id]}},
   ],
 } satisfies Recipes;
