@@ -13,6 +13,10 @@ export const useFreeSlots = (
 ): Read<'GET /coaches/:id/free-slots'> =>
   useRead('GET /coaches/:id/free-slots', {id, query: {branchId}});
 
+export const useCoachWithPhone = (
+  id: string,
+): Read<'GET /coaches/:id/record'> => useRead('GET /coaches/:id/record', {id});
+
 export const useAddCoach = (): Write<'POST /coaches'> =>
   useWrite('POST /coaches');
 

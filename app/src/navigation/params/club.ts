@@ -1,10 +1,8 @@
-import type {Coach} from '@boxing-club/contract/subjects/coaches';
-import type {Product} from '@boxing-club/contract/subjects/products';
-import type {StaffMember} from '@boxing-club/contract/subjects/staff';
 import type {AtBranch} from './atBranch';
 
+/** With no id, each editor makes a new record. */
 export type ClubParams = {
-  ProductEditor: AtBranch & {product?: Product};
-  CoachEditor: {coach?: Coach};
-  StaffEditor: {person?: StaffMember};
+  ProductEditor: AtBranch & {productId?: string};
+  CoachEditor: {coachId?: string};
+  StaffEditor: {userId?: string};
 };

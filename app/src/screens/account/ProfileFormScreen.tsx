@@ -1,18 +1,23 @@
 import {dateInDigits} from '@boxing-club/contract/club-time';
-import {Gender, ProfileInput} from '@boxing-club/contract/subjects/users';
+import {
+  Gender,
+  ProfileInput,
+  type User,
+} from '@boxing-club/contract/subjects/users';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FormChips, FormText} from '../../components/form/fields';
 import {FormPage} from '../../components/form/FormPage';
+import {FreshRecord} from '../../components/form/FreshRecord';
 import {useClubForm} from '../../components/form/useClubForm';
 import {IconNote} from '../../components/IconNote';
 import {PillButton} from '../../components/PillButton';
-import {signOut, useEditMe, useMe} from '../../hooks/account';
+import {signOut, useAccount, useEditMe} from '../../hooks/account';
+import {PrivacyLink} from './PrivacyLink';
 
-/** Profile setup for a new member, and the same form for editing later. */
-export function ProfileFormScreen(): ReactNode {
+function ProfileForm({user}: {user: User}): ReactNode {
   const {t} = useTranslation();
-  const {firstName, lastName, birthDate, gender, consentAt} = useMe();
+  const {firstName, lastName, birthDate, gender, consentAt} = user;
   const saving = useEditMe();
   const form = useClubForm(ProfileInput, {
     firstName,
@@ -25,7 +30,7 @@ export function ProfileFormScreen(): ReactNode {
     <FormPage
       title={t(isSetup ? 'profile.setupTitle' : 'profile.edit')}
       form={form}
-      save={body => saving.mutateAsync({body})}
+      save={(_, {changes}) => saving.mutateAsync({body: changes})}
       saveLabel={isSetup ? t('profile.agree') : undefined}
       actions={
         isSetup && (
@@ -60,7 +65,26 @@ export function ProfileFormScreen(): ReactNode {
           label: t(`profile.genders.${value}`),
         }))}
       />
-      {isSetup && <IconNote text={t('profile.consent')} />}
+      {isSetup && (
+        <>
+          <IconNote text={t('profile.consent')} />
+          <PrivacyLink />
+        </>
+      )}
     </FormPage>
+  );
+}
+
+/** Profile setup for a new member, and the same form for editing later. */
+export function ProfileFormScreen(): ReactNode {
+  const read = useAccount();
+  // Setup has nothing to undo, and must offer Sign out with no signal too.
+  if (read.data && !read.data.consentAt) {
+    return <ProfileForm user={read.data} />;
+  }
+  return (
+    <FreshRecord read={read} pick={user => user}>
+      {user => <ProfileForm user={user} />}
+    </FreshRecord>
   );
 }

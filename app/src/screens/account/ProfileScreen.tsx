@@ -7,12 +7,14 @@ import {Card, FactRow} from '../../components/Card';
 import {ClubText} from '../../components/ClubText';
 import {ConfirmButton} from '../../components/ConfirmButton';
 import {InnerPage} from '../../components/InnerPage';
+import {InstallHint} from '../../components/InstallHint';
 import {LanguageChips} from '../../components/LanguageChips';
 import {PillButton} from '../../components/PillButton';
 import {ServerButton} from '../../components/ServerButton';
 import {signOut, useDeleteMe, useMe} from '../../hooks/account';
 import {livePasses, usePasses} from '../../hooks/passes';
 import {balanceInWords, factLine} from '../../text/phrases';
+import {PrivacyLink} from './PrivacyLink';
 
 function DeletionWarning(): ReactNode {
   const {t} = useTranslation();
@@ -78,6 +80,8 @@ export function ProfileScreen(): ReactNode {
         />
       </Card>
       <LanguageChips />
+      <InstallHint />
+      <PrivacyLink />
     </InnerPage>
   );
 }

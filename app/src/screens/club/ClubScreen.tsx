@@ -59,7 +59,9 @@ export function ClubScreen(): ReactNode {
               <CoachCard
                 key={coach.id}
                 coach={coach}
-                onPress={() => navigation.navigate('CoachEditor', {coach})}
+                onPress={() =>
+                  navigation.navigate('CoachEditor', {coachId: coach.id})
+                }
               />
             ))
           }
@@ -86,7 +88,9 @@ export function ClubScreen(): ReactNode {
                     .join(', '),
                   person.staffBranchIds.map(nameOf).join(', '),
                 ]}
-                onPress={() => navigation.navigate('StaffEditor', {person})}
+                onPress={() =>
+                  navigation.navigate('StaffEditor', {userId: person.userId})
+                }
               />
             ))
           }

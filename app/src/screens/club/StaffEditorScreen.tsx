@@ -1,49 +1,32 @@
-import {StaffInput} from '@boxing-club/contract/subjects/staff';
+import {
+  ADMIN_ROLES,
+  NewStaffInput,
+  StaffInput,
+  rightsOf,
+  type StaffMember,
+} from '@boxing-club/contract/subjects/staff';
 import {spacedPhone} from '@boxing-club/contract/typed-input';
 import type {ReactNode} from 'react';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import {FactRow} from '../../components/Card';
 import {BranchChips} from '../../components/form/BranchChips';
 import {FormChips, FormText} from '../../components/form/fields';
 import {FormPage} from '../../components/form/FormPage';
+import {FreshRecord} from '../../components/form/FreshRecord';
 import {useClubForm} from '../../components/form/useClubForm';
 import {IconNote} from '../../components/IconNote';
-import {useSaveStaff} from '../../hooks/club';
+import {useAddStaff, useEditStaff, useStaffList} from '../../hooks/club';
 import type {OpenedWith} from '../../navigation/screenParams';
 import {nameInWords} from '../../text/phrases';
 
-const ADMIN_ROLES = ['branch_admin', 'club_admin'] as const;
+const RightsInput = StaffInput.transform(rightsOf);
 
-export function StaffEditorScreen({
-  route,
-}: OpenedWith<'StaffEditor'>): ReactNode {
+function RoleFields(): ReactNode {
   const {t} = useTranslation();
-  const {person} = route.params;
-  const saving = useSaveStaff();
-  const form = useClubForm(
-    StaffInput,
-    person
-      ? {...person, phone: spacedPhone(person.phone)}
-      : {phone: '', roles: ['member'], staffBranchIds: []},
-  );
-  const runsDesk = useWatch({control: form.control, name: 'roles'}).includes(
-    'branch_admin',
-  );
+  const runsDesk = useWatch({name: 'roles'}).includes('branch_admin');
   return (
-    <FormPage
-      title={person ? nameInWords(person) : t('club.newStaff')}
-      form={form}
-      save={body =>
-        saving.mutateAsync({
-          body: runsDesk ? body : {...body, staffBranchIds: []},
-        })
-      }>
-      <FormText
-        name="phone"
-        label={t('signIn.phone')}
-        inputMode="tel"
-        readOnly={Boolean(person)}
-      />
+    <>
       <FormChips
         name="roles"
         label={t('club.roles')}
@@ -52,7 +35,60 @@ export function StaffEditorScreen({
       {runsDesk && (
         <BranchChips name="staffBranchIds" label={t('nav.branches')} />
       )}
+    </>
+  );
+}
+
+function NewStaff(): ReactNode {
+  const {t} = useTranslation();
+  const adding = useAddStaff();
+  const form = useClubForm(NewStaffInput, {
+    phone: '',
+    roles: [],
+    staffBranchIds: [],
+  });
+  return (
+    <FormPage
+      title={t('club.newStaff')}
+      form={form}
+      save={body => adding.mutateAsync({body})}>
+      <FormText name="phone" label={t('signIn.phone')} inputMode="tel" />
+      <RoleFields />
       <IconNote text={t('club.rolesHint')} />
     </FormPage>
   );
+}
+
+function RolesForm({user}: {user: StaffMember}): ReactNode {
+  const {t} = useTranslation();
+  const editing = useEditStaff();
+  const form = useClubForm(RightsInput, user);
+  return (
+    <FormPage
+      title={nameInWords(user)}
+      form={form}
+      save={(_, {changes}) =>
+        editing.mutateAsync({id: user.userId, body: changes})
+      }>
+      <FactRow label={t('signIn.phone')} value={spacedPhone(user.phone)} />
+      <RoleFields />
+    </FormPage>
+  );
+}
+
+function KnownStaff({id}: {id: string}): ReactNode {
+  return (
+    <FreshRecord
+      read={useStaffList()}
+      pick={staff => staff.find(({userId}) => userId === id)}>
+      {user => <RolesForm user={user} />}
+    </FreshRecord>
+  );
+}
+
+export function StaffEditorScreen({
+  route,
+}: OpenedWith<'StaffEditor'>): ReactNode {
+  const {userId} = route.params;
+  return userId ? <KnownStaff id={userId} /> : <NewStaff />;
 }
