@@ -4,7 +4,7 @@ import {CLOCK_HEADER} from '@boxing-club/contract/club-rules';
 import {DEMO_ENDPOINTS, ENDPOINTS} from '@boxing-club/contract/endpoints';
 import {REASONS, RefusalBody} from '@boxing-club/contract/refusals';
 import {DoorReason, DoorRefusal} from '@boxing-club/contract/subjects/door';
-import {AxiosError} from 'axios';
+import {AxiosError, CanceledError} from 'axios';
 import {httpClient} from '../src/services/api';
 
 class Raw {
@@ -27,6 +27,12 @@ export const bareError = status => new Raw(status, '<html>Bad gateway</html>');
 /** A reply that never comes, so that the client's own timeout ends the call. */
 export const SILENCE = Symbol('silence');
 
+/** The server gets the call, and the connection drops before its reply. */
+export const CUT = Symbol('cut');
+
+/** What a Wi-Fi that wants a login answers to everything. */
+export const LOGIN_PAGE = new Raw(200, '<html>Sign in to Wi-Fi</html>');
+
 const TABLE = {...ENDPOINTS, ...DEMO_ENDPOINTS};
 
 export const server = {
@@ -47,6 +53,12 @@ export const server = {
     });
   },
 };
+
+/** Like the real one, it changes when a test changes what the server would say. */
+export const pulseOfAnswers = () => ({
+  own: JSON.stringify(server.answers),
+  seats: '',
+});
 
 function held(schema, value, what) {
   const result = schema.safeParse(value);
@@ -82,8 +94,16 @@ async function answer(config) {
   const planned = server.answers[call.endpoint];
   const result = typeof planned === 'function' ? await planned(call) : planned;
   if (result === SILENCE) {
-    await new Promise(resolve => setTimeout(resolve, config.timeout));
-    throw new AxiosError('timeout', AxiosError.ECONNABORTED);
+    await new Promise((resolve, reject) => {
+      setTimeout(resolve, config.timeout);
+      config.signal?.addEventListener('abort', () =>
+        reject(new CanceledError()),
+      );
+    });
+    throw new AxiosError('timeout', AxiosError.ETIMEDOUT);
+  }
+  if (result === CUT) {
+    throw new AxiosError('Network Error', AxiosError.ERR_NETWORK);
   }
   if (!(result instanceof Raw)) {
     return new Raw(200, held(reply, result, `reply to ${call.endpoint}`));
@@ -111,6 +131,9 @@ httpClient.defaults.adapter = async config => {
     data,
     config,
     statusText: '',
-    headers: {[CLOCK_HEADER]: String(Date.now() + server.clockAhead)},
+    headers:
+      typeof data === 'string'
+        ? {}
+        : {[CLOCK_HEADER]: String(Date.now() + server.clockAhead)},
   };
 };

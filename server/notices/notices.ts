@@ -9,6 +9,7 @@ export interface Message {
   topic: Topic;
   facts: MessageFacts;
   sentAt: number;
+  readAt?: number | null;
 }
 
 const MOST_LISTED = 50;
@@ -28,6 +29,45 @@ export async function notify(
       facts: JSON.stringify(facts),
       sentAt: now,
     })
+    .execute();
+}
+
+/** Takes back a notice that turned out to be false. */
+export async function withdrawNotice(
+  {db}: Scope,
+  userId: string,
+  topic: Topic,
+  sentAt: number,
+): Promise<void> {
+  await db
+    .deleteFrom('notices')
+    .where(eb => eb.and({userId, topic, sentAt}))
+    .execute();
+}
+
+export async function markRead(
+  {db, now}: Scope,
+  userId: string,
+  ids: string[],
+): Promise<void> {
+  if (ids.length > 0) {
+    await db
+      .updateTable('notices')
+      .set({readAt: now})
+      .where('userId', '=', userId)
+      .where('id', 'in', ids)
+      .execute();
+  }
+}
+
+export async function markAllRead(
+  {db, now}: Scope,
+  userId: string,
+): Promise<void> {
+  await db
+    .updateTable('users')
+    .set({noticesReadAt: now})
+    .where('id', '=', userId)
     .execute();
 }
 

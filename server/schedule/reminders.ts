@@ -1,5 +1,5 @@
 // Reminders are worked out afresh on each request, so they follow cancellations.
-// A session or a pass always gives the same id, so the phone never doubles one.
+// A training or a pass always gives the same id, so the phone never doubles one.
 import {PASS_ENDING_DAYS} from '@boxing-club/contract/club-rules';
 import {
   HOUR,
@@ -18,19 +18,25 @@ const PASS_REMINDER_TIME = '10:00';
 /** iOS keeps 64 scheduled notifications for an app. */
 const MOST_REMINDERS = 50;
 
+export interface ReminderMessage extends Message {
+  /** When it lapses by itself. */
+  until: number;
+}
+
 function trainingReminder({
   kind,
   id,
   startsAt,
   coachName,
   branchName,
-}: Training): Message {
+}: Training): ReminderMessage {
   const moment = Date.parse(startsAt);
   return {
     id: `${kind}-${id}-${clubDate(moment)}`,
     topic: kind === 'group' ? 'group_soon' : 'booking_soon',
     facts: {subject: coachName, branch: branchName, moment},
     sentAt: moment - TRAINING_NOTICE,
+    until: moment,
   };
 }
 
@@ -40,7 +46,7 @@ function passReminders({
   branchName,
   endsAt,
   createdAt,
-}: PassRecord): Message[] {
+}: PassRecord): ReminderMessage[] {
   const sentAt = clubMoment(
     shiftDate(endsAt, -PASS_ENDING_DAYS),
     PASS_REMINDER_TIME,
@@ -50,16 +56,17 @@ function passReminders({
     branch: branchName,
     moment: clubMoment(endsAt),
   };
+  const until = clubMoment(shiftDate(endsAt, 1));
   // A pass of a day or two is not "ending" the moment that it is bought.
   return sentAt < createdAt
     ? []
-    : [{id: `pass-${id}`, topic: 'pass_ending', facts, sentAt}];
+    : [{id: `pass-${id}`, topic: 'pass_ending', facts, sentAt, until}];
 }
 
 export async function remindersOf(
   scope: Scope,
   userId: string,
-): Promise<Message[]> {
+): Promise<ReminderMessage[]> {
   const {db, now} = scope;
   const trainings = await comingTrainings(scope, userId);
   const passes = await livePassesOf(db, userId, clubDate(now));

@@ -1,11 +1,7 @@
 // All that the server itself says to members. The app has its own translations.
 import {LANGUAGES, type Language} from '@boxing-club/contract/club-rules';
-import {
-  clubDate,
-  clubTime,
-  dateInDigits,
-} from '@boxing-club/contract/club-time';
 import type {FastifyRequest} from 'fastify';
+import {blanksOf} from './blanks';
 import type {MessageFacts} from './messages/wording';
 import {TOPICS, type Topic} from './topics';
 
@@ -24,9 +20,9 @@ export function languageOf(request: FastifyRequest): Language {
 export function wordMessage(
   language: Language,
   topic: Topic,
-  {subject, branch, moment}: MessageFacts,
+  facts: MessageFacts,
+  now: number,
 ): {title: string; body: string} {
   const {title, body} = TOPICS[topic][language];
-  const date = dateInDigits(clubDate(moment));
-  return {title, body: body({subject, branch, date, time: clubTime(moment)})};
+  return {title, body: body(blanksOf(language, facts, now))};
 }

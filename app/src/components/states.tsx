@@ -1,10 +1,11 @@
 // The loading, empty and error states.
 import type {Icon} from 'iconsax-react-native';
 import CloudCross from 'iconsax-react-native/dist/esm/CloudCross';
-import type {ReactNode} from 'react';
+import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, View} from 'react-native';
 import {usePalette} from '../hooks/palette';
+import {refusalIn} from '../services/api';
 import {failureInWords} from '../text/failures';
 import {ClubText} from './ClubText';
 import {Glyph} from './Glyph';
@@ -74,18 +75,32 @@ interface LoadedProps<Data> {
     data: Data | undefined;
     error: unknown;
     isFetching: boolean;
+    isFetched?: boolean;
     refetch: () => unknown;
   };
   children: (data: Data) => ReactNode;
 }
 
+/** The server has taken the thing away, so its last reply is no longer true. */
+const isWithdrawn = (error: unknown): boolean =>
+  ['forbidden', 'not_found'].includes(refusalIn(error)?.reason ?? '');
+
 /** Shows a read's last good reply whenever there is one, even after a failure. */
 export function Loaded<Data>({read, children}: LoadedProps<Data>): ReactNode {
-  if (read.data !== undefined) {
+  // A failed read is asked again and again, and forgets its error meanwhile.
+  const [failure, setFailure] = useState<unknown>(null);
+  if (!read.isFetching && (read.error ?? null) !== failure) {
+    setFailure(read.error ?? null);
+  }
+  if (read.data !== undefined && !isWithdrawn(read.error)) {
     return children(read.data);
   }
-  return read.error && !read.isFetching ? (
-    <LoadFailed hint={failureInWords(read.error)} onRetry={read.refetch} />
+  const retry = (): void => {
+    read.refetch();
+    setFailure(null);
+  };
+  return failure && read.isFetched !== false ? (
+    <LoadFailed hint={failureInWords(failure)} onRetry={retry} />
   ) : (
     <Waiting />
   );

@@ -13,6 +13,8 @@ export interface ReminderAlarms {
   askPermission(): Promise<boolean>;
   /** Makes the scheduled alarms equal these, which come soonest first. */
   replace(alarms: Alarm[], channelName: string): Promise<void>;
+  /** Takes every reminder but these off the phone's screen. */
+  keepShown(ids: string[]): Promise<void>;
   /** Removes what is scheduled and what is shown. */
   clear(): Promise<void>;
 }

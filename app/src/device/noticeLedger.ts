@@ -1,73 +1,96 @@
 // What the device knows of notices, and how a feed from the server changes it.
-import type {Notice} from '@boxing-club/contract/subjects/notices';
+import {SECOND} from '@boxing-club/contract/club-time';
+import type {Notice, Reminder} from '@boxing-club/contract/subjects/notices';
 
 export interface NoticeFeed {
   items: Notice[];
-  reminders: Notice[];
+  reminders: Reminder[];
+}
+
+export interface NoticeLedger extends NoticeFeed {
+  /** When the server last gave its feed. */
+  syncedAt: number;
 }
 
 const LIST_LENGTH = 100;
 
+/** An open app hears of a notice sooner than this. An older one is no news. */
+const NEWS_LIFE = 20 * SECOND;
+
 const timeOf = (notice: Notice): number => Date.parse(notice.sentAt);
 
-const newest = (notices: Notice[]): Notice[] =>
+const newest = <Kind extends Notice>(notices: Kind[]): Kind[] =>
   [...notices].sort((a, b) => timeOf(b) - timeOf(a)).slice(0, LIST_LENGTH);
 
-const dueReminders = (feed: NoticeFeed, now: number): Notice[] =>
+export const dueReminders = (feed: NoticeFeed, now: number): Reminder[] =>
   feed.reminders.filter(reminder => timeOf(reminder) <= now);
 
 /** Soonest first. */
-export const comingReminders = (feed: NoticeFeed, now: number): Notice[] =>
+export const comingReminders = (feed: NoticeFeed, now: number): Reminder[] =>
   feed.reminders
     .filter(reminder => timeOf(reminder) > now)
     .sort((a, b) => timeOf(a) - timeOf(b));
 
-/** Takes the fresh texts, but what was read here stays read. */
-function overlay(known: Notice[], fresh: Notice[]): Notice[] {
-  const byId = new Map(known.map(notice => [notice.id, notice]));
-  for (const notice of fresh) {
-    const before = byId.get(notice.id);
-    const readHere = before?.sentAt === notice.sentAt && before.read;
-    byId.set(notice.id, {...notice, read: notice.read || readHere});
-  }
-  return [...byId.values()];
-}
+/** What was read here stays read, even if the server never heard of it. */
+const withMarksOf = <Kind extends Notice>(
+  known: Kind[],
+  fresh: Kind[],
+): Kind[] =>
+  fresh.map(notice => ({
+    ...notice,
+    read:
+      notice.read ||
+      known.some(
+        ({id, sentAt, read}) =>
+          read && id === notice.id && sentAt === notice.sentAt,
+      ),
+  }));
 
-/** A reminder that leaves the feed is kept only if its time has come. */
+/**
+ * The feed is the truth. A reminder that has left it stays as history only if
+ * the server stood by it once it was due, and it has since lapsed by itself.
+ */
 export function withFeed(
-  known: NoticeFeed,
+  known: NoticeLedger,
   feed: NoticeFeed,
   now: number,
-): NoticeFeed {
-  const merged = {
-    items: newest(overlay(known.items, feed.items)),
-    reminders: overlay(dueReminders(known, now), feed.reminders),
-  };
+): NoticeLedger {
+  const lapsed = dueReminders(known, known.syncedAt).filter(
+    ({id, until}) =>
+      Date.parse(until) <= now && !feed.reminders.some(each => each.id === id),
+  );
   return {
-    ...merged,
+    items: withMarksOf(known.items, feed.items),
     reminders: [
-      ...newest(dueReminders(merged, now)),
-      ...comingReminders(merged, now),
+      ...newest(lapsed),
+      ...withMarksOf(known.reminders, feed.reminders),
     ],
+    syncedAt: now,
   };
 }
 
-/** Oldest first, so that the newest is the last to be shown. */
-export const unreadArrivals = (
+/** The one notice worth a toast: the newest, if it has only just come. */
+export function newsIn(
   before: NoticeFeed,
-  after: NoticeFeed,
-): Notice[] =>
-  after.items
-    .filter(({id, read}) => !read && !before.items.some(old => old.id === id))
-    .reverse();
+  {items, syncedAt}: NoticeLedger,
+): Notice | undefined {
+  const [last] = newest(items);
+  const isNews =
+    last &&
+    !last.read &&
+    syncedAt - timeOf(last) < NEWS_LIFE &&
+    !before.items.some(({id}) => id === last.id);
+  return isNews ? last : undefined;
+}
 
 export const listedNotices = (known: NoticeFeed, now: number): Notice[] =>
   newest([...known.items, ...dueReminders(known, now)]);
 
-export const withAllRead = (known: NoticeFeed, now: number): NoticeFeed => ({
-  items: known.items.map(item => ({...item, read: true})),
-  reminders: known.reminders.map(reminder => ({
-    ...reminder,
-    read: timeOf(reminder) <= now,
-  })),
-});
+export function withRead(known: NoticeFeed, ids: string[]): NoticeFeed {
+  const marked = <Kind extends Notice>(notice: Kind): Kind =>
+    ids.includes(notice.id) ? {...notice, read: true} : notice;
+  return {
+    items: known.items.map(marked),
+    reminders: known.reminders.map(marked),
+  };
+}

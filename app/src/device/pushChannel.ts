@@ -2,11 +2,13 @@ import type {Notice} from '@boxing-club/contract/subjects/notices';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {
   comingReminders,
+  dueReminders,
   listedNotices,
-  unreadArrivals,
-  withAllRead,
+  newsIn,
   withFeed,
+  withRead,
   type NoticeFeed,
+  type NoticeLedger,
 } from './noticeLedger';
 import {reminderAlarms} from './reminderAlarms';
 
@@ -15,7 +17,7 @@ export {CAN_RAISE_REMINDERS} from './reminderAlarms';
 export interface PushChannel {
   /** Asks for permission, and says whether it is granted. */
   register(): Promise<boolean>;
-  /** Hears each new unread notice once. Returns the way to stop. */
+  /** Hears a notice once, as it arrives. Returns the way to stop. */
   onMessage(cb: (notice: Notice) => void): () => void;
   /** Never prompts. Says whether reminders will now be raised. */
   setReminders(on: boolean): Promise<boolean>;
@@ -29,14 +31,14 @@ export interface LocalPushChannel extends PushChannel {
   ): Promise<void>;
   /** Notices, and reminders whose time has come, newest first. */
   list(now: number): Promise<Notice[]>;
-  markRead(now: number): Promise<void>;
+  markRead(ids: string[]): Promise<void>;
   /** Never prompts. */
   isAllowed(): Promise<boolean>;
   /** For sign-out. It also undoes every call that was made before it. */
   clear(): Promise<void>;
 }
 
-interface Stored extends NoticeFeed {
+interface Stored extends NoticeLedger {
   remindersOn: boolean;
   channelName: string;
   /** How far the phone's clock is ahead of the server's. */
@@ -47,6 +49,7 @@ const KEY = 'account:notices';
 const EMPTY: Stored = {
   items: [],
   reminders: [],
+  syncedAt: 0,
   remindersOn: true,
   channelName: '',
   clockLead: 0,
@@ -65,7 +68,7 @@ function inTurn<Result>(job: () => Promise<Result>): Promise<Result> {
 
 async function load(): Promise<Stored> {
   const text = await AsyncStorage.getItem(KEY);
-  return text ? JSON.parse(text) : EMPTY;
+  return {...EMPTY, ...(text && JSON.parse(text))};
 }
 
 async function update(
@@ -121,9 +124,13 @@ export const pushChannel: LocalPushChannel = {
         clockLead,
       }));
       if (signOuts === signOutsAtCall) {
-        for (const notice of unreadArrivals(before, after)) {
-          listeners.forEach(listener => listener(notice));
+        const news = newsIn(before, after);
+        if (news) {
+          listeners.forEach(listener => listener(news));
         }
+        await reminderAlarms.keepShown(
+          dueReminders(after, now).map(({id}) => id),
+        );
         await setAlarms(after);
       }
     });
@@ -131,9 +138,9 @@ export const pushChannel: LocalPushChannel = {
 
   list: now => inTurn(async () => listedNotices(await load(), now)),
 
-  markRead: now =>
+  markRead: ids =>
     inTurn(async () => {
-      await update(known => withAllRead(known, now));
+      await update(known => withRead(known, ids));
     }),
 
   isAllowed: () => reminderAlarms.isAllowed(),

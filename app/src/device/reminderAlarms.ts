@@ -67,6 +67,15 @@ export const reminderAlarms: ReminderAlarms = {
     }
   },
 
+  async keepShown(ids) {
+    const withdrawn = (await notifee.getDisplayedNotifications())
+      .flatMap(({id}) => id ?? [])
+      .filter(id => !ids.includes(id));
+    if (withdrawn.length > 0) {
+      await notifee.cancelDisplayedNotifications(withdrawn);
+    }
+  },
+
   clear: () => notifee.cancelAllNotifications(),
 };
 

@@ -7,5 +7,6 @@ export const reminderAlarms: ReminderAlarms = {
   isAllowed: async () => false,
   askPermission: async () => false,
   replace: async () => {},
+  keepShown: async () => {},
   clear: async () => {},
 };

@@ -10,6 +10,7 @@ import {
 } from '@tanstack/react-query';
 import {callClub, type CallInput} from '../services/api';
 import {readKey} from '../store/readCache';
+import {useServerMinute} from './clock';
 
 export type Read<E extends Endpoint> = UseQueryResult<ReplyOf<E>>;
 export type Write<E extends Endpoint> = UseMutationResult<
@@ -18,11 +19,16 @@ export type Write<E extends Endpoint> = UseMutationResult<
   CallInput<E>
 >;
 
+/**
+ * While it is on screen a read follows the server (`services/following.ts`),
+ * and its component follows the clock. Neither needs a timer of its own.
+ */
 export function useRead<E extends Endpoint>(
   endpoint: E,
   input: CallInput<E>,
   options?: Omit<UseQueryOptions<ReplyOf<E>>, 'queryKey' | 'queryFn'>,
 ): Read<E> {
+  useServerMinute();
   return useQuery({
     queryKey: readKey(endpoint, input),
     queryFn: ({signal}) => callClub(endpoint, input, signal),

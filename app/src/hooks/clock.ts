@@ -1,6 +1,12 @@
 import {SECOND} from '@boxing-club/contract/club-time';
 import {useEffect, useReducer} from 'react';
-import {serverNow} from '../store/serverClock';
+import {serverNow, useClockFace} from '../store/serverClock';
+
+/** A new render every minute, and when the app resumes or the clock is put right. */
+export function useServerMinute(): void {
+  useClockFace(({minute}) => minute);
+  useClockFace(({inDoubt}) => inDoubt);
+}
 
 /** The server's time, with a new render every second. */
 export function useTickingNow(): number {

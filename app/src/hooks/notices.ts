@@ -1,17 +1,18 @@
-import {MINUTE} from '@boxing-club/contract/club-time';
 import type {Notice} from '@boxing-club/contract/subjects/notices';
 import {
   useQuery,
   useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import {useCallback, useEffect} from 'react';
+import {useCallback, useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {pushChannel} from '../device/pushChannel';
-import {callClub} from '../services/api';
-import {serverNow} from '../store/serverClock';
+import {callClub, lastOwnChangeAt} from '../services/api';
+import {serverNow, useClockFace} from '../store/serverClock';
+import {useSignIn} from '../store/signIn';
 import {useMe} from './account';
 import {useRead} from './calls';
+import {useInForeground} from './foreground';
 
 const LIST_KEY = ['notices on this device'];
 
@@ -19,8 +20,6 @@ export const useNoticeList = (): UseQueryResult<Notice[]> =>
   useQuery({
     queryKey: LIST_KEY,
     queryFn: () => pushChannel.list(serverNow()),
-    // A reminder joins the list when its time comes.
-    refetchInterval: MINUTE,
   });
 
 /** Hands the server's notices and reminders to the push channel. */
@@ -34,8 +33,22 @@ export function useNoticeSync(onMessage: (notice: Notice) => void): void {
     refetch,
   } = useRead('GET /me/notifications', {});
   const channelName = t('notices.reminders');
+  const minute = useClockFace(face => face.minute);
 
-  useEffect(() => pushChannel.onMessage(onMessage), [onMessage]);
+  useEffect(
+    () =>
+      pushChannel.onMessage(notice => {
+        // What the user has done since may have made it untrue.
+        if (Date.parse(notice.sentAt) > lastOwnChangeAt()) {
+          onMessage(notice);
+        }
+      }),
+    [onMessage],
+  );
+  // A reminder joins the list when its time comes.
+  useEffect(() => {
+    void queries.invalidateQueries({queryKey: LIST_KEY});
+  }, [minute, queries]);
   useEffect(() => {
     void pushChannel.setReminders(remindersOn);
   }, [remindersOn]);
@@ -53,14 +66,37 @@ export function useNoticeSync(onMessage: (notice: Notice) => void): void {
   }, [feed, dataUpdatedAt, channelName, queries]);
 }
 
-export function useMarkNoticesRead(): () => Promise<void> {
+/**
+ * The list for the screen that shows it. What has been on that screen is marked
+ * read on leaving, so that it stays marked as new while it is being read.
+ */
+export function useShownNotices(): UseQueryResult<Notice[]> {
   const queries = useQueryClient();
-  return useCallback(async () => {
-    // The device's own mark holds if the server does not hear of it.
-    callClub('POST /me/notifications/read', {}).catch(() => {});
-    await pushChannel.markRead(serverNow());
-    await queries.invalidateQueries({queryKey: LIST_KEY});
-  }, [queries]);
+  const list = useNoticeList();
+  const inForeground = useInForeground();
+  const [shown] = useState(() => new Set<string>());
+  useRead('GET /me/notifications', {}, {refetchOnMount: 'always'});
+
+  useEffect(() => {
+    if (inForeground) {
+      list.data?.filter(({read}) => !read).forEach(({id}) => shown.add(id));
+    }
+  }, [list.data, inForeground, shown]);
+  useEffect(
+    () => () => {
+      const ids = [...shown];
+      // The screen also goes when its user is signed out.
+      if (ids.length > 0 && queries === useSignIn.getState().queries) {
+        // The device's own mark holds if the server does not hear of it.
+        callClub('POST /me/notifications/read', {body: {ids}}).catch(() => {});
+        void pushChannel
+          .markRead(ids)
+          .then(() => queries.invalidateQueries({queryKey: LIST_KEY}));
+      }
+    },
+    [queries, shown],
+  );
+  return list;
 }
 
 export const useRemindersAllowed = (): UseQueryResult<boolean> =>

@@ -1,7 +1,8 @@
 import type {Notice} from '@boxing-club/contract/subjects/notices';
 import type {User} from '@boxing-club/contract/subjects/users';
 import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
-import {useState, type ReactNode} from 'react';
+import {useQueryClient} from '@tanstack/react-query';
+import {useEffect, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {lazyPart} from '../components/lazyPart';
 import {Page} from '../components/Page';
@@ -10,6 +11,7 @@ import {ToastHost, flashNotice} from '../components/toasts';
 import {isStaff, useAccount} from '../hooks/account';
 import {useNoticeSync} from '../hooks/notices';
 import {usePalette} from '../hooks/palette';
+import {followServer} from '../services/following';
 import {useArea} from '../store/area';
 import {browserHistory} from './browserHistory';
 import {MemberNavigator} from './MemberNavigator';
@@ -58,6 +60,8 @@ function Areas({user}: {user: User}): ReactNode {
 /** All that a signed-in person sees. */
 export function AccountNavigator(): ReactNode {
   const account = useAccount();
+  const queries = useQueryClient();
+  useEffect(() => followServer(queries), [queries]);
   return account.data ? (
     <Areas user={account.data} />
   ) : (

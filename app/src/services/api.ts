@@ -7,9 +7,10 @@ import type {
   SentOf,
 } from '@boxing-club/contract/endpoints';
 import type {RefusalBody} from '@boxing-club/contract/refusals';
-import axios, {type AxiosResponse} from 'axios';
+import axios, {AxiosError, type AxiosResponse} from 'axios';
 import {SERVER_URL} from '../device/buildSettings';
-import {setOffline} from '../store/connection';
+import {isLineBusy, setOffline, useConnection} from '../store/connection';
+import {readKey} from '../store/readCache';
 import {setServerClock} from '../store/serverClock';
 import {endSignIn, useSignIn} from '../store/signIn';
 import {currentLanguage} from '../text/language';
@@ -29,7 +30,7 @@ export type CallInput<E extends Endpoint> = ParamsOf<E> &
 export class CallFailed extends Error {
   /** The server's own answer; null when there was none to read. */
   readonly refusal: RefusalBody | null;
-  /** A network failure, a timeout or a bare 5xx. */
+  /** A network failure, a timeout, a bare 5xx or a reply that is not the server's. */
   readonly unanswered: boolean;
 
   constructor(refusal: RefusalBody | null, unanswered: boolean) {
@@ -48,6 +49,7 @@ export const onServer = (path: string): string => SERVER_URL + path;
 export const httpClient = axios.create({
   baseURL: SERVER_URL,
   validateStatus: null,
+  transitional: {clarifyTimeoutError: true},
 });
 
 function send<E extends Endpoint>(
@@ -75,6 +77,34 @@ function send<E extends Endpoint>(
   });
 }
 
+let answersHeard = 0;
+let changedAt = 0;
+
+/** When the server last answered a change sent from here, by its own clock. */
+export const lastOwnChangeAt = (): number => changedAt;
+
+/**
+ * One lost call is not Offline while the server answers others, so `/health`
+ * decides, unless the server has been silent for a whole timeout already. A
+ * check-in is sent several times over, and its losses count for nothing.
+ */
+function weighLoss(conclusive: boolean): void {
+  if (isLineBusy()) {
+    return;
+  }
+  if (conclusive) {
+    setOffline(true);
+  } else if (!useConnection.getState().offline) {
+    // As a query, it is asked once for all the calls that fail together.
+    void useSignIn.getState().queries.prefetchQuery({
+      queryKey: readKey('GET /health'),
+      queryFn: ({signal}) => callClub('GET /health', {}, signal),
+      staleTime: 0,
+      gcTime: Infinity,
+    });
+  }
+}
+
 /** Makes one call, once. Unless it is aborted, it rejects with `CallFailed`. */
 export async function callClub<E extends Endpoint>(
   endpoint: E,
@@ -82,28 +112,42 @@ export async function callClub<E extends Endpoint>(
   signal?: AbortSignal,
 ): Promise<ReplyOf<E>> {
   const {token} = useSignIn.getState();
+  const heardBefore = answersHeard;
+  const lost = (timedOut: boolean): CallFailed => {
+    const silent = answersHeard === heardBefore;
+    weighLoss(silent && (timedOut || endpoint === 'GET /health'));
+    return new CallFailed(null, true);
+  };
   const reply = await send(endpoint, input, token, signal).catch(error => {
     // A call that the app itself gave up says nothing about the connection.
-    if (axios.isCancel(error)) {
-      throw error;
-    }
-    return null;
+    throw axios.isCancel(error)
+      ? error
+      : lost(error.code === AxiosError.ETIMEDOUT);
   });
+  const clock = Number(reply.headers[CLOCK_HEADER]);
   const refusal: RefusalBody | null =
-    typeof reply?.data?.reason === 'string' ? reply.data : null;
-  const unanswered = !reply || (reply.status >= 500 && !refusal);
-  setOffline(unanswered);
+    typeof reply.data?.reason === 'string' ? reply.data : null;
+  // A Wi-Fi login page answers 200 too, but without the server's clock.
+  const succeeded =
+    reply.status < 300 && clock > 0 && typeof reply.data === 'object';
+  if (!succeeded && !refusal) {
+    throw lost(false);
+  }
 
-  const clock = Number(reply?.headers[CLOCK_HEADER]);
+  answersHeard += 1;
   if (clock) {
     setServerClock(clock);
+    changedAt = endpoint.startsWith('GET') ? changedAt : clock;
   }
-  if (reply && reply.status < 300 && typeof reply.data === 'object') {
+  setOffline(false);
+  if (succeeded) {
     return reply.data;
   }
   const stillSignedIn = token && token === useSignIn.getState().token;
-  if (refusal?.reason === 'signed_out' && stillSignedIn) {
+  // With a wait, the sign-in only looks too old: the server's clock has jumped.
+  const ended = refusal?.reason === 'signed_out' && !refusal.retryAfterSec;
+  if (ended && stillSignedIn) {
     void endSignIn(true);
   }
-  throw new CallFailed(refusal, unanswered);
+  throw new CallFailed(refusal, false);
 }

@@ -2,7 +2,7 @@ import {SECOND} from '@boxing-club/contract/club-time';
 import {focusManager} from '@tanstack/react-query';
 import {AppState} from 'react-native';
 import {onNetworkChange} from '../device/network';
-import {setOffline, useConnection} from '../store/connection';
+import {isLineBusy, setOffline, useConnection} from '../store/connection';
 import {useSignIn} from '../store/signIn';
 import {callClub} from './api';
 
@@ -24,7 +24,7 @@ export function watchConnection(): () => void {
     connected ? probe() : setOffline(true),
   );
   const stopRereading = useConnection.subscribe((now, before) => {
-    if (before.offline && !now.offline) {
+    if (before.offline && !now.offline && !isLineBusy()) {
       void useSignIn
         .getState()
         .queries.invalidateQueries({}, {cancelRefetch: false});

@@ -1,23 +1,25 @@
 // The cache of the server's replies, and the part of it that is kept on the
 // device for when there is no signal.
-import {DAY, SECOND} from '@boxing-club/contract/club-time';
+import {SECOND} from '@boxing-club/contract/club-time';
 import type {Endpoint} from '@boxing-club/contract/endpoints';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import {createAsyncStoragePersister} from '@tanstack/query-async-storage-persister';
 import {
   QueryClient,
+  dehydrate,
+  hydrate,
   type InfiniteData,
+  type Query,
   type QueryKey,
 } from '@tanstack/react-query';
+import {lastClockReading, resumeServerClock} from './serverClock';
 import {
-  persistQueryClient,
-  type PersistedClient,
-} from '@tanstack/react-query-persist-client';
+  CACHE_VERSION,
+  upToDate,
+  type StoredRead,
+  type StoredReads,
+} from './storedFormat';
 
 const STORAGE_KEY = 'account:reads';
-
-/** Raise it when a stored reply changes shape: the old copy is then dropped. */
-const CACHE_VERSION = '1';
 
 /** Nothing else is stored: door codes and the desk's lists stay in memory. */
 const STORED: readonly Endpoint[] = [
@@ -39,6 +41,12 @@ export const readKey = (endpoint: Endpoint, input: object = {}): QueryKey => [
   endpoint,
   input,
 ];
+
+export const endpointOf = ({queryKey}: {queryKey: QueryKey}): Endpoint =>
+  queryKey[0] as Endpoint;
+
+export const isStored = (query: Query): boolean =>
+  query.state.data !== undefined && STORED.includes(endpointOf(query));
 
 export function createQueries(): QueryClient {
   // `always` means that nothing waits for the network, so nothing is queued.
@@ -64,54 +72,77 @@ function firstPageOnly(data: unknown): unknown {
 }
 
 /** A read that has since failed is stored as its last good reply. */
-const lastGoodReplies = (stored: PersistedClient): string =>
-  JSON.stringify({
-    ...stored,
-    clientState: {
-      mutations: [],
-      queries: stored.clientState.queries.map(query => ({
-        ...query,
-        state: {
-          ...query.state,
-          data: firstPageOnly(query.state.data),
-          status: 'success',
-          error: null,
-          fetchFailureReason: null,
-          isInvalidated: true,
-        },
-      })),
-    },
-  });
+const lastGoodReply = (read: StoredRead): StoredRead => ({
+  ...read,
+  promise: undefined,
+  state: {
+    ...read.state,
+    data: firstPageOnly(read.state.data),
+    status: 'success',
+    error: null,
+    fetchFailureReason: null,
+    isInvalidated: true,
+  },
+});
 
-/** Restores the stored replies and stores new ones, until it is stopped. */
-export async function keepReads(queries: QueryClient): Promise<() => void> {
-  let stopped = false;
-  const [unsubscribe, restored] = persistQueryClient({
-    queryClient: queries,
+function storedReadsOf(queries: QueryClient): StoredReads {
+  const reads = dehydrate(queries, {shouldDehydrateQuery: isStored}).queries;
+  return {
     buster: CACHE_VERSION,
-    maxAge: 180 * DAY,
-    persister: createAsyncStoragePersister({
-      key: STORAGE_KEY,
-      serialize: lastGoodReplies,
-      storage: {
-        getItem: key => AsyncStorage.getItem(key),
-        removeItem: key => AsyncStorage.removeItem(key),
-        // Saves are throttled, so one may come due after sign-out.
-        setItem: (key, value) => stopped || AsyncStorage.setItem(key, value),
-      },
-    }),
-    dehydrateOptions: {
-      shouldDehydrateQuery: ({queryKey: [endpoint], state}) =>
-        state.data !== undefined && STORED.includes(endpoint as Endpoint),
-    },
+    clock: lastClockReading(),
+    clientState: {mutations: [], queries: reads.map(lastGoodReply)},
+  };
+}
+
+async function restore(queries: QueryClient): Promise<void> {
+  const text = await AsyncStorage.getItem(STORAGE_KEY);
+  const stored = text && upToDate(JSON.parse(text));
+  if (stored) {
+    hydrate(queries, stored.clientState);
+    if (stored.clock) {
+      resumeServerClock(stored.clock);
+    }
+  }
+}
+
+let lastWrite: Promise<unknown> = Promise.resolve();
+
+/** In order, so that a save on its way cannot outlive a sign-out. */
+function writeInTurn(write: () => Promise<void>): Promise<void> {
+  const written = lastWrite.then(write);
+  lastWrite = written.catch(() => {});
+  return written;
+}
+
+/**
+ * Restores the stored replies and stores new ones, until it is stopped. Each is
+ * stored at once, since the app may be closed right on a verdict.
+ */
+export async function keepReads(queries: QueryClient): Promise<() => void> {
+  // With a copy that cannot be read, the app starts empty.
+  await restore(queries).catch(() => {});
+  let unsaved = false;
+  const save = async (): Promise<void> => {
+    if (unsaved) {
+      unsaved = false;
+      const text = JSON.stringify(storedReadsOf(queries));
+      await AsyncStorage.setItem(STORAGE_KEY, text);
+    }
+  };
+  const unsubscribe = queries.getQueryCache().subscribe(event => {
+    const answered =
+      event.type === 'updated' && event.action.type === 'success';
+    if (answered && isStored(event.query)) {
+      unsaved = true;
+      // A full disk costs only the offline copy.
+      writeInTurn(save).catch(() => {});
+    }
   });
-  // The library drops a copy that it cannot read; the app then starts empty.
-  await restored.catch(() => {});
   return () => {
-    stopped = true;
+    unsaved = false;
     unsubscribe();
   };
 }
 
 export const forgetStoredReads = (): Promise<void> =>
-  AsyncStorage.removeItem(STORAGE_KEY);
+  writeInTurn(() => AsyncStorage.removeItem(STORAGE_KEY));

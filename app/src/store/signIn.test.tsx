@@ -30,7 +30,7 @@ test('with no signal, even across two restarts, Home shows the stored pass and d
 
   server.reachable = true;
   const five = passRecord({sessionsLeft: 5});
-  server.answers['GET /me/pass'] = {pass: five, passes: [five]};
+  server.answers['GET /me/pass'] = {pass: five, passes: [five], bookings: []};
   await advanceClock(3000);
   expect(button('Отметиться')).toBeEnabled();
   expect(screen.getByText('5')).toBeOnTheScreen();
@@ -48,6 +48,7 @@ test.each([
       body: '',
       type: 'reminder',
       sentAt: new Date(NOW + 3_600_000).toISOString(),
+      until: new Date(NOW + 10_800_000).toISOString(),
       read: false,
     };
     server.answers['GET /me/notifications'] = {
@@ -81,7 +82,7 @@ test.each([
     });
     Object.assign(server.answers, usualAnswers(), {
       'GET /me': b,
-      'GET /me/pass': {pass: null, passes: []},
+      'GET /me/pass': {pass: null, passes: [], bookings: []},
       'POST /auth/verify': {
         token: 'token-b',
         isNew: false,

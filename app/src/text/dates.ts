@@ -9,11 +9,12 @@ import {
 } from '@boxing-club/contract/club-time';
 import {
   hoursOn,
+  workingDate,
   type DayHours,
   type OpeningTimes,
 } from '@boxing-club/contract/hours';
 import {t} from 'i18next';
-import {serverToday} from '../store/serverClock';
+import {isDateInDoubt, serverNow, serverToday} from '../store/serverClock';
 
 export const weekdayName = (weekday: Weekday): string =>
   t(`date.weekdays.${weekday}`);
@@ -38,7 +39,7 @@ export function dateInWords(date: string): string {
 /** `сегодня`, `завтра`, or `пт, 8 января`. */
 export function dayInWords(date: string): string {
   const ahead = daysBetween(serverToday(), date);
-  if (ahead === 0 || ahead === 1) {
+  if ((ahead === 0 || ahead === 1) && !isDateInDoubt()) {
     return t(ahead === 0 ? 'date.today' : 'date.tomorrow');
   }
   return `${weekdayShort(weekdayOf(date))}, ${dateInWords(date)}`;
@@ -62,8 +63,14 @@ export function hoursInWords(hours: DayHours): string {
     : `${hours.open}–${hours.close}`;
 }
 
-export const hoursToday = (times: OpeningTimes): string =>
-  t('hours.today', {hours: hoursInWords(hoursOn(times, serverToday()))});
+/** Past midnight these are yesterday's hours, for as long as they run. */
+export function hoursToday(times: OpeningTimes): string {
+  const date = workingDate(times, serverNow());
+  const hours = hoursInWords(hoursOn(times, date));
+  return isDateInDoubt()
+    ? `${weekdayName(weekdayOf(date))}: ${hours}`
+    : t('hours.today', {hours});
+}
 
 export const waitInWords = (seconds: number): string =>
   seconds > 90

@@ -21,7 +21,23 @@ type Scheduled = Pick<Notification, 'id' | 'title' | 'body'> & {at: number};
 const triggers = new Map<string, Scheduled>();
 const channels = new Map<string, string>();
 
+const displayed = new Map<string, Scheduled>();
+
+/** The system moves an alarm whose time has come to the phone's screen. */
+function raiseDue() {
+  for (const [id, alarm] of triggers) {
+    if (alarm.at <= Date.now()) {
+      displayed.set(id, alarm);
+      triggers.delete(id);
+    }
+  }
+}
+
 export const notifications = {
+  get shown() {
+    raiseDue();
+    return [...displayed.values()];
+  },
   /** Soonest first. `at` is on the phone's clock. */
   get scheduled() {
     return [...triggers.values()].sort((a, b) => a.at - b.at);
@@ -31,6 +47,7 @@ export const notifications = {
   },
   reset() {
     triggers.clear();
+    displayed.clear();
     channels.clear();
   },
 };
@@ -60,6 +77,16 @@ export default {
   getTriggerNotificationIds: async () => [...triggers.keys()],
   cancelTriggerNotifications: async (ids = [...triggers.keys()]) =>
     ids.forEach(id => triggers.delete(id)),
-  cancelAllNotifications: async () => triggers.clear(),
+  getDisplayedNotifications: async () =>
+    notifications.shown.map(notification => ({
+      id: notification.id,
+      notification,
+    })),
+  cancelDisplayedNotifications: async (ids = [...displayed.keys()]) =>
+    ids.forEach(id => displayed.delete(id)),
+  async cancelAllNotifications() {
+    triggers.clear();
+    displayed.clear();
+  },
   onBackgroundEvent() {},
 };

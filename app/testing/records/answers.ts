@@ -1,3 +1,4 @@
+import {pulseOfAnswers} from '../standIn';
 import {BRANCHES} from './branches';
 import {clubInfo} from './club';
 import {admission, pass} from './passes';
@@ -8,7 +9,8 @@ export const usualAnswers = () => ({
   'GET /health': {status: 'ok'},
   'GET /club': clubInfo(),
   'GET /me': user(),
-  'GET /me/pass': {pass: pass(), passes: [pass()]},
+  'GET /me/pass': {pass: pass(), passes: [pass()], bookings: []},
+  'GET /me/pulse': pulseOfAnswers,
   'GET /me/orders': [],
   'GET /me/checkins': {items: [], next: null},
   'GET /me/calendar': {trainings: [], attendedDates: []},

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import {textField} from '../fields';
+import {idField, textField} from '../fields';
 import {Nothing, momentText, type EndpointShape} from '../shapes';
 
 /** Its texts are in the language of the request's `Accept-Language`. */
@@ -13,19 +13,31 @@ export const Notice = z.object({
 });
 export type Notice = z.infer<typeof Notice>;
 
+export const Reminder = Notice.extend({
+  /** When it lapses by itself. One that goes sooner was withdrawn. */
+  until: momentText,
+});
+export type Reminder = z.infer<typeof Reminder>;
+
 export const NOTICE_CALLS = {
+  /** Opaque marks, which change when the reads of `READS_BY_MARK` may have. */
+  'GET /me/pulse': {reply: z.object({own: z.string(), seats: z.string()})},
   'GET /me/notifications': {
     reply: z.object({
-      /** Payment and booking notices, newest first. */
+      /** Newest first. */
       items: z.array(Notice),
       /**
        * Reminders for the phone to raise at `sentAt`, soonest first: those to
        * come, and those due for something that has not begun or ended yet.
        */
-      reminders: z.array(Notice),
+      reminders: z.array(Reminder),
     }),
   },
-  'POST /me/notifications/read': {reply: Nothing},
+  /** Marks the notices that were shown; without `ids`, all that were sent so far. */
+  'POST /me/notifications/read': {
+    body: z.object({ids: z.array(idField).max(200).optional()}),
+    reply: Nothing,
+  },
   'POST /notifications/token': {
     body: z.object({token: textField(4096).min(1)}),
     reply: Nothing,

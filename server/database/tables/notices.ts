@@ -8,5 +8,6 @@ export interface NoticeTables {
     topic: string;
     facts: Json;
     sentAt: number;
+    readAt: number | null;
   };
 }

@@ -1,6 +1,12 @@
 import type {Notice} from '@boxing-club/contract/subjects/notices';
 import {isoMoment} from '../../database/queries';
-import {noticesOf, type Message} from '../../notices/notices';
+import {pulseTaker} from '../../live/pulse';
+import {
+  markAllRead,
+  markRead,
+  noticesOf,
+  type Message,
+} from '../../notices/notices';
 import {remindersOf} from '../../schedule/reminders';
 import {digest} from '../../secrets';
 import {languageOf, wordMessage} from '../../texts/texts';
@@ -9,29 +15,35 @@ import {bearerToken} from '../guard';
 import type {Routes} from '../route';
 
 export const notificationRoutes: Routes = (route, {store}) => {
+  const pulseOf = pulseTaker();
+  route('GET /me/pulse', 'signed-in', ({caller}) =>
+    pulseOf(store.read(), caller),
+  );
+
   route('GET /me/notifications', 'signed-in', async ({caller, request}) => {
     const scope = store.read();
     const language = languageOf(request);
-    const worded = ({id, topic, facts, sentAt}: Message): Notice => ({
+    const worded = ({id, topic, facts, sentAt, readAt}: Message): Notice => ({
       id,
-      ...wordMessage(language, topic, facts),
+      ...wordMessage(language, topic, facts, scope.now),
       type: TOPICS[topic].type,
       sentAt: isoMoment(sentAt),
-      read: sentAt <= caller.noticesReadAt,
+      read: Boolean(readAt) || sentAt <= caller.noticesReadAt,
     });
     return {
       items: (await noticesOf(scope.db, caller.id)).map(worded),
-      reminders: (await remindersOf(scope, caller.id)).map(worded),
+      reminders: (await remindersOf(scope, caller.id)).map(reminder => ({
+        ...worded(reminder),
+        until: isoMoment(reminder.until),
+      })),
     };
   });
 
-  route('POST /me/notifications/read', 'signed-in', ({caller}) =>
-    store.writeFor(caller.id, async ({db, now}) => {
-      await db
-        .updateTable('users')
-        .set({noticesReadAt: now})
-        .where('id', '=', caller.id)
-        .execute();
+  route('POST /me/notifications/read', 'signed-in', ({caller, body: {ids}}) =>
+    store.writeFor(caller.id, async scope => {
+      await (ids
+        ? markRead(scope, caller.id, ids)
+        : markAllRead(scope, caller.id));
       return {};
     }),
   );

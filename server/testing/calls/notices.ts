@@ -2,7 +2,11 @@ import {byMember, type Recipes} from './recipe';
 
 export const NOTICE_RECIPES = {
   'GET /me/notifications': byMember,
-  'POST /me/notifications/read': byMember,
+  'GET /me/pulse': byMember,
+  'POST /me/notifications/read': (_, member) => [
+    member,
+    {body: {ids: [member.id]}},
+  ],
   'POST /notifications/token': (_, member) => [
     member,
     {body: {token: member.id}},

@@ -1,4 +1,5 @@
 import type {Language} from '@boxing-club/contract/club-rules';
+import type {Weekday} from '@boxing-club/contract/club-time';
 import type {Notice} from '@boxing-club/contract/subjects/notices';
 
 export interface MessageFacts {
@@ -6,9 +7,25 @@ export interface MessageFacts {
   subject: string;
   branch: string;
   moment: number;
+  /** Null for an unlimited pass. */
+  sessions?: number | null;
+  amountKzt?: number;
+  weekdays?: Weekday[];
+  note?: string;
 }
 
-type Blanks = Record<'subject' | 'branch' | 'date' | 'time', string>;
+/** The facts in words. One that the message lacks is empty. */
+export type Blanks = Record<
+  | 'subject'
+  | 'branch'
+  | 'date'
+  | 'time'
+  | 'sessions'
+  | 'amount'
+  | 'weekdays'
+  | 'note',
+  string
+>;
 
 interface Wording {
   title: string;

@@ -1,5 +1,5 @@
 import Notification from 'iconsax-react-native/dist/esm/Notification';
-import {useEffect, type ReactNode} from 'react';
+import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Card} from '../../components/Card';
 import {ClubText} from '../../components/ClubText';
@@ -12,11 +12,7 @@ import {Empty, Loaded} from '../../components/states';
 import {openAppSettings} from '../../device/cameraAccess';
 import {CAN_RAISE_REMINDERS, pushChannel} from '../../device/pushChannel';
 import {useEditMe, useMe} from '../../hooks/account';
-import {
-  useMarkNoticesRead,
-  useNoticeList,
-  useRemindersAllowed,
-} from '../../hooks/notices';
+import {useRemindersAllowed, useShownNotices} from '../../hooks/notices';
 import {useOffline} from '../../store/connection';
 import {dateAndTime} from '../../text/dates';
 import {factLine} from '../../text/phrases';
@@ -67,10 +63,7 @@ function ReminderSwitch(): ReactNode {
 
 export function NoticesScreen(): ReactNode {
   const {t} = useTranslation();
-  const read = useNoticeList();
-  const markRead = useMarkNoticesRead();
-  // On leaving, so that what is new stays marked while it is being read.
-  useEffect(() => () => void markRead(), [markRead]);
+  const read = useShownNotices();
   return (
     <InnerPage title={t('notices.title')} refreshable>
       <ReminderSwitch />

@@ -1,3 +1,5 @@
 import type {Step} from '../step';
 
-export const NOTICE_STEPS: Step[] = [];
+export const NOTICE_STEPS: Step[] = [
+  'alter table notices add column "readAt" bigint',
+];

@@ -1,0 +1,53 @@
+// The format in which replies are kept on the device, and the way up to it.
+import type {Endpoint} from '@boxing-club/contract/endpoints';
+import type {DehydratedState} from '@tanstack/react-query';
+import type {ClockReading} from './serverClock';
+
+/**
+ * Raise it when a stored reply changes shape. An older copy is then dropped,
+ * but for the replies that `FROM_VERSION_1` or its successor can carry over.
+ */
+export const CACHE_VERSION: string = '2';
+
+export type StoredRead = DehydratedState['queries'][number];
+
+export interface StoredReads {
+  /** The `CACHE_VERSION` that wrote it. */
+  buster: string;
+  clock?: ClockReading | null;
+  clientState: DehydratedState;
+}
+
+const unchanged = (reply: unknown): unknown => reply;
+
+const upgradeBranch = (branch: unknown): object => ({
+  ...(branch as object),
+  closedDates: [],
+  address: null,
+  phone: null,
+});
+
+/** So that the first start after an upgrade needs no signal. */
+const FROM_VERSION_1: Partial<Record<Endpoint, (reply: unknown) => unknown>> = {
+  'GET /me': unchanged,
+  'GET /me/pass': reply => ({...(reply as object), bookings: []}),
+  'GET /me/checkins': unchanged,
+  'GET /me/calendar': unchanged,
+  'GET /me/next-training': unchanged,
+  'GET /branches': reply => (reply as unknown[]).map(upgradeBranch),
+  'GET /branches/:id': upgradeBranch,
+};
+
+/** Null for a copy that this version of the app cannot use. */
+export function upToDate(stored: StoredReads): StoredReads | null {
+  if (stored.buster !== '1') {
+    return stored.buster === CACHE_VERSION ? stored : null;
+  }
+  const queries = stored.clientState.queries.flatMap(read => {
+    const data = FROM_VERSION_1[read.queryKey[0] as Endpoint]?.(
+      read.state.data,
+    );
+    return data ? [{...read, state: {...read.state, data}}] : [];
+  });
+  return {buster: CACHE_VERSION, clientState: {mutations: [], queries}};
+}
