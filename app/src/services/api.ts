@@ -79,6 +79,7 @@ function send<E extends Endpoint>(
 
 let answersHeard = 0;
 let changedAt = 0;
+useSignIn.subscribe(() => (changedAt = 0));
 
 /** When the server last answered a change sent from here, by its own clock. */
 export const lastOwnChangeAt = (): number => changedAt;

@@ -144,5 +144,11 @@ export async function keepReads(queries: QueryClient): Promise<() => void> {
   };
 }
 
-export const forgetStoredReads = (): Promise<void> =>
-  writeInTurn(() => AsyncStorage.removeItem(STORAGE_KEY));
+/** Removes the stored replies, and all else that is kept under `account:`. */
+export const forgetStoredAccount = (): Promise<void> =>
+  writeInTurn(async () => {
+    const keys = await AsyncStorage.getAllKeys();
+    await AsyncStorage.removeMany(
+      keys.filter(key => key.startsWith('account:')),
+    );
+  });

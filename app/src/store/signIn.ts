@@ -5,7 +5,7 @@ import {pushChannel} from '../device/pushChannel';
 import {readToken, saveToken, wipeToken} from '../device/tokenVault';
 import {
   createQueries,
-  forgetStoredReads,
+  forgetStoredAccount,
   keepReads,
   readKey,
 } from './readCache';
@@ -17,7 +17,7 @@ interface SignIn {
    * sign-out lands where nobody reads it.
    */
   queries: QueryClient;
-  /** The server ended the last session, and the sign-in screen says so. */
+  /** The server ended the last sign-in, and the sign-in screen says so. */
   expired: boolean;
 }
 
@@ -35,9 +35,7 @@ async function enter(token: string, queries: QueryClient): Promise<void> {
 }
 
 async function forgetAccount(): Promise<void> {
-  await forgetStoredReads();
-
-  await pushChannel.clear();
+  await Promise.all([pushChannel.clear(), forgetStoredAccount()]);
 }
 
 export async function resumeSignIn(): Promise<void> {

@@ -35,7 +35,7 @@ export const NOTICE_CALLS = {
   },
   /** Marks the notices that were shown; without `ids`, all that were sent so far. */
   'POST /me/notifications/read': {
-    body: z.object({ids: z.array(idField).max(200).optional()}),
+    body: z.object({ids: z.array(idField).max(200).optional()}).nullish(),
     reply: Nothing,
   },
   'POST /notifications/token': {

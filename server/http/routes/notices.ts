@@ -39,10 +39,10 @@ export const notificationRoutes: Routes = (route, {store}) => {
     };
   });
 
-  route('POST /me/notifications/read', 'signed-in', ({caller, body: {ids}}) =>
+  route('POST /me/notifications/read', 'signed-in', ({caller, body}) =>
     store.writeFor(caller.id, async scope => {
-      await (ids
-        ? markRead(scope, caller.id, ids)
+      await (body?.ids
+        ? markRead(scope, caller.id, body.ids)
         : markAllRead(scope, caller.id));
       return {};
     }),

@@ -18,6 +18,7 @@ const notice = (id, type, at) => ({
   title: `Заголовок ${id}`,
   body: 'Текст',
   sentAt: new Date(at).toISOString(),
+  until: new Date(at + 2 * HOUR).toISOString(),
   read: false,
 });
 
