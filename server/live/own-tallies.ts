@@ -14,11 +14,12 @@ export const ownTallies = compiledOnce((db, {userId, since}: Given) =>
   db
     .selectFrom(
       sql<{tally: string}>`(
-        select id || status || "endsAt" || ' ' || coalesce("sessionsLeft", -1) as tally
+        select id || "endsAt" || ' ' || coalesce("sessionsLeft", -1)
+            || ' ' || coalesce("cancelledAt", 0) as tally
           from passes where "userId" = ${userId}
         union all select id || status || "expiresAt"
           from orders where "userId" = ${userId} and "expiresAt" >= ${since}
-        union all select id || status
+        union all select id || status || coalesce("checkInId", '')
           from bookings where "userId" = ${userId} and "startsAt" >= ${since}
         union all select id || coalesce("undoneAt", 0)
           from "checkIns" where "userId" = ${userId} and at >= ${since}

@@ -1,6 +1,7 @@
-import {SECOND} from '@boxing-club/contract/club-time';
+import {DAY, SECOND} from '@boxing-club/contract/club-time';
 import {expect, test} from 'vitest';
 import {about, clubForThisFile} from '../testing/test-club';
+import {notify} from './notices';
 
 const club = await clubForThisFile();
 
@@ -55,6 +56,21 @@ test('only the notices that were shown are marked read, and only the caller’s'
   ]);
   expect(await itemsOf(member)).toHaveLength(2);
   expect(await itemsOf(coach)).toEqual([request]);
+});
+
+test('a notice sent while the clock was ahead is not listed once it is right', async () => {
+  const member = await club.holder(await club.branch());
+  const {store} = club.inside;
+  await store.write(({db, now}) =>
+    notify({db, now: now + DAY}, member.id, 'order_expired', {
+      subject: '',
+      branch: '',
+      moment: now,
+    }),
+  );
+  expect((await member.call('GET /me/notifications')).items).toMatchObject([
+    {title: 'Оплата получена'},
+  ]);
 });
 
 test('reminders keep their ids, stay until the training begins, and follow cancellations', async () => {

@@ -1,5 +1,6 @@
+import {CLOCK_SLACK} from '@boxing-club/contract/club-rules';
 import {newId} from '../database/ids';
-import type {Db, Scope} from '../database/store';
+import type {Scope} from '../database/store';
 import type {MessageFacts} from '../texts/messages/wording';
 import type {Topic} from '../texts/topics';
 
@@ -71,11 +72,16 @@ export async function markAllRead(
     .execute();
 }
 
-export async function noticesOf(db: Db, userId: string): Promise<Message[]> {
+/** One from the future was sent while the clock was wrong, and is left out. */
+export async function noticesOf(
+  {db, now}: Scope,
+  userId: string,
+): Promise<Message[]> {
   const rows = await db
     .selectFrom('notices')
     .selectAll()
     .where('userId', '=', userId)
+    .where('sentAt', '<=', now + CLOCK_SLACK)
     .orderBy('sentAt', 'desc')
     .orderBy('id', 'desc')
     .limit(MOST_LISTED)

@@ -33,4 +33,6 @@ export const usualAnswers = () => ({
   'POST /auth/sign-out': {},
   'POST /me/notifications/read': {},
   'POST /checkins': admission(),
+  'GET /attempts/:id': {admission: null, undone: false},
+  'GET /checkins/:id': {undone: false},
 });

@@ -31,7 +31,7 @@ export const notificationRoutes: Routes = (route, {store}) => {
       read: Boolean(readAt) || sentAt <= caller.noticesReadAt,
     });
     return {
-      items: (await noticesOf(scope.db, caller.id)).map(worded),
+      items: (await noticesOf(scope, caller.id)).map(worded),
       reminders: (await remindersOf(scope, caller.id)).map(reminder => ({
         ...worded(reminder),
         until: isoMoment(reminder.until),
