@@ -1,7 +1,7 @@
 import type {OpeningTimes} from '@boxing-club/contract/hours';
+import {compareNames} from '@boxing-club/contract/names';
 import type {Branch} from '@boxing-club/contract/subjects/branches';
 import {compiledOnce} from '../database/compiled';
-import {compareNames} from '../database/queries';
 import type {Db} from '../database/store';
 import type {Tables} from '../database/tables';
 import {found} from '../errors/refusal';
@@ -14,10 +14,16 @@ export interface BranchRecord
   active: boolean;
 }
 
-const branchFrom = (row: Tables['branches']): BranchRecord => ({
-  ...row,
+export const openingTimesFrom = (
+  row: Pick<Tables['branches'], keyof OpeningTimes>,
+): OpeningTimes => ({
   hours: JSON.parse(row.hours),
   closedDates: JSON.parse(row.closedDates),
+});
+
+const branchFrom = (row: Tables['branches']): BranchRecord => ({
+  ...row,
+  ...openingTimesFrom(row),
   active: row.active === 1,
 });
 
@@ -54,7 +60,8 @@ export async function branchView(
   db: Db,
   branch: BranchRecord,
 ): Promise<Branch> {
-  const {id, name, lat, lng, hours, closedDates, active} = branch;
+  const {id, name, lat, lng, hours, closedDates, address, phone, active} =
+    branch;
   const photos = await db
     .selectFrom('photos')
     .select('id')
@@ -68,6 +75,8 @@ export async function branchView(
     lng,
     hours,
     closedDates,
+    address,
+    phone,
     active,
     photoUrls: photos.map(photo => photoUrl(photo.id)),
   };

@@ -1,9 +1,11 @@
 import type {Weekday} from '@boxing-club/contract/club-time';
-import type {Group} from '@boxing-club/contract/subjects/groups';
+import type {OpeningTimes} from '@boxing-club/contract/hours';
+import {weeklyTimesOf, withinHours} from '@boxing-club/contract/weekly-times';
+import {openingTimesFrom} from '../branches/branches';
 import {compiledOnce} from '../database/compiled';
 import type {Db} from '../database/store';
 import type {Tables} from '../database/tables';
-import type {Flag} from '../database/tables/columns';
+import type {Flag, Json} from '../database/tables/columns';
 import {found} from '../errors/refusal';
 
 type GroupRow = Tables['groups'] & {
@@ -15,9 +17,10 @@ type GroupRow = Tables['groups'] & {
 export interface GroupRecord extends Omit<GroupRow, 'weekdays' | 'active'> {
   weekdays: Weekday[];
   active: boolean;
+  branchTimes: OpeningTimes;
 }
 
-type GroupFilter = Partial<
+export type GroupFilter = Partial<
   Pick<Tables['groups'], 'id' | 'branchId' | 'coachId' | 'active'>
 >;
 
@@ -31,16 +34,30 @@ const selectGroups = (db: Db) =>
       'coaches.displayName as coachName',
       'branches.name as branchName',
       'branches.active as branchActive',
+      'branches.hours',
+      'branches.closedDates',
     ]);
 
-const groupFrom = (row: GroupRow): GroupRecord => ({
+const groupFrom = (
+  row: GroupRow & Record<keyof OpeningTimes, Json>,
+): GroupRecord => ({
   ...row,
   weekdays: JSON.parse(row.weekdays),
   active: row.active === 1,
+  branchTimes: openingTimesFrom(row),
 });
 
-export const stillMeets = (group: GroupRecord): boolean =>
+/** Its weekdays on which the gym is open for it. Only format 1 let a group have others. */
+export const openWeekdays = (group: GroupRecord): Weekday[] =>
+  weeklyTimesOf(group)
+    .filter(time => withinHours(group.branchTimes.hours, time))
+    .map(time => time.weekday);
+
+export const isRunning = (group: GroupRecord): boolean =>
   group.active && group.branchActive === 1;
+
+export const stillMeets = (group: GroupRecord): boolean =>
+  isRunning(group) && openWeekdays(group).length > 0;
 
 export async function groupsWhere(
   db: Db,
@@ -64,45 +81,20 @@ export async function groupsWhere(
 export const groupById = async (db: Db, id: string): Promise<GroupRecord> =>
   found((await groupsWhere(db, {id}))[0]);
 
+export const groupsByIds = (db: Db, ids: string[]): Promise<GroupRecord[]> =>
+  Promise.all([...new Set(ids)].map(id => groupById(db, id)));
+
 const seatRows = compiledOnce((db, {userId}: {userId: string}) =>
   selectGroups(db)
     .innerJoin('seats', 'seats.groupId', 'groups.id')
-    .select('seats.joinedAt')
     .where('seats.userId', '=', userId)
     .where('groups.active', '=', 1),
 );
 
-/** The active groups in which the member has a seat. */
+/** The active groups in which the member has a seat, lapsed or not. */
 export async function groupsOfMember(
   db: Db,
   userId: string,
-): Promise<Array<GroupRecord & {joinedAt: number}>> {
-  const rows = await seatRows(db, {userId});
-  return rows.map(row => ({...groupFrom(row), joinedAt: row.joinedAt}));
-}
-
-export async function groupView(
-  db: Db,
-  group: GroupRecord,
-  callerId: string,
-): Promise<GroupRecord & Group> {
-  const seats = await db
-    .selectFrom('seats')
-    .select('userId')
-    .where('groupId', '=', group.id)
-    .execute();
-  return {
-    ...group,
-    freeSpots: group.capacity - seats.length,
-    joined: seats.some(seat => seat.userId === callerId),
-  };
-}
-
-export async function groupViews(
-  db: Db,
-  callerId: string,
-  filter: GroupFilter,
-): Promise<Group[]> {
-  const groups = await groupsWhere(db, filter);
-  return Promise.all(groups.map(group => groupView(db, group, callerId)));
+): Promise<GroupRecord[]> {
+  return (await seatRows(db, {userId})).map(groupFrom);
 }

@@ -1,62 +1,88 @@
+// Taking a seat and losing it. A lapsed seat stays its member's until it is needed.
 import {MAX_GROUPS_PER_MEMBER} from '@boxing-club/contract/club-rules';
-import {clubDate} from '@boxing-club/contract/club-time';
-import type {
-  Group,
-  GroupDetail,
-  JoinRefusal,
-} from '@boxing-club/contract/subjects/groups';
-import {compareNames} from '../database/queries';
+import {compareNames} from '@boxing-club/contract/names';
+import type {GroupDetail} from '@boxing-club/contract/subjects/groups';
 import type {Db, Scope} from '../database/store';
 import {Refusal} from '../errors/refusal';
-import {livePassesOf} from '../passes/passes';
-import {
-  freshCaller,
-  memberNameOf,
-  type UserRecord,
-  type UserRow,
-} from '../users/users';
-import {groupById, groupView, groupsOfMember, stillMeets} from './groups';
+import {freshCaller, memberNameOf, type UserRow} from '../users/users';
+import {tellOfGroup} from './announcements';
+import {groupById, type GroupRecord} from './groups';
+import {lapsedAmong, seatsOf, type Seat} from './seat-holding';
+import {groupDetail, seatsInActiveGroups} from './views';
 
-export const atGroupLimit = async (db: Db, userId: string): Promise<boolean> =>
-  (await groupsOfMember(db, userId)).length >= MAX_GROUPS_PER_MEMBER;
+type SeatKey = Pick<Seat, 'groupId' | 'userId'>;
 
-async function whyNot(
+/** Says whether there was such a seat. The trainings that it had stay on record. */
+export async function releaseSeat(
   {db, now}: Scope,
-  group: Group,
-  member: UserRecord,
-): Promise<JoinRefusal | null> {
-  if (group.audience === 'women' && member.gender !== 'f') {
-    return 'women_only';
+  {groupId, userId}: SeatKey,
+): Promise<boolean> {
+  const seat = await db
+    .deleteFrom('seats')
+    .where(eb => eb.and({groupId, userId}))
+    .returningAll()
+    .executeTakeFirst();
+  if (seat) {
+    await db
+      .insertInto('formerSeats')
+      .values({...seat, leftAt: now})
+      .execute();
   }
-  if (group.freeSpots <= 0) {
-    return 'group_full';
-  }
-  if (await atGroupLimit(db, member.id)) {
-    return 'group_limit';
-  }
-  const passes = await livePassesOf(db, member.id, clubDate(now));
-  return passes.some(
-    pass => pass.kind === 'membership' && pass.branchId === group.branchId,
-  )
-    ? null
-    : 'membership_required';
+  return seat !== undefined;
 }
 
-export async function groupDetail(
+export async function releaseSeatsOf(
   scope: Scope,
-  groupId: string,
-  member: UserRecord,
-): Promise<GroupDetail> {
-  const group = await groupView(
-    scope.db,
-    await groupById(scope.db, groupId),
-    member.id,
-  );
-  return {
-    ...group,
-    joinRefusal: group.joined ? null : await whyNot(scope, group, member),
-  };
+  userId: string,
+): Promise<void> {
+  for (const seat of await seatsOf(scope.db, {userId})) {
+    await releaseSeat(scope, seat);
+  }
 }
+
+/** For a seat that the member did not give up themselves. */
+export async function takeSeatAway(
+  scope: Scope,
+  seat: SeatKey,
+  topic: 'group_removed' | 'seat_lapsed',
+): Promise<void> {
+  if (await releaseSeat(scope, seat)) {
+    const group = await groupById(scope.db, seat.groupId);
+    await tellOfGroup(scope, group, [seat.userId], topic);
+  }
+}
+
+/** Takes lapsed seats away until no more than `most` of these remain. */
+async function trimLapsed(
+  scope: Scope,
+  seats: Seat[],
+  most: number,
+): Promise<void> {
+  const surplus = Math.max(0, seats.length - most);
+  for (const seat of lapsedAmong(seats, scope.now).slice(0, surplus)) {
+    await takeSeatAway(scope, seat, 'seat_lapsed');
+  }
+}
+
+export const fitCapacity = async (
+  scope: Scope,
+  group: GroupRecord,
+): Promise<void> =>
+  trimLapsed(
+    scope,
+    await seatsOf(scope.db, {groupId: group.id}),
+    group.capacity,
+  );
+
+export const fitGroupLimit = async (
+  scope: Scope,
+  userId: string,
+): Promise<void> =>
+  trimLapsed(
+    scope,
+    await seatsInActiveGroups(scope.db, userId),
+    MAX_GROUPS_PER_MEMBER,
+  );
 
 export async function joinGroup(
   scope: Scope,
@@ -65,10 +91,14 @@ export async function joinGroup(
 ): Promise<GroupDetail> {
   const {db, now} = scope;
   const member = await freshCaller(db, userId);
-  if (!stillMeets(await groupById(db, groupId))) {
+  const {meets, joined, joinRefusal} = await groupDetail(
+    scope,
+    groupId,
+    member,
+  );
+  if (!meets) {
     throw new Refusal('group_closed');
   }
-  const {joined, joinRefusal} = await groupDetail(scope, groupId, member);
   if (joinRefusal) {
     throw new Refusal(joinRefusal);
   }
@@ -77,35 +107,27 @@ export async function joinGroup(
       .insertInto('seats')
       .values({groupId, userId, joinedAt: now})
       .execute();
+    await fitCapacity(scope, await groupById(db, groupId));
+    await fitGroupLimit(scope, userId);
   }
   return groupDetail(scope, groupId, member);
 }
 
-export async function freeSeat(
-  db: Db,
-  groupId: string,
-  userId: string,
-): Promise<void> {
-  await db
-    .deleteFrom('seats')
-    .where('groupId', '=', groupId)
-    .where('userId', '=', userId)
-    .execute();
-}
-
 /** By name. */
-export async function seatedIn(
-  db: Db,
-  groupId: string,
-): Promise<Array<UserRow & {joinedAt: number}>> {
-  const members = await db
-    .selectFrom('seats')
-    .innerJoin('users', 'users.id', 'seats.userId')
-    .selectAll('users')
-    .select('seats.joinedAt')
-    .where('groupId', '=', groupId)
+export async function usersIn(db: Db, seats: SeatKey[]): Promise<UserRow[]> {
+  if (seats.length === 0) {
+    return [];
+  }
+  const users = await db
+    .selectFrom('users')
+    .selectAll()
+    .where(
+      'id',
+      'in',
+      seats.map(seat => seat.userId),
+    )
     .execute();
-  return members.sort((one, other) =>
+  return users.sort((one, other) =>
     compareNames(memberNameOf(one), memberNameOf(other)),
   );
 }

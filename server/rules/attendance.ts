@@ -1,118 +1,156 @@
-import {clubDate, endOf} from '@boxing-club/contract/club-time';
+import {COVER_LEAD} from '@boxing-club/contract/club-rules';
+import {
+  DAY,
+  clubDate,
+  clubMoment,
+  endOf,
+} from '@boxing-club/contract/club-time';
 import type {ParsedOf, ReplyOf} from '@boxing-club/contract/endpoints';
-import type {TrainingKey} from '@boxing-club/contract/subjects/trainings';
-import {COVER_LEAD} from '../bookings/bookings';
-import {selectDoorCheckIns} from '../check-ins/check-ins';
+import {type TrainingKey} from '@boxing-club/contract/subjects/trainings';
+import {selectDoorCheckIns, type CheckInRow} from '../check-ins/check-ins';
 import {isoMomentOrNull} from '../database/queries';
-import type {Db, Scope} from '../database/store';
-import {found} from '../errors/refusal';
-import {seatedIn} from '../groups/seats';
+import type {Scope} from '../database/store';
+import {Refusal, found} from '../errors/refusal';
+import {isExpectedAt, seatsOf} from '../groups/seat-holding';
+import {usersIn} from '../groups/seats';
 import {coachTrainingsOn, type CoachDayEntry} from '../schedule/coach-day';
-import {GROUP_REACH} from '../schedule/group-arrival';
 import {timeSpanOf} from '../schedule/trainings';
-import {memberNameOf, type Named, type UserRecord} from '../users/users';
+import {memberNameOf, type Named} from '../users/users';
 
 type Attendance = ReplyOf<'GET /coach/attendance'>;
-export type CoachUser = Pick<UserRecord, 'id'> & {coachId: string};
+type Expected = Named & {userId: string};
 
 async function expectedAt(
-  db: Db,
-  {training, booking}: CoachDayEntry,
-): Promise<Array<Named & {userId: string}>> {
+  {db, now}: Scope,
+  {booking, meeting}: CoachDayEntry,
+): Promise<Expected[]> {
   if (booking) {
     return [booking];
   }
-  const members = await seatedIn(db, training.id);
-  return members
-    .filter(member => member.joinedAt < endOf(timeSpanOf(training)))
-    .map(member => ({...member, userId: member.id}));
+  const seats = await seatsOf(db, {groupId: meeting.id}, meeting.startsAt);
+  const members = await usersIn(
+    db,
+    seats.filter(seat => isExpectedAt(seat, meeting, now)),
+  );
+  return members.map(member => ({...member, userId: member.id}));
 }
 
-/** Those expected, then whoever else came for the group or was let in for it by the coach. */
+/**
+ * A check-in from a coach's list is on that list alone. Any other is on the list
+ * of the group or booking that it was made for, and wherever its member is expected.
+ */
+function isOnList(
+  checkIn: CheckInRow,
+  {training, booking}: CoachDayEntry,
+  expected: Set<string>,
+): boolean {
+  const span = timeSpanOf(training);
+  const inTime =
+    checkIn.at >= span.startsAt - COVER_LEAD && checkIn.at < endOf(span);
+  // By the date too: the group may have been moved to another hour since the check-in.
+  const thatDay = clubDate(checkIn.at) === clubDate(span.startsAt);
+  if (checkIn.trainingId !== null) {
+    return checkIn.trainingId === training.id && (inTime || thatDay);
+  }
+  return (
+    checkIn.id === booking?.checkInId ||
+    (checkIn.groupId === training.id && thatDay) ||
+    (expected.has(checkIn.userId) && inTime)
+  );
+}
+
+/** Those expected, then whoever else came for the training. */
 export async function attendanceOf(
-  db: Db,
-  coach: CoachUser,
-  session: CoachDayEntry,
+  scope: Scope,
+  entry: CoachDayEntry,
 ): Promise<Attendance> {
-  const {training, booking} = session;
+  const {db} = scope;
+  const {training, booking} = entry;
   const {kind, id, branchId} = training;
   const span = timeSpanOf(training);
-  const expected = await expectedAt(db, session);
-  const visits = await selectDoorCheckIns(
+  const date = clubDate(span.startsAt);
+  const expected = await expectedAt(scope, entry);
+  const expectedIds = new Set(expected.map(person => person.userId));
+  // A booking may have adopted a check-in from before its cover.
+  const around = await selectDoorCheckIns(
     db,
     branchId,
-    span.startsAt - (booking ? COVER_LEAD : GROUP_REACH),
+    clubMoment(date) - 2 * COVER_LEAD,
   )
-    .where(
-      'at',
-      '<=',
-      Math.max(endOf(span), booking ? 0 : span.startsAt + GROUP_REACH),
-    )
+    .where('checkIns.at', '<', Math.max(clubMoment(date) + DAY, endOf(span)))
     .where(eb =>
       eb.or([
-        ...expected.map(({userId}) => eb('checkIns.userId', '=', userId)),
-        ...(booking
-          ? []
-          : [
-              eb('groupId', '=', id),
-              eb.and({byUserId: coach.id, groupId: null, bookingId: null}),
-            ]),
+        eb('trainingId', '=', id),
+        eb('groupId', '=', id),
+        ...(expected.length > 0
+          ? [eb('checkIns.userId', 'in', [...expectedIds])]
+          : []),
       ]),
     )
     .execute();
+  const checkIns = around.filter(checkIn =>
+    isOnList(checkIn, entry, expectedIds),
+  );
   const absences = await db
     .selectFrom('absences')
     .select('userId')
-    .where(eb => eb.and({kind, trainingId: id, date: clubDate(span.startsAt)}))
+    .where(eb => eb.and({kind, trainingId: id, date}))
     .execute();
 
   const people = new Map(
-    [...expected, ...visits].map(person => [person.userId, person]),
+    [...expected, ...checkIns].map(person => [person.userId, person]),
   );
-  const attendees = [...people].map(([userId, person]) => ({
-    userId,
-    memberName: memberNameOf(person),
-    checkedInAt: isoMomentOrNull(
-      visits.find(visit => visit.userId === userId)?.at ?? null,
-    ),
-    absent: absences.some(absence => absence.userId === userId),
-  }));
+  const attendees = [...people].map(([userId, person]) => {
+    const at = checkIns.find(checkIn => checkIn.userId === userId)?.at ?? null;
+    return {
+      userId,
+      memberName: memberNameOf(person),
+      checkedInAt: isoMomentOrNull(at),
+      // Arriving clears the mark here, which spares every check-in a write.
+      absent:
+        at === null && absences.some(absence => absence.userId === userId),
+    };
+  });
   return {
     training: {
       ...training,
       memberName: booking && memberNameOf(booking),
       expected: attendees.length,
-      arrived: attendees.filter(
-        ({checkedInAt, absent}) => checkedInAt && !absent,
-      ).length,
+      arrived: attendees.filter(({checkedInAt}) => checkedInAt).length,
     },
     attendees,
   };
 }
 
-/** Another coach's session is not found. */
+/** Another coach's training is not found. */
 export async function attendanceByKey(
   scope: Scope,
-  coach: CoachUser,
+  coachId: string,
   {kind, id, date}: TrainingKey,
 ): Promise<Attendance> {
-  const sessions = await coachTrainingsOn(scope, coach.coachId, date);
-  const session = sessions.find(
+  const entries = await coachTrainingsOn(scope, coachId, date);
+  const entry = entries.find(
     ({training}) => training.kind === kind && training.id === id,
   );
-  return attendanceOf(scope.db, coach, found(session));
+  return attendanceOf(scope, found(entry));
 }
 
 export async function markAbsence(
   scope: Scope,
-  coach: CoachUser,
+  coachId: string,
   {userId, absent, ...key}: ParsedOf<'PUT /coach/absence', 'body'>,
 ): Promise<void> {
-  const {attendees} = await attendanceByKey(scope, coach, key);
-  found(
+  const {training, attendees} = await attendanceByKey(scope, coachId, key);
+  const {checkedInAt} = found(
     attendees.find(attendee => attendee.userId === userId),
     'userId',
   );
+  if (absent && scope.now < Date.parse(training.startsAt)) {
+    throw new Refusal('training_not_begun');
+  }
+  if (absent && checkedInAt) {
+    throw new Refusal('attendee_arrived');
+  }
   const mark = {kind: key.kind, trainingId: key.id, date: key.date, userId};
   await scope.db
     .deleteFrom('absences')

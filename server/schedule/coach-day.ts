@@ -2,19 +2,12 @@ import {DAY, clubMoment} from '@boxing-club/contract/club-time';
 import type {Training} from '@boxing-club/contract/subjects/trainings';
 import {bookingsBetween, type BookingRecord} from '../bookings/bookings';
 import type {Scope} from '../database/store';
-import {groupsWhere, stillMeets} from '../groups/groups';
-import {
-  SOONEST_FIRST,
-  bookingTraining,
-  groupTraining,
-  meetsOn,
-} from './trainings';
+import {meetingsOfCoach, type Meeting} from '../groups/meetings';
+import {SOONEST_FIRST, bookingTraining, groupTraining} from './trainings';
 
-export interface CoachDayEntry {
-  training: Training;
-  /** Null for a group. */
-  booking: BookingRecord | null;
-}
+export type CoachDayEntry = {training: Training} & (
+  {booking: BookingRecord; meeting: null} | {booking: null; meeting: Meeting}
+);
 
 export async function coachTrainingsOn(
   {db}: Scope,
@@ -29,11 +22,17 @@ export async function coachTrainingsOn(
     from,
     from + DAY,
   );
-  const groups = await groupsWhere(db, {coachId});
+  const meetings = await meetingsOfCoach(db, coachId, [date]);
   return [
-    ...bookings.map(booking => ({training: bookingTraining(booking), booking})),
-    ...groups
-      .filter(group => stillMeets(group) && meetsOn(group, date))
-      .map(group => ({training: groupTraining(group, date), booking: null})),
+    ...bookings.map(booking => ({
+      training: bookingTraining(booking),
+      booking,
+      meeting: null,
+    })),
+    ...meetings.map(meeting => ({
+      training: groupTraining(meeting, date),
+      booking: null,
+      meeting,
+    })),
   ].sort((one, other) => SOONEST_FIRST(one.training, other.training));
 }

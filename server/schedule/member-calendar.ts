@@ -1,4 +1,3 @@
-import {OPEN_STATUSES} from '@boxing-club/contract/club-rules';
 import {
   DAY,
   clubDate,
@@ -11,13 +10,14 @@ import type {ReplyOf} from '@boxing-club/contract/endpoints';
 import type {Training} from '@boxing-club/contract/subjects/trainings';
 import {bookingsBetween} from '../bookings/bookings';
 import {checkInsOf} from '../check-ins/check-ins';
-import type {Db, Scope} from '../database/store';
-import {groupsOfMember, stillMeets} from '../groups/groups';
+import type {Scope} from '../database/store';
+import {groupsByIds} from '../groups/groups';
+import {meetingsOf} from '../groups/meetings';
+import {isExpectedAt, seatsOf} from '../groups/seat-holding';
 import {
   SOONEST_FIRST,
   bookingTraining,
   groupTraining,
-  meetsOn,
   timeSpanOf,
 } from './trainings';
 
@@ -25,7 +25,7 @@ import {
 const DAYS_AHEAD = 31;
 
 async function trainingsOf(
-  db: Db,
+  {db, now}: Scope,
   userId: string,
   first: string,
   days: number,
@@ -38,40 +38,36 @@ async function trainingsOf(
     from,
     from + days * DAY,
   );
-  const groups = await groupsOfMember(db, userId);
-  const dates = datesFrom(first, days);
-  return groups
-    .filter(stillMeets)
-    .flatMap(group =>
-      dates
-        .filter(date => meetsOn(group, date))
-        .map(date => groupTraining(group, date))
-        .filter(training => endOf(timeSpanOf(training)) > group.joinedAt),
-    )
+  const seats = await seatsOf(db, {userId}, from);
+  const groups = await groupsByIds(
+    db,
+    seats.map(seat => seat.groupId),
+  );
+  const meetings = await meetingsOf(db, groups, datesFrom(first, days));
+  return meetings
+    .filter(meeting => seats.some(seat => isExpectedAt(seat, meeting, now)))
+    .map(meeting => groupTraining(meeting, meeting.date))
     .concat(bookings.map(bookingTraining))
     .sort(SOONEST_FIRST);
 }
 
-/** Soonest first, from the one that is under way. */
+/** Soonest first. One stays until its end, also once it is `done` or `no_show`. */
 export async function comingTrainings(
-  {db, now}: Scope,
+  scope: Scope,
   userId: string,
 ): Promise<Training[]> {
+  const {now} = scope;
   const trainings = await trainingsOf(
-    db,
+    scope,
     userId,
     shiftDate(clubDate(now), -1),
     DAYS_AHEAD,
   );
-  return trainings.filter(
-    training =>
-      endOf(timeSpanOf(training)) > now &&
-      (training.status === null || OPEN_STATUSES.includes(training.status)),
-  );
+  return trainings.filter(training => endOf(timeSpanOf(training)) > now);
 }
 
 export async function monthCalendar(
-  db: Db,
+  scope: Scope,
   userId: string,
   month: string,
 ): Promise<ReplyOf<'GET /me/calendar'>> {
@@ -80,9 +76,9 @@ export async function monthCalendar(
     date.startsWith(month),
   ).length;
   const from = clubMoment(first);
-  const visits = await checkInsOf(db, userId, from, from + days * DAY);
+  const visits = await checkInsOf(scope.db, userId, from, from + days * DAY);
   return {
-    trainings: await trainingsOf(db, userId, first, days),
+    trainings: await trainingsOf(scope, userId, first, days),
     attendedDates: [...new Set(visits.map(visit => clubDate(visit.at)))],
   };
 }

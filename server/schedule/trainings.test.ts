@@ -24,7 +24,11 @@ await asel.call(
 club.travel(1, '16:45');
 await asel.scan(branch);
 await coach.call('POST /checkins/manual', {
-  body: {userId: walkIn.id, branchId: branch.id},
+  body: {
+    userId: walkIn.id,
+    branchId: branch.id,
+    training: {kind: 'group', id: group.id, date: club.date(1)},
+  },
 });
 
 test("the calendar holds the member's sessions since joining, and the days they came", async () => {

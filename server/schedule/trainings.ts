@@ -1,12 +1,10 @@
-import {
-  clubMoment,
-  weekdayOf,
-  type TimeSpan,
-} from '@boxing-club/contract/club-time';
+import {clubMoment, type TimeSpan} from '@boxing-club/contract/club-time';
 import type {Training} from '@boxing-club/contract/subjects/trainings';
 import type {BookingRecord} from '../bookings/bookings';
 import {isoMoment} from '../database/queries';
-import type {GroupRecord} from '../groups/groups';
+import type {Db} from '../database/store';
+import {groupsWhere, type GroupRecord} from '../groups/groups';
+import {meetingsOf} from '../groups/meetings';
 
 export const timeSpanOf = ({startsAt, durationMin}: Training): TimeSpan => ({
   startsAt: Date.parse(startsAt),
@@ -15,9 +13,6 @@ export const timeSpanOf = ({startsAt, durationMin}: Training): TimeSpan => ({
 
 export const SOONEST_FIRST = (one: Training, other: Training): number =>
   Date.parse(one.startsAt) - Date.parse(other.startsAt);
-
-export const meetsOn = (group: GroupRecord, date: string): boolean =>
-  group.weekdays.includes(weekdayOf(date));
 
 export function groupTraining(group: GroupRecord, date: string): Training {
   const {id, branchId, branchName, coachName, durationMin, audience} = group;
@@ -33,6 +28,16 @@ export function groupTraining(group: GroupRecord, date: string): Training {
     audience,
     status: null,
   };
+}
+
+/** As it was on that date, whatever has been edited since; null if the group did not meet. */
+export async function groupTrainingOn(
+  db: Db,
+  id: string,
+  date: string,
+): Promise<Training | null> {
+  const [meeting] = await meetingsOf(db, await groupsWhere(db, {id}), [date]);
+  return meeting ? groupTraining(meeting, date) : null;
 }
 
 export function bookingTraining(booking: BookingRecord): Training {

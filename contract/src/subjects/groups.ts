@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import {
   activeField,
+  attemptIdField,
   capacityField,
   durationField,
   failsWith,
@@ -42,7 +43,12 @@ export type JoinRefusal = z.infer<typeof JoinRefusal>;
 
 export const GroupDetail = Group.extend({
   branchName: z.string(),
-  /** Why the caller cannot join; null if they can, or are in already. */
+  /** False once it is stopped, or its gym is switched off or shut at its time. */
+  meets: z.boolean(),
+  /**
+   * Why the caller cannot join; null if they can, or hold a seat. Together with
+   * `joined`, it says that their seat has lapsed and anyone may take it.
+   */
   joinRefusal: JoinRefusal.nullable(),
 });
 export type GroupDetail = z.infer<typeof GroupDetail>;
@@ -62,7 +68,24 @@ export const GroupInput = z.object({
   active: activeField,
 });
 
+/** Comes with `group_outside_hours` and `coach_busy`: the group that is in the way. */
+export const GroupInTheWay = z.object({
+  group: GroupDetail.pick({
+    id: true,
+    branchName: true,
+    coachName: true,
+    audience: true,
+    weekdays: true,
+    startTime: true,
+    durationMin: true,
+  }),
+});
+
 export const GROUP_REASONS = {
+  group_outside_hours: [409, 'A group would meet while its gym is shut'],
+  coach_busy: [409, 'The coach has another group at that time'],
+  training_not_begun: [409, 'This training has not begun'],
+  attendee_arrived: [409, 'This member has checked in'],
   women_only: [409, 'This group is for women'],
   group_full: [409, 'This group is full'],
   group_limit: [409, 'A member can be in three groups at most'],
@@ -74,7 +97,10 @@ export const GROUP_REASONS = {
 } as const;
 
 export const GROUP_CALLS = {
-  'POST /groups': {body: GroupInput, reply: Group},
+  'POST /groups': {
+    body: GroupInput.extend({attemptId: attemptIdField}),
+    reply: Group,
+  },
   'GET /groups/:id': {reply: GroupDetail},
   'PATCH /groups/:id': {
     body: GroupInput.omit({branchId: true}).partial(),
@@ -82,6 +108,9 @@ export const GROUP_CALLS = {
   },
   'POST /groups/:id/join': {reply: GroupDetail},
   'POST /groups/:id/leave': {reply: GroupDetail},
-  'GET /groups/:id/members': {reply: z.array(UserContact)},
+  /** A lapsed seat counts as free. */
+  'GET /groups/:id/members': {
+    reply: z.array(UserContact.extend({lapsed: z.boolean()})),
+  },
   'DELETE /groups/:id/members/:userId': {reply: Nothing},
 } as const satisfies Record<string, EndpointShape>;

@@ -1,6 +1,6 @@
 import * as z from 'zod';
-import {minutesOfDay} from '../club-time';
 import {
+  attemptIdField,
   dateField,
   durationField,
   failsWith,
@@ -15,6 +15,7 @@ import {
   timeText,
   type EndpointShape,
 } from '../shapes';
+import {overlapWeekly} from '../weekly-times';
 import {IndividualBooking} from './bookings';
 import {Coach} from './coaches';
 import {Audience, Group} from './groups';
@@ -30,10 +31,20 @@ export const CoachSlot = z.object({
 });
 export type CoachSlot = z.infer<typeof CoachSlot>;
 
+/** Why a slot is not offered to members. */
+export const SlotHindrance = z.enum([
+  'branch_off',
+  'outside_hours',
+  'own_group',
+]);
+export type SlotHindrance = z.infer<typeof SlotHindrance>;
+
+export const MAX_SLOTS = 300;
+
 export const TrainingKind = z.enum(['group', 'individual']);
 export type TrainingKind = z.infer<typeof TrainingKind>;
 
-/** One dated session: a group's on one day, or an individual booking. */
+/** One dated training: a group's on one day, or an individual booking. */
 export const Training = z.object({
   kind: TrainingKind,
   /** The group's or the booking's id. */
@@ -52,7 +63,8 @@ export type Training = z.infer<typeof Training>;
 
 export const CoachDetail = Coach.extend({
   groups: z.array(Group),
-  slots: z.array(CoachSlot),
+  /** Those with a hindrance are listed for the coach and the club admin alone. */
+  slots: z.array(CoachSlot.extend({hindrance: SlotHindrance.nullable()})),
 });
 export type CoachDetail = z.infer<typeof CoachDetail>;
 
@@ -77,33 +89,19 @@ export const SlotInput = z.object({
   durationMin: durationField,
 });
 
-const DAY_MINUTES = 24 * 60;
-
-const WEEK_MINUTES = 7 * DAY_MINUTES;
-
 type Slot = z.output<typeof SlotInput>;
 
-const minuteOfWeek = (slot: Slot): number =>
-  slot.weekday * DAY_MINUTES + minutesOfDay(slot.startTime);
-
-const startsDuring = (slot: Slot, other: Slot): boolean =>
-  (minuteOfWeek(slot) - minuteOfWeek(other) + WEEK_MINUTES) % WEEK_MINUTES <
-  other.durationMin;
-
 /** Slots at different branches may overlap: a booking takes the time from both. */
+export const slotsClash = (one: Slot, other: Slot): boolean =>
+  one.branchId === other.branchId && overlapWeekly(one, other);
+
 export const SlotsInput = z.object({
   slots: z
     .array(SlotInput)
-    .max(300, {...failsWith('too_many'), abort: true})
+    .max(MAX_SLOTS, {...failsWith('too_many'), abort: true})
     .superRefine((slots, context) => {
       const clash = slots.findIndex((slot, index) =>
-        slots
-          .slice(0, index)
-          .some(
-            other =>
-              other.branchId === slot.branchId &&
-              (startsDuring(slot, other) || startsDuring(other, slot)),
-          ),
+        slots.slice(0, index).some(other => slotsClash(slot, other)),
       );
       if (clash >= 0) {
         context.addIssue({
@@ -115,7 +113,7 @@ export const SlotsInput = z.object({
     }),
 });
 
-/** Names one dated session. */
+/** Names one dated training. */
 export const TrainingKey = z.object({
   kind: TrainingKind,
   id: idField,
@@ -134,6 +132,15 @@ export const TRAINING_CALLS = {
   'GET /me/next-training': {reply: z.object({training: Training.nullable()})},
   'GET /coaches/:id': {reply: CoachDetail},
   'PUT /coaches/:id/slots': {body: SlotsInput, reply: CoachDetail},
+  'POST /coaches/:id/slots': {
+    body: SlotInput.extend({attemptId: attemptIdField}),
+    reply: CoachDetail,
+  },
+  'PATCH /coaches/:id/slots/:slotId': {
+    body: SlotInput.partial(),
+    reply: CoachDetail,
+  },
+  'DELETE /coaches/:id/slots/:slotId': {reply: CoachDetail},
   /** What can be booked in the next 28 days, soonest first. */
   'GET /coaches/:id/free-slots': {
     query: z.object({branchId: idField}),

@@ -3,6 +3,12 @@ import type {Audience} from '@boxing-club/contract/subjects/groups';
 import type {TrainingKind} from '@boxing-club/contract/subjects/trainings';
 import type {Flag, Json} from './columns';
 
+interface Seat {
+  groupId: string;
+  userId: string;
+  joinedAt: number;
+}
+
 export interface TimetableTables {
   branches: {
     id: string;
@@ -11,8 +17,12 @@ export interface TimetableTables {
     lng: number;
     hours: Json;
     closedDates: Json;
+    address: string | null;
+    phone: string | null;
     qrSecret: string;
     active: Flag;
+    /** While it is switched off: the date from which its passes are owed their days. */
+    offSince: string | null;
   };
   coachSlots: {
     id: string;
@@ -32,8 +42,19 @@ export interface TimetableTables {
     durationMin: number;
     capacity: number;
     active: Flag;
+    /** The row says what happens from this date on; `pastTrainings` has the days before. */
+    firstDate: string;
   };
-  seats: {groupId: string; userId: string; joinedAt: number};
+  pastTrainings: {
+    groupId: string;
+    date: string;
+    coachId: string;
+    audience: Audience;
+    startTime: string;
+    durationMin: number;
+  };
+  seats: Seat;
+  formerSeats: Seat & {leftAt: number};
   absences: {
     kind: TrainingKind;
     trainingId: string;

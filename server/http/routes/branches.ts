@@ -1,7 +1,8 @@
 import {allBranches, branchView, findBranch} from '../../branches/branches';
 import {allCoaches, worksAt} from '../../coaches/coaches';
+import {createOnce} from '../../database/attempts';
 import {Refusal, found} from '../../errors/refusal';
-import {groupViews} from '../../groups/groups';
+import {advertisedGroups, groupViews} from '../../groups/views';
 import {productsAt} from '../../products/products';
 import {createBranch, editBranch} from '../../rules/branch-editing';
 import {ownOrClubAdminOf, clubAdmin, pathBranch} from '../access';
@@ -15,9 +16,10 @@ export const branchRoutes: Routes = (route, {store}) => {
   });
 
   route('GET /branches/:id', 'signed-in', async ({caller, params: {id}}) => {
-    const {db} = store.read();
+    const scope = store.read();
+    const {db} = scope;
     const branch = await branchView(db, found(await findBranch(db, id)));
-    const groups = await groupViews(db, caller.id, {branchId: id, active: 1});
+    const groups = await advertisedGroups(scope, caller.id, {branchId: id});
     const coaches = await allCoaches(db);
     return {
       ...branch,
@@ -30,16 +32,25 @@ export const branchRoutes: Routes = (route, {store}) => {
     'GET /branches/:id/catalog',
     ownOrClubAdminOf(pathBranch),
     async ({caller, params: {id}}) => {
-      const {db} = store.read();
+      const scope = store.read();
       return {
-        products: await productsAt(db, id),
-        groups: await groupViews(db, caller.id, {branchId: id}),
+        products: await productsAt(scope.db, id),
+        groups: await groupViews(scope, caller.id, {branchId: id}),
       };
     },
   );
 
-  route('POST /branches', clubAdmin, ({body}) =>
-    store.write(({db}) => createBranch(db, body)),
+  route('POST /branches', clubAdmin, call =>
+    store.write(async scope => {
+      const {db} = scope;
+      const id = await createOnce(scope, call, {
+        kind: 'branch',
+        create: async input => (await createBranch(db, input)).id,
+        revise: (madeId, input) =>
+          editBranch(scope, madeId, input, call.caller.id),
+      });
+      return branchView(db, found(await findBranch(db, id)));
+    }),
   );
 
   route(
@@ -52,7 +63,7 @@ export const branchRoutes: Routes = (route, {store}) => {
         if ((body.active ?? active) !== active && !caller.clubAdmin) {
           throw new Refusal('forbidden');
         }
-        return editBranch(scope, params.id, body);
+        return editBranch(scope, params.id, body, caller.id);
       }),
   );
 };

@@ -24,5 +24,8 @@ export const GROUP_RECIPES = {
     scene.branch.admin,
     {params: {...(await seated(scene, member)).params, userId: member.id}},
   ],
-  'POST /groups': ({branch, group}) => [branch.admin, {body: group}],
+  'POST /groups': async ({club, branch, group}) => {
+    const {coachId} = await club.coach(branch, {times: []});
+    return [branch.admin, {body: {...group, coachId}}];
+  },
 } satisfies Recipes;

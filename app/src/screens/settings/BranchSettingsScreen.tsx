@@ -65,7 +65,7 @@ function BranchSettings({branchId}: {branchId: string}): ReactNode {
                       onPress={() =>
                         navigation.navigate('ProductEditor', {
                           branchId,
-                          product,
+                          productId: product.id,
                         })
                       }
                     />
