@@ -1,18 +1,39 @@
-import type {FoundMember} from '@boxing-club/contract/subjects/desk';
+import {
+  MOST_FOUND,
+  type FoundMember,
+  type MemberCard,
+  type MemberQuery,
+} from '@boxing-club/contract/subjects/desk';
 import type {UserContact} from '@boxing-club/contract/subjects/users';
-import {spacedPhone} from '@boxing-club/contract/typed-input';
-import type {Scope} from '../database/store';
-import {deskOrderView, selectDeskOrders} from '../orders/desk';
-import {isWaiting} from '../orders/orders';
-import {NEWEST_FIRST, passView, selectPasses} from '../passes/passes';
-import {userIdsByPhonePart} from '../users/phone-search';
-import {CONTACT_COLUMNS, contactView} from '../users/users';
+import {readPhone, spacedPhone} from '@boxing-club/contract/typed-input';
+import {bookingView, isOpen, selectBookings} from '../bookings/bookings';
+import {checkInView, selectNamedCheckIns} from '../check-ins/check-ins';
+import type {Db, Scope} from '../database/store';
+import {withHoldings} from '../door/holdings';
+import {found} from '../errors/refusal';
+import {findBranchPeople} from '../users/branch-people';
+import {nameLookup, phoneLookups} from '../users/search-index';
+import {
+  CONTACT_COLUMNS,
+  contactView,
+  findUser,
+  userByPhone,
+} from '../users/users';
+
+const LAST_CHECK_INS = 10;
 
 async function findContacts(
-  {db}: Scope,
-  digits: string,
+  db: Db,
+  branchId: string,
+  {phone, name = ''}: MemberQuery,
 ): Promise<UserContact[]> {
-  const ids = await userIdsByPhonePart(db, digits);
+  const whole = readPhone(phone ?? '');
+  const owner = 'value' in whole && (await userByPhone(db, whole.value));
+  if (owner) {
+    return [contactView(owner.id, owner)];
+  }
+  const lookups = phone ? phoneLookups(phone) : [nameLookup(name)];
+  const ids = await findBranchPeople(db, branchId, lookups, MOST_FOUND);
   if (ids.length === 0) {
     return [];
   }
@@ -28,10 +49,11 @@ async function findContacts(
 
 /** A coach has to tell people apart, not to phone them: the last four digits do. */
 export async function findForCoach(
-  scope: Scope,
-  digits: string,
+  {db}: Scope,
+  branchId: string,
+  query: MemberQuery,
 ): Promise<FoundMember[]> {
-  const people = await findContacts(scope, digits);
+  const people = await findContacts(db, branchId, query);
   return people.map(person => ({
     ...person,
     phone: spacedPhone(person.phone).replace(/\d{3}/g, '•••'),
@@ -40,39 +62,32 @@ export async function findForCoach(
   }));
 }
 
-export async function findForDesk(
+export const findForDesk = async (
   scope: Scope,
   branchId: string,
-  digits: string,
-): Promise<FoundMember[]> {
-  const {db, now} = scope;
-  const people = await findContacts(scope, digits);
-  if (people.length === 0) {
-    return [];
-  }
-  const ids = people.map(person => person.userId);
-  const passes = await selectPasses(db).where('userId', 'in', ids).execute();
-  const orders = await selectDeskOrders(db)
-    .where('orders.userId', 'in', ids)
-    .where('expiresAt', '>', now)
+  query: MemberQuery,
+): Promise<FoundMember[]> =>
+  withHoldings(scope, branchId, await findContacts(scope.db, branchId, query));
+
+export async function memberCard(
+  scope: Scope,
+  branchId: string,
+  userId: string,
+): Promise<MemberCard> {
+  const {db} = scope;
+  const contact = contactView(userId, found(await findUser(db, userId)));
+  const [member] = await withHoldings(scope, branchId, [contact]);
+  const bookings = await selectBookings(db)
+    .where('bookings.userId', '=', userId)
     .execute();
-  return people.map(person => {
-    const theirsHere = (row: {userId: string; branchId: string}): boolean =>
-      row.userId === person.userId && row.branchId === branchId;
-    return {
-      ...person,
-      passes: passes
-        .filter(theirsHere)
-        .sort(NEWEST_FIRST)
-        .map(pass => passView(pass, now)),
-      orders: orders
-        .filter(
-          order =>
-            theirsHere(order) &&
-            order.method === 'cash' &&
-            isWaiting(order, now),
-        )
-        .map(order => deskOrderView(order, now)),
-    };
-  });
+  // The branch is compared below, so that both queries take the member's index.
+  const checkIns = await selectNamedCheckIns(db)
+    .where('checkIns.userId', '=', userId)
+    .execute();
+  const here = (row: {branchId: string}): boolean => row.branchId === branchId;
+  return {
+    ...found(member),
+    bookings: bookings.filter(here).filter(isOpen).map(bookingView),
+    checkIns: checkIns.filter(here).slice(0, LAST_CHECK_INS).map(checkInView),
+  };
 }

@@ -5,7 +5,7 @@ import type {Scope} from '../database/store';
 import {flag} from '../database/tables/columns';
 import {Refusal, found} from '../errors/refusal';
 import {groupsOfMember} from '../groups/groups';
-import {freshCaller, userView} from '../users/users';
+import {changeUser, freshCaller, userView} from '../users/users';
 
 export async function editProfile(
   {db, now}: Scope,
@@ -30,6 +30,6 @@ export async function editProfile(
     consentAt:
       before.consentAt ?? (firstName && lastName && birthDate ? now : null),
   };
-  await db.updateTable('users').set(changes).where('id', '=', userId).execute();
+  await changeUser(db, before, changes);
   return userView({...before, ...changes});
 }

@@ -9,7 +9,7 @@ import type {Db, Scope} from '../database/store';
 import type {Tables} from '../database/tables';
 import type {Flag} from '../database/tables/columns';
 import {Refusal} from '../errors/refusal';
-import {indexPhone} from './phone-search';
+import {indexUser, unindexUser, type Searchable} from './search-index';
 
 export type UserRow = Tables['users'];
 
@@ -64,31 +64,54 @@ export async function freshCaller(db: Db, id: string): Promise<UserRecord> {
   return account;
 }
 
-/** The id of the account with this number, which is made if there is none. */
+export const userByPhone = (
+  db: Db,
+  phone: string,
+): Promise<UserWithRolesRow | undefined> =>
+  selectUsers(db).where('phone', '=', phone).executeTakeFirst();
+
+/** Every change of a name or a number comes through here, so that search follows it. */
+export async function changeUser(
+  db: Db,
+  before: Searchable,
+  changes: Partial<Omit<UserRow, 'id'>>,
+): Promise<void> {
+  await db
+    .updateTable('users')
+    .set(changes)
+    .where('id', '=', before.id)
+    .execute();
+  const after = {...before, ...changes};
+  const searched = ['phone', 'firstName', 'lastName'] as const;
+  if (searched.some(column => after[column] !== before[column])) {
+    await unindexUser(db, before);
+    await indexUser(db, after);
+  }
+}
+
+/**
+ * The id of the account with this number, which is made if there is none. The
+ * name is one that staff typed, so it never replaces a name that is there.
+ */
 export async function ensureUser(
   {db, now}: Scope,
   phone: string,
+  {firstName = '', lastName = ''}: Partial<Named> = {},
 ): Promise<string> {
-  const known = await selectUsers(db)
-    .where('phone', '=', phone)
-    .executeTakeFirst();
+  const known = await userByPhone(db, phone);
   if (known) {
+    if (!memberNameOf(known) && (firstName || lastName)) {
+      await changeUser(db, known, {firstName, lastName});
+    }
     return known.id;
   }
-  const id = newId();
+  const user = {...BLANK_PROFILE, id: newId(), phone, firstName, lastName};
   await db
     .insertInto('users')
-    .values({
-      id,
-      phone,
-      ...BLANK_PROFILE,
-      remindersOn: 1,
-      noticesReadAt: 0,
-      createdAt: now,
-    })
+    .values({...user, remindersOn: 1, noticesReadAt: 0, createdAt: now})
     .execute();
-  await indexPhone(db, id, phone);
-  return id;
+  await indexUser(db, user);
+  return user.id;
 }
 
 export const BLANK_PROFILE = {

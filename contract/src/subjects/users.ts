@@ -1,5 +1,11 @@
 import * as z from 'zod';
-import {birthDateField, idField, nameField} from '../fields';
+import {
+  birthDateField,
+  idField,
+  nameField,
+  noteField,
+  phoneField,
+} from '../fields';
 import {Nothing, dateText, momentText, type EndpointShape} from '../shapes';
 
 export const Role = z.enum(['member', 'coach', 'branch_admin', 'club_admin']);
@@ -42,6 +48,15 @@ export const ProfileInput = z.object({
   birthDate: birthDateField,
   gender: Gender,
 });
+
+export const NumberMove = z.object({
+  phone: phoneField,
+  note: noteField.optional(),
+});
+
+export const USER_REASONS = {
+  phone_taken: [409, 'Another account has this number'],
+} as const;
 
 export const USER_CALLS = {
   'GET /me': {reply: User},

@@ -19,4 +19,14 @@ export interface UserTables {
     purgeAt: number | null;
   };
   phoneSuffixes: {suffix: string; userId: string};
+  /** In UTF-8: bytes sort alike in both databases, whatever the collation. */
+  nameSuffixes: {suffix: Buffer; userId: string};
+  /** The numbers are left out, so that nothing here outlives a deleted account. */
+  numberMoves: {
+    id: string;
+    userId: string;
+    byUserId: string;
+    at: number;
+    note: string | null;
+  };
 }

@@ -1,11 +1,12 @@
 import {deleteAccount} from '../../rules/account-deletion';
-import {findForCoach, findForDesk} from '../../rules/desk-search';
 import {editProfile} from '../../rules/profile';
 import {userView} from '../../users/users';
-import {administers, doorStaffOf, pathBranch} from '../access';
 import type {Routes} from '../route';
+import {deskRoutes} from './desk';
 
-export const memberRoutes: Routes = (route, {store}) => {
+export const memberRoutes: Routes = (route, club, app) => {
+  const {store} = club;
+
   route('GET /me', 'signed-in', ({caller}) => userView(caller));
 
   route('PATCH /me', 'signed-in', ({caller, body}) =>
@@ -17,12 +18,5 @@ export const memberRoutes: Routes = (route, {store}) => {
     return {};
   });
 
-  route(
-    'GET /branches/:id/members',
-    doorStaffOf(pathBranch),
-    ({caller, params, query}) =>
-      administers(caller, params.id)
-        ? findForDesk(store.read(), params.id, query.phone)
-        : findForCoach(store.read(), query.phone),
-  );
+  deskRoutes(route, club, app);
 };

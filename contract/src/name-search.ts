@@ -1,0 +1,43 @@
+// How a name is matched at the desk. The server's index holds these spellings,
+// so a change here needs a migration that fills `nameSuffixes` anew.
+import {tidy} from './typed-input';
+
+/** Surnames such as Ли are this short. */
+export const MIN_SEARCH_LETTERS = 2;
+const LONGEST_MATCH = 24;
+
+/** What is typed for a Kazakh letter on a keyboard without it. Latin `i` and `ə` stand in too. */
+const PLAIN_LETTERS: Record<string, string> = {
+  ...{ә: 'а', ə: 'а', ғ: 'г', қ: 'к', ң: 'н', ө: 'о'},
+  ...{ұ: 'у', ү: 'у', һ: 'х', і: 'и', i: 'и'},
+};
+
+const isLongEnough = (text: string): boolean =>
+  text.length >= MIN_SEARCH_LETTERS;
+
+const clipped = (text: string): string => text.slice(0, LONGEST_MATCH);
+
+/** Dropping the marks turns ё into е. */
+function plainWords(name: string): string[] {
+  const plain = tidy(name)
+    .toLowerCase()
+    .normalize('NFD')
+    .replace(/\p{M}/gu, '')
+    .replace(/./gu, letter => PLAIN_LETTERS[letter] ?? letter);
+  return plain.match(/[\p{L}\p{N}]+/gu) ?? [];
+}
+
+/** What a search looks for, the most telling word first. */
+export const searchWords = (typed: string): string[] =>
+  plainWords(typed)
+    .filter(isLongEnough)
+    .map(clipped)
+    .sort((one, other) => other.length - one.length);
+
+/** Any part of a word is the start of one of these. */
+export function nameSuffixes(name: string): string[] {
+  const suffixes = plainWords(name).flatMap(word =>
+    [...word].map((_, start, letters) => letters.slice(start).join('')),
+  );
+  return [...new Set(suffixes.filter(isLongEnough).map(clipped))];
+}
