@@ -1,11 +1,7 @@
 // What the desk sees of its door. Whether a refusal is still open is worked out
 // when it is read, so that an admission has nothing to write here.
-import {
-  DAY,
-  MINUTE,
-  clubDate,
-  clubMoment,
-} from '@boxing-club/contract/club-time';
+import {RESCAN_GRACE} from '@boxing-club/contract/club-rules';
+import {DAY, clubDate, clubMoment} from '@boxing-club/contract/club-time';
 import type {ReplyOf} from '@boxing-club/contract/endpoints';
 import type {DoorRefusalRow} from '@boxing-club/contract/subjects/desk';
 import type {DoorRefusal} from '@boxing-club/contract/subjects/door';
@@ -20,8 +16,6 @@ import {CONTACT_COLUMNS, contactView, type ContactRow} from '../users/users';
 import type {Arrival} from './admission';
 import {withHoldings} from './holdings';
 
-/** A rescan later than this is seldom the member making sure: accounts get shared. */
-const INNOCENT_RESCAN = 15 * MINUTE;
 const REFUSALS_KEPT = 90 * DAY;
 const MOST_CHECK_INS = 1000;
 const MOST_REFUSALS = 2000;
@@ -75,7 +69,7 @@ function flaggedBy(
     return undefined;
   }
   const {id, at} = refusal.checkIn;
-  return now - Date.parse(at) > INNOCENT_RESCAN ? id : undefined;
+  return now - Date.parse(at) > RESCAN_GRACE ? id : undefined;
 }
 
 /** Runs under the member's lock. */

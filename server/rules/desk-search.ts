@@ -6,7 +6,7 @@ import {
 } from '@boxing-club/contract/subjects/desk';
 import type {UserContact} from '@boxing-club/contract/subjects/users';
 import {readPhone, spacedPhone} from '@boxing-club/contract/typed-input';
-import {bookingView, isOpen, selectBookings} from '../bookings/bookings';
+import {bookingView, isOpen, standingBookingsOf} from '../bookings/bookings';
 import {checkInView, selectNamedCheckIns} from '../check-ins/check-ins';
 import type {Db, Scope} from '../database/store';
 import {withHoldings} from '../door/holdings';
@@ -77,10 +77,8 @@ export async function memberCard(
   const {db} = scope;
   const contact = contactView(userId, found(await findUser(db, userId)));
   const [member] = await withHoldings(scope, branchId, [contact]);
-  const bookings = await selectBookings(db)
-    .where('bookings.userId', '=', userId)
-    .execute();
-  // The branch is compared below, so that both queries take the member's index.
+  const bookings = await standingBookingsOf(scope, userId);
+  // The branch is compared below, so that the query takes the member's index.
   const checkIns = await selectNamedCheckIns(db)
     .where('checkIns.userId', '=', userId)
     .execute();

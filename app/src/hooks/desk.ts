@@ -1,4 +1,5 @@
 import {SECOND} from '@boxing-club/contract/club-time';
+import type {MemberQuery} from '@boxing-club/contract/subjects/desk';
 import {useRead, useWrite, type Read, type Write} from './calls';
 
 const LIVE = {refetchInterval: 3 * SECOND};
@@ -8,9 +9,9 @@ export const useDoorLog = (id: string): Read<'GET /branches/:id/door'> =>
 
 export const useFoundMembers = (
   id: string,
-  phone: string,
+  query: MemberQuery,
 ): Read<'GET /branches/:id/members'> =>
-  useRead('GET /branches/:id/members', {id, query: {phone}});
+  useRead('GET /branches/:id/members', {id, query});
 
 export const useCashOrders = (
   id: string,

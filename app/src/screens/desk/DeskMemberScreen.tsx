@@ -19,7 +19,7 @@ export function DeskMemberScreen({route}: OpenedWith<'DeskMember'>): ReactNode {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {branchId, person} = route.params;
-  const read = useFoundMembers(branchId, person.phone);
+  const read = useFoundMembers(branchId, {phone: person.phone});
   const {passes = [], orders = []} =
     read.data?.find(({userId}) => userId === person.userId) ?? {};
   return (

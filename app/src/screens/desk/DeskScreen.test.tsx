@@ -27,7 +27,7 @@ beforeEach(() => {
       roles: ['member', 'branch_admin'],
       staffBranchIds: ['medeu'],
     }),
-    'GET /branches/:id/door': {visits: [], refusals: []},
+    'GET /branches/:id/door': {visits: [], refusals: [], open: []},
     'GET /branches/:id/members': [{...PERSON, passes: [pass()], orders: []}],
     'GET /branches/:id/catalog': {products: [], groups: []},
     'GET /codes/:id': {
@@ -75,8 +75,9 @@ test('a refusal is worded about the member, not to them', async () => {
 
 test("neither members' data nor the door code is stored on the desk's phone", async () => {
   server.answers['GET /branches/:id/door'] = {
-    visits: [{...admission().checkIn, ...PERSON}],
+    visits: [{...admission().checkIn, ...PERSON, flagged: false}],
     refusals: [],
+    open: [],
   };
   await launchSignedIn();
   expect(screen.getByText('19:00 · Әлия Сынақ')).toBeOnTheScreen();

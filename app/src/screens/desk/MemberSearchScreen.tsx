@@ -24,7 +24,7 @@ function Matches({
 }): ReactNode {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const read = useFoundMembers(branchId, digits);
+  const read = useFoundMembers(branchId, {phone: digits});
   // A coach sees no passes, and goes straight to confirming the name.
   const next = useMe().staffBranchIds.includes(branchId)
     ? 'DeskMember'
