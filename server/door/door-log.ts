@@ -14,7 +14,7 @@ import type {Tables} from '../database/tables';
 import {found} from '../errors/refusal';
 import {CONTACT_COLUMNS, contactView, type ContactRow} from '../users/users';
 import type {Arrival} from './admission';
-import {withHoldings} from './holdings';
+import {withHoldings} from './door-log-holdings';
 
 const REFUSALS_KEPT = 90 * DAY;
 const MOST_CHECK_INS = 1000;

@@ -13,7 +13,7 @@ import {
   expectOutcome,
   openTestClub,
 } from '../testing/test-club';
-import {changeUser, ensureUser} from '../users/users';
+import {ensureUser} from '../users/users';
 
 const club = await clubForThisFile();
 

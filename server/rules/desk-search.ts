@@ -9,7 +9,7 @@ import {readPhone, spacedPhone} from '@boxing-club/contract/typed-input';
 import {bookingView, isOpen, standingBookingsOf} from '../bookings/bookings';
 import {checkInView, selectNamedCheckIns} from '../check-ins/check-ins';
 import type {Db, Scope} from '../database/store';
-import {withHoldings} from '../door/holdings';
+import {withHoldings} from '../door/door-log-holdings';
 import {found} from '../errors/refusal';
 import {findBranchPeople} from '../users/branch-people';
 import {nameLookup, phoneLookups} from '../users/search-index';
