@@ -1,7 +1,7 @@
 import {spawnSync} from 'node:child_process';
 import {mkdtempSync, rmSync, writeFileSync} from 'node:fs';
 import {tmpdir} from 'node:os';
-import {join} from 'node:path';
+import {basename, join} from 'node:path';
 import plist from 'plist';
 import sharp from 'sharp';
 import {expect, onTestFinished, test} from 'vitest';
@@ -57,7 +57,65 @@ test('each permission that the code asks for has its handler and reason', () => 
       .filter(key => key.endsWith('UsageDescription'))
       .sort(),
   ).toEqual(
-    [...asked, 'PhotoLibrary'].map(name => `NS${name}UsageDescription`).sort(),
+    [...asked, 'PhotoLibrary', 'LocationAlwaysAndWhenInUse']
+      .map(name => `NS${name}UsageDescription`)
+      .sort(),
+  );
+});
+
+test('the location library has the reasons that its README asks for', () => {
+  const [sentence] = captured(
+    appText('../node_modules/@react-native-community/geolocation/README.md'),
+    /You need to include (.+?) in `Info\.plist`/g,
+  );
+  expect(Object.keys(info)).toEqual(
+    expect.arrayContaining(captured(sentence, /`(\w+)`/g)),
+  );
+  // With this one the library would ask to follow the member in the background.
+  expect(info).not.toHaveProperty('NSLocationAlwaysUsageDescription');
+});
+
+test("every pod target is raised to the app's oldest iOS, resource bundles too", () => {
+  const [oldest] = captured(
+    appText('../node_modules/react-native/scripts/cocoapods/helpers.rb'),
+    /min_ios_version_supported\s+return '([\d.]+)'/g,
+  );
+  expect(
+    new Set(captured(project, /IPHONEOS_DEPLOYMENT_TARGET = (.+);/g)),
+  ).toEqual(new Set([oldest]));
+
+  const afterReactNative = podfile.split('react_native_post_install(')[1];
+  expect(afterReactNative).toContain('installer.pods_project.targets');
+  expect(afterReactNative).toContain(
+    "settings['IPHONEOS_DEPLOYMENT_TARGET'] = min_ios_version_supported",
+  );
+});
+
+test('the scene that the manifest names makes the window and starts React Native', () => {
+  const {UIApplicationSupportsMultipleScenes, UISceneConfigurations} =
+    info.UIApplicationSceneManifest;
+  const [scene] = UISceneConfigurations.UIWindowSceneSessionRoleApplication;
+  const [module, name] = scene.UISceneDelegateClassName.split('.');
+  const delegate = appText(`ios/BoxingClub/${name}.swift`);
+
+  expect(UIApplicationSupportsMultipleScenes).toBe(false);
+  expect(module).toBe('$(PRODUCT_MODULE_NAME)');
+  expect(delegate).toContain(
+    `class ${name}: UIResponder, UIWindowSceneDelegate`,
+  );
+  // A window that belongs to no scene is never shown.
+  expect(delegate).toMatch(/UIWindow\(windowScene: [^]+startReactNative\(/);
+  expect(delegate).toContain('appDelegate.window = window');
+  expect(appText('ios/BoxingClub/AppDelegate.swift')).not.toMatch(
+    /UIWindow\(|startReactNative/,
+  );
+});
+
+test('each Swift file is compiled', () => {
+  expect(captured(project, /\/\* (\S+) in Sources \*\/,/g).sort()).toEqual(
+    filesUnder('ios/BoxingClub', /\.swift$/)
+      .map(file => basename(file))
+      .sort(),
   );
 });
 
@@ -84,7 +142,7 @@ test('the name and each reason are in Russian and in Kazakh', () => {
 
 test('the fonts, translations and privacy manifest are copied into the app', () => {
   const fonts = filesUnder('src/assets/fonts', /\.ttf$/).map(file =>
-    file.split('/').pop(),
+    basename(file),
   );
   expect(info.UIAppFonts).toEqual(fonts.sort());
   expect(captured(project, /\/\* (\S+) in Resources \*\/,/g)).toEqual(

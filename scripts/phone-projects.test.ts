@@ -38,9 +38,25 @@ test('both phones start the component that index.js registers', () => {
   expect(
     appText('android/app/src/main/java/kz/boxingclub/app/MainActivity.kt'),
   ).toContain(`getMainComponentName(): String = "${name}"`);
-  expect(appText('ios/BoxingClub/AppDelegate.swift')).toContain(
+  expect(appText('ios/BoxingClub/SceneDelegate.swift')).toContain(
     `withModuleName: "${name}"`,
   );
+});
+
+test("both phones carry the package's version", () => {
+  const {version} = JSON.parse(appText('../package.json'));
+  const gradle = appText('android/app/build.gradle');
+  const project = appText('ios/BoxingClub.xcodeproj/project.pbxproj');
+  const [build] = captured(gradle, /versionCode (\d+)/g);
+
+  expect([
+    ...captured(gradle, /versionName "(.+)"/g),
+    ...captured(project, /MARKETING_VERSION = (.+);/g),
+  ]).toEqual([version, version, version]);
+  expect(captured(project, /CURRENT_PROJECT_VERSION = (\d+);/g)).toEqual([
+    build,
+    build,
+  ]);
 });
 
 test('the example settings are exactly those that the code reads', () => {
