@@ -2,13 +2,13 @@ import {defineConfig} from '@playwright/test';
 import {availableParallelism} from 'node:os';
 import {findChromium} from './e2e/testing/chromium';
 
-// Workers inherit it, so a missing browser is installed once.
-process.env.CHROME_PATH ??= findChromium();
+// The workers launch it.
+process.env.CHROME_PATH = findChromium();
 
 export default defineConfig({
   testDir: 'e2e',
   projects: [
-    {name: 'app'},
+    {name: 'app', testMatch: '*.spec.ts'},
     {name: 'pictures', testMatch: 'pictures.ts'},
     {name: 'photos', testMatch: 'hard-photos.ts'},
   ],
