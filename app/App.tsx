@@ -5,7 +5,9 @@ import {
   initialWindowMetrics,
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
+import {CrashBoundary} from './src/components/CrashBoundary';
 import {lazyPart} from './src/components/lazyPart';
+import {resumeAfterUpgrade} from './src/device/upgrades';
 import {SignInScreen} from './src/screens/sign-in/SignInScreen';
 import {watchConnection} from './src/services/connectionWatch';
 import {resumeSignIn, useSignIn} from './src/store/signIn';
@@ -21,9 +23,10 @@ export function App(): ReactNode {
   const dark = useColorScheme() === 'dark';
 
   useEffect(() => {
-    void Promise.allSettled([restoreLanguage(), resumeSignIn()]).then(() =>
-      setReady(true),
-    );
+    void Promise.allSettled([restoreLanguage(), resumeSignIn()]).then(() => {
+      resumeAfterUpgrade();
+      setReady(true);
+    });
     return watchConnection();
   }, []);
 
@@ -35,11 +38,13 @@ export function App(): ReactNode {
           {ready && (
             // The key drops every screen's state along with the account.
             <QueryClientProvider key={token} client={queries}>
-              {token ? (
-                <AccountNavigator />
-              ) : (
-                <SignInScreen onCodeSent={AccountNavigator.preload} />
-              )}
+              <CrashBoundary>
+                {token ? (
+                  <AccountNavigator />
+                ) : (
+                  <SignInScreen onCodeSent={AccountNavigator.preload} />
+                )}
+              </CrashBoundary>
             </QueryClientProvider>
           )}
         </View>

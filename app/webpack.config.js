@@ -1,7 +1,14 @@
 const path = require('node:path');
+const RefreshPlugin = require('@pmmmwh/react-refresh-webpack-plugin');
 const CompressionPlugin = require('compression-webpack-plugin');
 const HtmlWebpackPlugin = require('html-webpack-plugin');
 const {DefinePlugin} = require('webpack');
+const {InjectManifest} = require('workbox-webpack-plugin');
+const palette = require('./src/constants/palette.json');
+const manifestPlugin = require('./web/manifest-plugin.cjs');
+
+// `npm run dev` sets it.
+const dev = process.env.NODE_ENV === 'development';
 
 const here = file => path.resolve(__dirname, file);
 
@@ -17,17 +24,31 @@ const compressed = (algorithm, ending) =>
     minRatio: Infinity,
   });
 
+const forRelease = () => [
+  new InjectManifest({
+    swSrc: here('web/service-worker.ts'),
+    swDest: 'service-worker.js',
+    exclude: [/\.(br|gz|map|txt)$/],
+    dontCacheBustURLsMatching: /\.[0-9a-f]{20}\./,
+    // Nothing may be left out for its size.
+    maximumFileSizeToCacheInBytes: Number.MAX_SAFE_INTEGER,
+  }),
+  compressed('brotliCompress', 'br'),
+  compressed('gzip', 'gz'),
+];
+
 module.exports = {
-  mode: 'production',
+  mode: dev ? 'development' : 'production',
+  context: __dirname,
+  cache: dev && {type: 'filesystem', buildDependencies: {config: [__filename]}},
+  devtool: dev && 'eval-cheap-module-source-map',
   entry: here('index.web.js'),
   output: {
     path: here('../dist/web'),
     publicPath: '/app/',
-    filename: '[name].[contenthash].js',
+    filename: dev ? '[name].js' : '[name].[contenthash].js',
     assetModuleFilename: '[name].[contenthash][ext]',
     clean: true,
-    // scripts/set-up.mjs tells a fresh build by its files' times.
-    compareBeforeEmit: false,
   },
   resolve: {
     extensions: ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.js'],
@@ -45,6 +66,7 @@ module.exports = {
           configFile: false,
           sourceType: 'unambiguous',
           presets: ['nativewind/babel', '@babel/preset-typescript'],
+          plugins: dev ? ['react-refresh/babel'] : [],
         },
       },
       {
@@ -68,14 +90,26 @@ module.exports = {
     ],
   },
   plugins: [
-    new DefinePlugin({__DEV__: false, 'process.env.JEST_WORKER_ID': undefined}),
+    new DefinePlugin({__DEV__: dev, 'process.env.JEST_WORKER_ID': undefined}),
     new HtmlWebpackPlugin({
       template: here('web/index.html'),
       favicon: here('src/assets/logo.svg'),
+      templateParameters: palette,
     }),
-    compressed('brotliCompress', 'br'),
-    compressed('gzip', 'gz'),
+    manifestPlugin,
+    ...(dev ? [new RefreshPlugin({overlay: false})] : forRelease()),
   ],
+  devServer: {
+    host: '127.0.0.1',
+    static: false,
+    compress: false,
+    proxy: [
+      {
+        context: url => !url.startsWith('/app/'),
+        target: process.env.CLUB_SERVER,
+      },
+    ],
+  },
   performance: false,
   stats: 'errors-warnings',
 };

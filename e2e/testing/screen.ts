@@ -13,7 +13,9 @@ export function screenOf(page) {
   const fetching = new Set();
   let calendarAskedFor = false;
   page.on('request', request => {
-    fetching.add(request);
+    if (request.url().includes('/app/')) {
+      fetching.add(request);
+    }
     calendarAskedFor ||= request.url().includes('/app/calendar.');
   });
   page.on('requestfinished', request => fetching.delete(request));

@@ -7,6 +7,7 @@ import {
   type ReactNode,
 } from 'react';
 import {useTranslation} from 'react-i18next';
+import {reloadIfOutdated} from '../device/upgrades';
 import {LoadFailed, Waiting} from './states';
 
 export type LazyPart<Props> = FC<Props> & {
@@ -43,15 +44,22 @@ export function lazyPart<Props extends object>(
         void preload().then(() => (Part ? render() : setFailed(true)));
       }
     }, [missing, failed]);
+    useEffect(() => {
+      if (failed) {
+        // The server may have been upgraded, and no longer have this build's files.
+        void reloadIfOutdated();
+      }
+    }, [failed]);
+    const retry = (): void => {
+      setFailed(false);
+      void reloadIfOutdated({asked: true});
+    };
 
     if (Part) {
       return <Part {...props} />;
     }
     const state = failed ? (
-      <LoadFailed
-        hint={t('failure.offline')}
-        onRetry={() => setFailed(false)}
-      />
+      <LoadFailed hint={t('failure.offline')} onRetry={retry} />
     ) : (
       <Waiting />
     );

@@ -1,17 +1,16 @@
 // What the areas' navigators are built from.
-import {SECOND} from '@boxing-club/contract/club-time';
 import {
   createBottomTabNavigator,
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
-import {useQueryClient} from '@tanstack/react-query';
 import type {Icon} from 'iconsax-react-native';
-import type {ComponentType, ReactNode} from 'react';
+import type {ComponentType, ReactElement, ReactNode} from 'react';
 import {FloatingTabs} from '../components/FloatingTabs';
 import {InnerPage} from '../components/InnerPage';
 import {lazyPart, type LazyPart} from '../components/lazyPart';
 import {Page} from '../components/Page';
+import {StartingPlace} from './StartingPlace';
 import type {ScreenParams} from './screenParams';
 
 export const Stack = createNativeStackNavigator<ScreenParams>();
@@ -41,28 +40,21 @@ const tabBarWith =
     <FloatingTabs {...bar} icons={icons} />
   );
 
-/** Tabs stay mounted, so what they show is read again on return if this old. */
-const OLD_READ = 30 * SECOND;
+const startingLayout = ({children}: {children: ReactNode}): ReactElement => (
+  <StartingPlace>{children}</StartingPlace>
+);
 
 export function TabSet({tabs}: {tabs: TabEntry[]}): ReactNode {
-  const queries = useQueryClient();
-  const rereadOld = (): void =>
-    void queries.invalidateQueries(
-      {predicate: ({state}) => Date.now() - state.dataUpdatedAt > OLD_READ},
-      {cancelRefetch: false},
-    );
   const icons = Object.fromEntries(tabs.map(({name, icon}) => [name, icon]));
   return (
-    <Tabs.Navigator
-      screenOptions={NO_HEADER}
-      screenListeners={{focus: rereadOld}}
-      tabBar={tabBarWith(icons)}>
-      {tabs.map(({name, title, component}) => (
+    <Tabs.Navigator screenOptions={NO_HEADER} tabBar={tabBarWith(icons)}>
+      {tabs.map(({name, title, component}, index) => (
         <Tabs.Screen
           key={name}
           name={name}
           component={component}
           options={{title}}
+          layout={index === 0 ? startingLayout : undefined}
         />
       ))}
     </Tabs.Navigator>
