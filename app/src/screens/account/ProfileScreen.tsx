@@ -4,7 +4,6 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Card, FactRow} from '../../components/Card';
-import {ClubText} from '../../components/ClubText';
 import {ConfirmButton} from '../../components/ConfirmButton';
 import {InnerPage} from '../../components/InnerPage';
 import {InstallHint} from '../../components/InstallHint';
@@ -12,26 +11,8 @@ import {LanguageChips} from '../../components/LanguageChips';
 import {PillButton} from '../../components/PillButton';
 import {ServerButton} from '../../components/ServerButton';
 import {signOut, useDeleteMe, useMe} from '../../hooks/account';
-import {livePasses, usePasses} from '../../hooks/passes';
-import {balanceInWords, factLine} from '../../text/phrases';
+import {DeletionWarning} from './DeletionWarning';
 import {PrivacyLink} from './PrivacyLink';
-
-function DeletionWarning(): ReactNode {
-  const {t} = useTranslation();
-  const passes = livePasses(usePasses().data?.passes ?? []);
-  return (
-    <>
-      <ClubText>{t('profile.deleteWarning')}</ClubText>
-      {passes.map(pass => (
-        <ClubText key={pass.id} tone="bad">
-          {t('profile.youLose', {
-            pass: factLine(pass.branchName, balanceInWords(pass)),
-          })}
-        </ClubText>
-      ))}
-    </>
-  );
-}
 
 export function ProfileScreen(): ReactNode {
   const {t} = useTranslation();
