@@ -44,6 +44,7 @@ export const PROBLEMS = {
     'the picture has too many pixels; make it smaller or save it as an ordinary JPEG',
   roles_empty: 'at least one role is needed',
   at_range: 'a check-in is entered for an earlier time of today or yesterday',
+  unchanged: 'nothing was changed',
 } as const;
 
 export type Problem = keyof typeof PROBLEMS;

@@ -1,6 +1,6 @@
+import {compareNames} from '@boxing-club/contract/names';
 import type {Coach} from '@boxing-club/contract/subjects/coaches';
 import type {CoachSlot} from '@boxing-club/contract/subjects/trainings';
-import {compareNames} from '../database/queries';
 import type {Db} from '../database/store';
 import type {Tables} from '../database/tables';
 import {Refusal} from '../errors/refusal';

@@ -7,6 +7,7 @@ import {newId} from '../database/ids';
 import type {Db, Scope} from '../database/store';
 import {flag} from '../database/tables/columns';
 import {Refusal, found} from '../errors/refusal';
+import {stopGroupsOf} from '../groups/editing';
 import {groupsWhere} from '../groups/groups';
 import {setCoachPhoto} from '../photos/photos';
 import {ensureUser, findUser} from '../users/users';
@@ -95,11 +96,7 @@ export async function retireCoach(
   scope: Scope,
   coachId: string,
 ): Promise<void> {
-  await scope.db
-    .updateTable('groups')
-    .set({active: 0})
-    .where('coachId', '=', coachId)
-    .execute();
+  await stopGroupsOf(scope, coachId);
   await editCoach(scope, coachId, {active: false});
 }
 

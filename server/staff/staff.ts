@@ -1,4 +1,5 @@
 import type {ParsedOf} from '@boxing-club/contract/endpoints';
+import {compareNames} from '@boxing-club/contract/names';
 import {
   rightsOf,
   type AdminRights,
@@ -6,7 +7,6 @@ import {
 } from '@boxing-club/contract/subjects/staff';
 import {requireBranches} from '../branches/branches';
 import {findCoach} from '../coaches/coaches';
-import {compareNames} from '../database/queries';
 import type {Db, Scope} from '../database/store';
 import {flag} from '../database/tables/columns';
 import {OperatorError} from '../errors/operator-error';

@@ -2,7 +2,7 @@ import {allCoaches, findCoach} from '../../coaches/coaches';
 import {createOnce} from '../../database/attempts';
 import {found} from '../../errors/refusal';
 import {createCoach, editCoach} from '../../rules/coach-editing';
-import {coachDetail} from '../../schedule/coach-detail';
+import {coachWeek} from '../../schedule/coach-detail';
 import {replaceSlots} from '../../schedule/slot-editing';
 import {findUser} from '../../users/users';
 import {clubAdmin, coachNamed, either, pathId} from '../access';
@@ -15,7 +15,7 @@ export const coachRoutes: Routes = (route, {store}) => {
   });
 
   route('GET /coaches/:id', 'signed-in', ({caller, params}) =>
-    coachDetail(store.read().db, params.id, caller.id),
+    coachWeek(store.read(), params.id, caller),
   );
 
   route('GET /coaches/:id/record', clubAdmin, async ({params}) => {
@@ -44,9 +44,9 @@ export const coachRoutes: Routes = (route, {store}) => {
     'PUT /coaches/:id/slots',
     either(clubAdmin, coachNamed(pathId)),
     ({caller, params, body}) =>
-      store.write(async ({db}) => {
-        await replaceSlots(db, params.id, body);
-        return coachDetail(db, params.id, caller.id);
+      store.write(async scope => {
+        await replaceSlots(scope.db, params.id, body);
+        return coachWeek(scope, params.id, caller);
       }),
   );
 };

@@ -4,6 +4,7 @@ import {useNavigation} from '@react-navigation/native';
 import Buildings from 'iconsax-react-native/dist/esm/Buildings';
 import Profile from 'iconsax-react-native/dist/esm/Profile';
 import ScanBarcode from 'iconsax-react-native/dist/esm/ScanBarcode';
+import Simcard1 from 'iconsax-react-native/dist/esm/Simcard1';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AddButton} from '../../components/AddButton';
@@ -100,6 +101,11 @@ export function ClubScreen(): ReactNode {
           onPress={() => navigation.navigate('StaffEditor', {})}
         />
       </Section>
+      <LinkCard
+        icon={Simcard1}
+        title={t('desk.moveNumber')}
+        onPress={() => navigation.navigate('MoveNumber', {})}
+      />
     </TabPage>
   );
 }
