@@ -1,17 +1,18 @@
 // The provider has no webhook and cannot cancel a link, so the server asks about
 // every link that it handed out, whatever has become of the order.
-import {MOBILE_ORDER_LIFE} from '@boxing-club/contract/club-rules';
-import {DAY, HOUR, SECOND} from '@boxing-club/contract/club-time';
+import {CLOCK_SLACK, MOBILE_ORDER_LIFE} from '@boxing-club/contract/club-rules';
+import {DAY, HOUR, MINUTE, SECOND} from '@boxing-club/contract/club-time';
 import {setTimeout as sleep} from 'node:timers/promises';
 import type {Club} from '../club';
 import type {Db, Scope} from '../database/store';
 import type {Tables} from '../database/tables';
 import {Refusal} from '../errors/refusal';
+import type {PaymentOutcome, PaymentProvider} from '../providers/kaspi';
 import {
   isWaiting,
   orderById,
-  setOrderStatus,
   tellBuyer,
+  updateOrder,
   type OrderRecord,
 } from './orders';
 import {takePayment} from './paying';
@@ -20,17 +21,17 @@ type Link = Tables['paymentLinks'];
 
 const ASKED_ABOUT_FOR = 7 * DAY;
 const ASKED_AT_ONCE = 20;
+/** A link that was opened in time stays payable for a little while after it dies. */
+const PAYABLE_AFTER_DEATH = 5 * MINUTE;
 /** How long a member's request waits for the provider before showing what is known. */
 const PATIENCE = 2 * SECOND;
 
 export async function issueLink(
-  {payments, clock, log}: Club,
+  {clock, log}: Club,
+  payments: PaymentProvider,
   orderId: string,
   amountKzt: number,
 ): Promise<Link> {
-  if (!payments) {
-    throw new Refusal('mobile_payment_off');
-  }
   const now = clock();
   try {
     const {life, ...link} = await payments.createLink(orderId, amountKzt);
@@ -41,6 +42,7 @@ export async function issueLink(
       diesAt: now + life,
       askedAt: now,
       nextAskAt: now + link.askEvery,
+      stage: 'open',
     };
   } catch (err) {
     log.error({err}, 'the payment provider made no link');
@@ -48,73 +50,124 @@ export async function issueLink(
   }
 }
 
-export async function saveLink(db: Db, link: Link): Promise<void> {
+/** The new link takes the place of the links of these orders, which are still asked about. */
+export async function saveLink(
+  db: Db,
+  link: Link,
+  replaced: OrderRecord[],
+): Promise<void> {
+  for (const {id} of replaced) {
+    await updateLink(db, id, {stage: 'replaced'});
+  }
   await db.insertInto('paymentLinks').values(link).execute();
 }
 
+const linkOf = (db: Db, orderId: string): Promise<Link | undefined> =>
+  db
+    .selectFrom('paymentLinks')
+    .selectAll()
+    .where('orderId', '=', orderId)
+    .executeTakeFirst();
+
+async function updateLink(
+  db: Db,
+  orderId: string,
+  changes: Partial<Link>,
+): Promise<void> {
+  await db
+    .updateTable('paymentLinks')
+    .set(changes)
+    .where('orderId', '=', orderId)
+    .where('stage', '!=', 'settled')
+    .execute();
+}
+
 /** At the provider's pace while the order lives, then ever more seldom, up to hourly. */
-function nextAsk(link: Link, now: number): number | null {
+function nextAsk(link: Link, now: number): number {
   const age = now - link.issuedAt;
   const backOff =
     age < MOBILE_ORDER_LIFE ? 0 : Math.min(HOUR, Math.round(age / 60));
-  return age < ASKED_ABOUT_FOR ? now + Math.max(link.askEvery, backOff) : null;
+  return now + Math.max(link.askEvery, backOff);
 }
 
 /** False if another request or process has asked since `link` was read. */
 async function claim({db, now}: Scope, link: Link): Promise<boolean> {
-  const {numUpdatedRows} = await db
-    .updateTable('paymentLinks')
-    .set({askedAt: now, nextAskAt: nextAsk(link, now)})
-    .where('orderId', '=', link.orderId)
-    .where('nextAskAt', '=', link.nextAskAt)
-    .executeTakeFirst();
-  return numUpdatedRows > 0;
+  if ((await linkOf(db, link.orderId))?.askedAt !== link.askedAt) {
+    return false;
+  }
+  await updateLink(db, link.orderId, {
+    askedAt: now,
+    nextAskAt: nextAsk(link, now),
+  });
+  return true;
 }
 
-async function askAbout(
-  {store, payments, keyed}: Club,
-  link: Link,
+async function settle(
+  scope: Scope,
+  {keyed}: Club,
+  orderId: string,
+  outcome: 'paid' | 'failed',
 ): Promise<void> {
-  if (!payments || !(await store.write(scope => claim(scope, link)))) {
-    return;
-  }
-  const outcome = await payments.outcomeOf(link.providerRef);
-  if (outcome === 'pending') {
-    return;
-  }
-  await store.write(async scope => {
-    const {db, now} = scope;
-    const order = await orderById(db, link.orderId);
-    await db
-      .updateTable('paymentLinks')
-      .set({nextAskAt: null})
-      .where('orderId', '=', order.id)
-      .execute();
-    if (outcome === 'paid') {
-      await takePayment(scope, keyed, order, null);
-    } else if (isWaiting(order, now)) {
-      await setOrderStatus(db, order.id, 'failed');
+  const {db, now} = scope;
+  const order = await orderById(db, orderId);
+  await updateLink(db, orderId, {stage: 'settled', nextAskAt: null});
+  if (outcome === 'paid') {
+    await takePayment(scope, keyed, order, null);
+  } else if (order.status === 'awaiting_mobile') {
+    await updateOrder(db, orderId, {status: 'failed'});
+    if (isWaiting(order, now)) {
       await tellBuyer(scope, order, 'order_failed');
     }
-  });
+  }
 }
 
-/** No answer means still pending: the link's next turn is set already. */
-const tryAsking = (club: Club, link: Link): Promise<void> =>
-  askAbout(club, link).catch(err =>
-    club.log.warn({err}, "a payment's outcome is not known yet"),
-  );
+/** Asks now, and acts on the answer. Null if there is none: the link keeps its next turn. */
+export async function askAbout(
+  club: Club,
+  orderId: string,
+): Promise<PaymentOutcome | null> {
+  const {store, payments, clock, log} = club;
+  const link = await linkOf(store.read().db, orderId);
+  if (!payments || !link) {
+    return null;
+  }
+  try {
+    const outcome = await payments.outcomeOf(link.providerRef);
+    if (outcome === 'paid' || outcome === 'failed') {
+      await store.write(scope => settle(scope, club, orderId, outcome));
+    } else if (clock() - link.issuedAt >= ASKED_ABOUT_FOR) {
+      await store.write(({db, now}) =>
+        updateLink(db, orderId, {askedAt: now, nextAskAt: null}),
+      );
+    }
+    return outcome;
+  } catch (err) {
+    log.warn({err}, "a payment's outcome is not known yet");
+    return null;
+  }
+}
 
+async function takeTurn(club: Club, link: Link): Promise<void> {
+  if (await club.store.write(scope => claim(scope, link))) {
+    await askAbout(club, link.orderId);
+  }
+}
+
+/** Live links first. What a clock that ran ahead decided about a link is void, giving it up included. */
 export async function askAboutDueLinks(club: Club): Promise<void> {
   const {db, now} = club.store.read();
   const due = await db
     .selectFrom('paymentLinks')
     .selectAll()
-    .where('nextAskAt', '<=', now)
-    .orderBy('nextAskAt')
+    .where('stage', '!=', 'settled')
+    .where(({or, eb}) =>
+      or([eb('nextAskAt', '<=', now), eb('askedAt', '>', now + CLOCK_SLACK)]),
+    )
+    .orderBy(eb => eb('diesAt', '>', now - PAYABLE_AFTER_DEATH), 'desc')
+    .orderBy('askedAt')
     .limit(ASKED_AT_ONCE)
     .execute();
-  await Promise.all(due.map(link => tryAsking(club, link)));
+  await Promise.all(due.map(link => takeTurn(club, link)));
 }
 
 /** The order, after asking the provider if its pace allows: the member is watching. */
@@ -123,14 +176,14 @@ export async function refreshPayment(
   orderId: string,
 ): Promise<OrderRecord> {
   const {db, now} = club.store.read();
-  const link = await db
-    .selectFrom('paymentLinks')
-    .selectAll()
-    .where('orderId', '=', orderId)
-    .executeTakeFirst();
-  if (link?.nextAskAt && link.askedAt + link.askEvery <= now) {
+  const link = await linkOf(db, orderId);
+  if (
+    link &&
+    link.stage !== 'settled' &&
+    Math.abs(now - link.askedAt) >= link.askEvery
+  ) {
     await Promise.race([
-      tryAsking(club, link),
+      takeTurn(club, link),
       sleep(PATIENCE, null, {ref: false}),
     ]);
   }

@@ -1,22 +1,20 @@
-import {WAITING_STATUSES} from '@boxing-club/contract/club-rules';
+import {CLOCK_SLACK, WAITING_STATUSES} from '@boxing-club/contract/club-rules';
 import type {Order} from '@boxing-club/contract/subjects/orders';
-import {
-  everyBranchId,
-  isoMoment,
-  isoMomentOrNull,
-  type Query,
-} from '../database/queries';
+import {chore} from '../database/chore';
+import {isoMoment, isoMomentOrNull, type Query} from '../database/queries';
 import type {Db, Scope} from '../database/store';
 import type {Tables} from '../database/tables';
-import {found} from '../errors/refusal';
-import {notify} from '../notices/notices';
+import {Refusal, found} from '../errors/refusal';
+import {notify, withdrawNotice} from '../notices/notices';
 import type {Topic} from '../texts/topics';
 
 export type OrderRecord = Tables['orders'] & {
   branchName: string;
   providerRef: string | null;
   linkUrl: string | null;
+  linkIssuedAt: number | null;
   linkDiesAt: number | null;
+  linkStage: Tables['paymentLinks']['stage'] | null;
 };
 
 export const selectOrders = (db: Db): Query<'orders', OrderRecord> =>
@@ -29,7 +27,9 @@ export const selectOrders = (db: Db): Query<'orders', OrderRecord> =>
       'branches.name as branchName',
       'providerRef',
       'url as linkUrl',
+      'issuedAt as linkIssuedAt',
       'diesAt as linkDiesAt',
+      'stage as linkStage',
     ]);
 
 export const orderById = async (db: Db, id: string): Promise<OrderRecord> =>
@@ -39,7 +39,9 @@ export const isWaiting = (order: OrderRecord, now: number): boolean =>
   WAITING_STATUSES.includes(order.status) && order.expiresAt > now;
 
 export const hasLiveLink = (order: OrderRecord, now: number): boolean =>
-  isWaiting(order, now) && order.linkDiesAt !== null && order.linkDiesAt > now;
+  isWaiting(order, now) &&
+  (order.linkIssuedAt ?? 0) <= now + CLOCK_SLACK &&
+  (order.linkDiesAt ?? 0) > now;
 
 export const orderView = (order: OrderRecord, now: number): Order => ({
   ...order,
@@ -68,17 +70,20 @@ export async function waitingOrdersOf(
   return orders.filter(order => isWaiting(order, now));
 }
 
-type Purchase = Pick<Order, 'productId' | 'method'>;
+/** Why an order that has stopped waiting can be neither paid nor cancelled. */
+export const whyClosed = (order: OrderRecord): Refusal =>
+  new Refusal(
+    order.status === 'paid' || order.supersededBy
+      ? 'already_paid'
+      : 'order_closed',
+  );
 
-export const samePurchase = (one: Purchase, other: Purchase): boolean =>
-  one.productId === other.productId && one.method === other.method;
-
-export async function setOrderStatus(
+export async function updateOrder(
   db: Db,
   id: string,
-  status: Order['status'],
+  changes: Partial<Tables['orders']>,
 ): Promise<void> {
-  await db.updateTable('orders').set({status}).where('id', '=', id).execute();
+  await db.updateTable('orders').set(changes).where('id', '=', id).execute();
 }
 
 export async function cancelOrders(
@@ -86,7 +91,7 @@ export async function cancelOrders(
   orders: OrderRecord[],
 ): Promise<void> {
   for (const order of orders) {
-    await setOrderStatus(db, order.id, 'cancelled');
+    await updateOrder(db, order.id, {status: 'cancelled'});
   }
 }
 
@@ -102,15 +107,55 @@ export const tellBuyer = (
     moment,
   });
 
-export async function expireOrders(scope: Scope): Promise<void> {
+/** Cancelling again changes nothing. A link cannot be cancelled, and is still asked about. */
+export async function cancelOrder(
+  scope: Scope,
+  orderId: string,
+  byUserId: string,
+): Promise<OrderRecord> {
   const {db, now} = scope;
-  const overdue = await selectOrders(db)
-    .where('status', 'in', WAITING_STATUSES)
-    .where('orders.branchId', 'in', everyBranchId(db))
-    .where('expiresAt', '<=', now)
-    .execute();
-  for (const order of overdue) {
-    await setOrderStatus(db, order.id, 'expired');
-    await tellBuyer(scope, order, 'order_expired');
+  const order = await orderById(db, orderId);
+  if (order.status === 'cancelled' && !order.supersededBy) {
+    return order;
   }
+  if (!isWaiting(order, now)) {
+    throw whyClosed(order);
+  }
+  await updateOrder(db, orderId, {status: 'cancelled', cancelledBy: byUserId});
+  if (byUserId !== order.userId) {
+    await tellBuyer(scope, order, 'order_cancelled');
+  }
+  return orderById(db, orderId);
 }
+
+/** Tells buyers that their orders have expired, and takes back what a clock that ran ahead told them. */
+export const expireOrders = chore({
+  name: 'telling of expired orders',
+  async due({db, now}, limit) {
+    const toldEarly = await selectOrders(db)
+      .where('expiryToldAt', '>', now + CLOCK_SLACK)
+      .where('expiresAt', '>', now)
+      .where('createdAt', '<=', now)
+      .limit(limit)
+      .execute();
+    return toldEarly.length > 0
+      ? toldEarly
+      : selectOrders(db)
+          .where('expiryToldAt', 'is', null)
+          .where('status', 'in', ['awaiting_cash', 'awaiting_mobile'])
+          .where('expiresAt', '<=', now)
+          .limit(limit)
+          .execute();
+  },
+  async settle(scope, order) {
+    const {id, userId, method, expiryToldAt} = order;
+    // Only the provider can say that a link went unpaid.
+    const topic = method === 'cash' ? 'order_expired' : 'payment_unconfirmed';
+    await (expiryToldAt === null
+      ? tellBuyer(scope, order, topic)
+      : withdrawNotice(scope, userId, topic, expiryToldAt));
+    await updateOrder(scope.db, id, {
+      expiryToldAt: expiryToldAt === null ? scope.now : null,
+    });
+  },
+});

@@ -5,7 +5,8 @@ import * as z from 'zod';
 import type {KaspiSettings, Settings} from '../settings';
 import {askProvider} from './provider';
 
-export type PaymentOutcome = 'paid' | 'failed' | 'pending';
+/** `unopened` is the provider's word that nobody is paying; `pending` is any other answer that is not final. */
+export type PaymentOutcome = 'paid' | 'failed' | 'unopened' | 'pending';
 
 export interface NewLink {
   providerRef: string;
@@ -21,8 +22,26 @@ export interface PaymentProvider {
   outcomeOf(providerRef: string): Promise<PaymentOutcome>;
 }
 
-/** With a look at an earlier link first, still under the app's own ten seconds. */
+/** Under the app's own ten seconds. */
 const KASPI_WAIT = 7 * SECOND;
+
+const NO_SUCH_PAYMENT = -1601;
+
+const OUTCOMES = new Map<string, PaymentOutcome>([
+  ['Processed', 'paid'],
+  ['Error', 'failed'],
+  ['QrTokenCreated', 'unopened'],
+]);
+
+class UnusableAnswer extends Error {
+  constructor(
+    httpStatus: number,
+    readonly statusCode: number | undefined,
+  ) {
+    const code = statusCode === undefined ? '' : `, StatusCode ${statusCode}`;
+    super(`Kaspi gave no usable answer (HTTP ${httpStatus}${code})`);
+  }
+}
 
 const Envelope = z.object({
   StatusCode: z.number(),
@@ -43,6 +62,8 @@ const CreatedLink = z.object({
     LinkActivationWaitTimeout: seconds,
   }),
 });
+
+const PaymentStatus = z.object({Status: z.string()});
 
 const TradePoints = z.array(
   z.object({TradePointId: kaspiId, TradePointName: z.string()}),
@@ -68,14 +89,14 @@ async function callKaspi<Data>(
     },
     KASPI_WAIT,
   );
-  let status = `HTTP ${answer.status}`;
+  let statusCode: number | undefined;
   try {
     const {StatusCode, Data} = Envelope.parse(JSON.parse(answer.text));
-    status += `, StatusCode ${StatusCode}`;
+    statusCode = StatusCode;
     z.literal(0).parse(StatusCode);
     return data.parse(Data);
   } catch {
-    throw new Error(`Kaspi gave no usable answer (${status})`);
+    throw new UnusableAnswer(answer.status, statusCode);
   }
 }
 
@@ -121,16 +142,19 @@ export function kaspiPayments({
     },
     async outcomeOf(providerRef) {
       const path = `payment/status/${encodeURIComponent(providerRef)}`;
-      const {Status} = await callKaspi(
-        kaspi,
-        path,
-        z.object({Status: z.string()}),
-      );
-      return Status === 'Processed'
-        ? 'paid'
-        : Status === 'Error'
-          ? 'failed'
-          : 'pending';
+      try {
+        const {Status} = await callKaspi(kaspi, path, PaymentStatus);
+        return OUTCOMES.get(Status) ?? 'pending';
+      } catch (error) {
+        // Kaspi is up and has answered, though the answer settles nothing.
+        if (
+          error instanceof UnusableAnswer &&
+          error.statusCode === NO_SUCH_PAYMENT
+        ) {
+          return 'pending';
+        }
+        throw error;
+      }
     },
   };
 }

@@ -17,5 +17,6 @@ export const order = (fields = {}) => ({
   confirmedBy: null,
   passId: null,
   refundDue: false,
+  supersededBy: null,
   ...fields,
 });

@@ -8,7 +8,8 @@ export interface OrderTables {
       validDays: number;
       method: PayMethod;
       amountKzt: number;
-      status: Order['status'];
+      /** Expiry is read from the dates, so a wrong clock leaves no mark. */
+      status: Exclude<Order['status'], 'expired'>;
       deskCode: string | null;
       createdAt: number;
       expiresAt: number;
@@ -18,6 +19,11 @@ export interface OrderTables {
       refundDue: Flag;
       refundedAt: number | null;
       refundedBy: string | null;
+      expiryToldAt: number | null;
+      supersededBy: string | null;
+      cancelledBy: string | null;
+      /** Of the confirmation that took the cash. */
+      attemptId: string | null;
     };
   paymentLinks: {
     orderId: string;
@@ -30,6 +36,8 @@ export interface OrderTables {
     askedAt: number;
     /** Null once the answer is final, or the link is too old to ask about. */
     nextAskAt: number | null;
+    /** An `open` link stands in the way of a new one. Only a `settled` one has had its final answer. */
+    stage: 'open' | 'replaced' | 'settled';
   };
   usedTrials: {phoneKey: string};
 }

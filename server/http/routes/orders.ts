@@ -1,3 +1,4 @@
+import {clubDate} from '@boxing-club/contract/club-time';
 import type {Order} from '@boxing-club/contract/subjects/orders';
 import {digitsIn} from '@boxing-club/contract/typed-input';
 import {
@@ -8,13 +9,15 @@ import {
 } from '../../orders/desk';
 import {refreshPayment} from '../../orders/links';
 import {
+  cancelOrder,
   orderView,
-  samePurchase,
   waitingOrdersOf,
   type OrderRecord,
 } from '../../orders/orders';
 import {confirmCash, recordRefund} from '../../orders/paying';
 import {placeCashOrder, placeMobileOrder} from '../../orders/placing';
+import {sellOnce} from '../../orders/selling';
+import {takingsOn} from '../../orders/takings';
 import {
   either,
   linked,
@@ -28,6 +31,10 @@ import type {Routes} from '../route';
 export const orderRoutes: Routes = (route, club) => {
   const {store, keyed, clock} = club;
   const itsBranch = linked('orders', 'branchId');
+  const buyerOrDesk = either(
+    memberNamed(linked('orders', 'userId')),
+    ownOrClubAdminOf(itsBranch),
+  );
   const shown = (order: OrderRecord): Order => orderView(order, clock());
 
   route('POST /orders', 'signed-in', async ({caller, body}) => {
@@ -39,29 +46,31 @@ export const orderRoutes: Routes = (route, club) => {
     );
   });
 
-  route(
-    'GET /orders/:id',
-    either(
-      memberNamed(linked('orders', 'userId')),
-      ownOrClubAdminOf(itsBranch),
-    ),
-    ({params}) => refreshPayment(club, params.id).then(shown),
+  route('GET /orders/:id', buyerOrDesk, ({params}) =>
+    refreshPayment(club, params.id).then(shown),
   );
 
-  route('GET /me/orders', 'signed-in', async ({caller}) => {
-    const orders = await waitingOrdersOf(store.read(), caller.id);
-    // An order whose link died is still asked about, but its successor stands for it here.
-    return orders
-      .filter(
-        order => order === orders.find(other => samePurchase(other, order)),
-      )
-      .map(shown);
-  });
+  route('GET /me/orders', 'signed-in', async ({caller}) =>
+    (await waitingOrdersOf(store.read(), caller.id)).map(shown),
+  );
 
-  route('POST /orders/:id/confirm', ownAdminOf(itsBranch), ({caller, params}) =>
-    store
-      .write(scope => confirmCash(scope, keyed, params.id, caller.id))
-      .then(shown),
+  route(
+    'POST /orders/:id/confirm',
+    ownAdminOf(itsBranch),
+    ({caller, params, body}) =>
+      store
+        .write(scope =>
+          confirmCash(scope, keyed, {
+            orderId: params.id,
+            adminId: caller.id,
+            attemptId: body?.attemptId ?? null,
+          }),
+        )
+        .then(shown),
+  );
+
+  route('POST /orders/:id/cancel', buyerOrDesk, ({caller, params}) =>
+    store.write(scope => cancelOrder(scope, params.id, caller.id)).then(shown),
   );
 
   route(
@@ -94,6 +103,19 @@ export const orderRoutes: Routes = (route, club) => {
       const {db, now} = store.read();
       const orders = await refundsDueAt(db, params.id);
       return orders.map(order => deskOrderView(order, now));
+    },
+  );
+
+  route('POST /branches/:id/passes', ownAdminOf(pathBranch), call =>
+    store.write(scope => sellOnce(scope, keyed, call)),
+  );
+
+  route(
+    'GET /branches/:id/takings',
+    ownOrClubAdminOf(pathBranch),
+    ({params, query}) => {
+      const {db, now} = store.read();
+      return takingsOn(db, params.id, query.date ?? clubDate(now));
     },
   );
 };

@@ -1,3 +1,4 @@
+import {randomUUID} from 'node:crypto';
 import {about} from '../client';
 import type {Scene} from '../scene';
 import type {TestUser} from '../users';
@@ -31,8 +32,25 @@ export const ORDER_RECIPES = {
     branch.admin,
     about(await club.order(member, product)),
   ],
+  'POST /orders/:id/cancel': async ({club, product}, member) => [
+    member,
+    about(await club.order(member, product)),
+  ],
   'POST /orders/:id/refunded': async (scene, member) => [
     scene.branch.admin,
     await refundDue(scene, member),
   ],
+  'POST /branches/:id/passes': ({club, branch, product}) => [
+    branch.admin,
+    {
+      ...about(branch),
+      body: {
+        phone: club.newPhone(),
+        firstName: 'Серік',
+        productId: product.id,
+        attemptId: randomUUID(),
+      },
+    },
+  ],
+  'GET /branches/:id/takings': byDesk,
 } satisfies Recipes;
