@@ -1,22 +1,26 @@
 import {WAITING_STATUSES} from '@boxing-club/contract/club-rules';
-import {SECOND} from '@boxing-club/contract/club-time';
 import type {Order} from '@boxing-club/contract/subjects/orders';
 import {useQueryClient} from '@tanstack/react-query';
 import {useEffect} from 'react';
 import {readKey} from '../store/readCache';
 import {useRead, useWrite, type Read, type Write} from './calls';
 
-const POLL_INTERVAL = 3 * SECOND;
+export const isWaiting = (order: Order): boolean =>
+  WAITING_STATUSES.includes(order.status);
 
-const isWaiting = (order: Order | undefined): boolean =>
-  order !== undefined && WAITING_STATUSES.includes(order.status);
+/** By this order, or by another for the same purchase. */
+export const isPaidFor = (order: Order): boolean =>
+  order.status === 'paid' || Boolean(order.supersededBy);
+
+export const orderKey = ({id}: Order): ReturnType<typeof readKey> =>
+  readKey('GET /orders/:id', {id});
 
 export const useWaitingOrders = (): Read<'GET /me/orders'> =>
   useRead('GET /me/orders', {});
 
 /**
- * Follows an order until the server settles it, which for a mobile payment is
- * 30 minutes at most. Then the pass and all else are read again.
+ * Follows an order whatever its status, since a payment may be confirmed late.
+ * At each outcome the pass and all else are read again.
  */
 export function useFollowedOrder(
   id: string,
@@ -26,13 +30,9 @@ export function useFollowedOrder(
   const read = useRead(
     'GET /orders/:id',
     {id},
-    {
-      initialData: known,
-      initialDataUpdatedAt: 0,
-      refetchInterval: ({state}) => isWaiting(state.data) && POLL_INTERVAL,
-    },
+    {initialData: known, initialDataUpdatedAt: 0},
   );
-  const outcome = isWaiting(read.data) ? undefined : read.data?.status;
+  const outcome = read.data && !isWaiting(read.data) && read.data.status;
   useEffect(() => {
     if (outcome) {
       void queries.invalidateQueries();
@@ -42,4 +42,7 @@ export function useFollowedOrder(
 }
 
 export const usePlaceOrder = (): Write<'POST /orders'> =>
-  useWrite('POST /orders', ({id}) => readKey('GET /orders/:id', {id}));
+  useWrite('POST /orders', orderKey);
+
+export const useCancelOrder = (): Write<'POST /orders/:id/cancel'> =>
+  useWrite('POST /orders/:id/cancel', orderKey);

@@ -1,4 +1,7 @@
 import {passEndDate} from '@boxing-club/contract/club-rules';
+import {daysBetween} from '@boxing-club/contract/club-time';
+import {livePassesOn} from '@boxing-club/contract/pass-rules';
+import type {Pass} from '@boxing-club/contract/subjects/passes';
 import type {Product} from '@boxing-club/contract/subjects/products';
 import Ticket from 'iconsax-react-native/dist/esm/Ticket';
 import {useState, type ReactNode} from 'react';
@@ -14,6 +17,7 @@ import {Sheet} from '../../components/Sheet';
 import {Empty, Loaded} from '../../components/states';
 import {useBranchNames} from '../../hooks/branches';
 import {useClubInfo} from '../../hooks/club';
+import {usePasses} from '../../hooks/passes';
 import {useProductsOnSale} from '../../hooks/products';
 import type {OpenedWith} from '../../navigation/screenParams';
 import {serverToday} from '../../store/serverClock';
@@ -21,11 +25,26 @@ import {dateInWords} from '../../text/dates';
 import {sessionsInWords, tenge} from '../../text/phrases';
 import {useCheckout} from './useCheckout';
 
-function PaymentChoice({product}: {product: Product}): ReactNode {
+/** A new pass runs from today, beside any that the member holds at that branch. */
+function overlappingDays(product: Product, passes: Pass[]): number {
+  const today = serverToday();
+  const held = livePassesOn(passes, today)
+    .filter(({branchId}) => branchId === product.branchId)
+    .map(({endsAt}) => daysBetween(today, endsAt) + 1);
+  return Math.min(product.validDays, Math.max(0, ...held));
+}
+
+interface ChoiceProps {
+  product: Product;
+  groupId?: string;
+}
+
+function PaymentChoice({product, groupId}: ChoiceProps): ReactNode {
   const {t} = useTranslation();
   const nameOf = useBranchNames();
   const takesMobile = useClubInfo().data?.mobilePayment;
-  const {order, pending, error} = useCheckout();
+  const {order, pending, error} = useCheckout(groupId);
+  const overlap = overlappingDays(product, usePasses().data?.passes ?? []);
   const methods = takesMobile
     ? (['mobile', 'cash'] as const)
     : (['cash'] as const);
@@ -45,6 +64,12 @@ function PaymentChoice({product}: {product: Product}): ReactNode {
         value={tenge(product.priceKzt)}
         tone="price"
       />
+      {overlap > 0 && (
+        <IconNote
+          tone="caution"
+          text={t('buy.overlap', {days: t('unit.days', {count: overlap})})}
+        />
+      )}
       <IconNote text={t('buy.terms')} />
       <FailureNote error={error} />
       {methods.map((method, index) => (
@@ -54,7 +79,7 @@ function PaymentChoice({product}: {product: Product}): ReactNode {
           label={t(`buy.${method}`)}
           busy={pending === method}
           disabled={pending !== undefined && pending !== method}
-          onPress={() => order(product.id, method)}
+          onPress={() => order({productId: product.id, method})}
         />
       ))}
     </>
@@ -63,19 +88,21 @@ function PaymentChoice({product}: {product: Product}): ReactNode {
 
 export function BuyScreen({route}: OpenedWith<'Buy'>): ReactNode {
   const {t} = useTranslation();
-  const {branchId} = route.params;
+  const {branchId, groupId} = route.params;
   const read = useProductsOnSale(branchId);
+  const products =
+    read.data?.filter(({kind}) => !groupId || kind === 'membership') ?? [];
   const nameOf = useBranchNames();
   const [chosen, setChosen] = useState<Product | null>(null);
   // Follows the list, so that a price changed meanwhile shows before paying.
-  const product = read.data?.find(({id}) => id === chosen?.id) ?? chosen;
+  const product = products.find(({id}) => id === chosen?.id) ?? chosen;
   return (
     <InnerPage title={t('buy.title')} refreshable>
       <ClubText tone="muted" centred>
         {nameOf(branchId)}
       </ClubText>
       <Loaded read={read}>
-        {products =>
+        {() =>
           products.length === 0 ? (
             <Empty
               icon={Ticket}
@@ -95,7 +122,7 @@ export function BuyScreen({route}: OpenedWith<'Buy'>): ReactNode {
       </Loaded>
       {product && (
         <Sheet title={product.title} onClose={() => setChosen(null)}>
-          <PaymentChoice product={product} />
+          <PaymentChoice product={product} groupId={groupId} />
         </Sheet>
       )}
     </InnerPage>

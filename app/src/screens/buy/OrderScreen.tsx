@@ -15,11 +15,12 @@ import {LargeFigure, ResultCard} from '../../components/ResultCard';
 import {ServerButton} from '../../components/ServerButton';
 import {Loaded} from '../../components/states';
 import {useOfferReminders} from '../../hooks/notices';
-import {useFollowedOrder} from '../../hooks/orders';
+import {isWaiting, useFollowedOrder} from '../../hooks/orders';
 import {usePasses} from '../../hooks/passes';
 import type {OpenedWith} from '../../navigation/screenParams';
 import {dateAndTime, dateInWords} from '../../text/dates';
 import {sessionsInWords, tenge} from '../../text/phrases';
+import {CancelOrderButton} from './CancelOrderButton';
 import {openPayment, useCheckout} from './useCheckout';
 
 const LOOKS = {
@@ -27,6 +28,8 @@ const LOOKS = {
   awaiting_mobile: {mood: 'caution', icon: Timer1},
   link_dead: {mood: 'caution', icon: Timer1},
   paid: {mood: 'good', icon: TickCircle},
+  paid_otherwise: {mood: 'good', icon: TickCircle},
+  refunded: {mood: 'caution', icon: Moneys},
   refund: {mood: 'caution', icon: Moneys},
   cancelled: {mood: 'bad', icon: CloseCircle},
   failed: {mood: 'bad', icon: CloseCircle},
@@ -35,9 +38,13 @@ const LOOKS = {
 
 type Stage = keyof typeof LOOKS;
 
-function stageOf({status, paymentUrl, passId, refundDue}: Order): Stage {
-  if (refundDue || (status === 'paid' && !passId)) {
-    return 'refund';
+function stageOf(order: Order): Stage {
+  const {status, paymentUrl, passId, refundDue, supersededBy} = order;
+  if (status === 'paid' && !passId) {
+    return refundDue ? 'refund' : 'refunded';
+  }
+  if (supersededBy) {
+    return 'paid_otherwise';
   }
   return status === 'awaiting_mobile' && !paymentUrl ? 'link_dead' : status;
 }
@@ -47,11 +54,14 @@ function OrderOutcome({order}: {order: Order}): ReactNode {
   const stage = stageOf(order);
   const pass = usePasses().data?.passes.find(({id}) => id === order.passId);
   const deskCode = stage === 'awaiting_cash' && order.deskCode;
+  // Such an order's link may have been paid: only the provider can say that it was not.
+  const unconfirmed =
+    order.method === 'mobile' && (stage === 'cancelled' || stage === 'expired');
   return (
     <ResultCard
       {...LOOKS[stage]}
       title={t(`order.status.${stage}`)}
-      advice={t(`order.advice.${stage}`)}
+      advice={t(`order.advice.${unconfirmed ? 'unconfirmed' : stage}`)}
       spoken={deskCode || undefined}>
       {deskCode && (
         <LargeFigure figure={deskCode} caption={t('order.deskCode')} />
@@ -87,13 +97,19 @@ function OrderOutcome({order}: {order: Order}): ReactNode {
   );
 }
 
-function OrderSteps({order}: {order: Order}): ReactNode {
+interface StepsProps {
+  order: Order;
+  groupId?: string;
+}
+
+function OrderSteps({order, groupId}: StepsProps): ReactNode {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const checkout = useCheckout();
+  const checkout = useCheckout(groupId);
   const offerReminders = useOfferReminders();
   const stage = stageOf(order);
   const canTryAgain = stage === 'link_dead' || LOOKS[stage].mood === 'bad';
+  const canJoin = groupId !== undefined && LOOKS[stage].mood === 'good';
   useEffect(() => {
     if (stage === 'paid' || stage === 'awaiting_cash') {
       offerReminders();
@@ -101,7 +117,7 @@ function OrderSteps({order}: {order: Order}): ReactNode {
   }, [stage, offerReminders]);
   return (
     <>
-      <FailureNote error={checkout.error} />
+      {canTryAgain && <FailureNote error={checkout.error} />}
       {stage === 'awaiting_mobile' && (
         <ServerButton
           label={t('order.openPayment')}
@@ -112,27 +128,47 @@ function OrderSteps({order}: {order: Order}): ReactNode {
         <ServerButton
           label={t('order.tryAgain')}
           busy={checkout.pending !== undefined}
-          onPress={() => checkout.order(order.productId, order.method)}
+          onPress={() =>
+            checkout.order({
+              productId: order.productId,
+              method: order.method,
+              retryOf: order.id,
+            })
+          }
+        />
+      )}
+      {canJoin && (
+        <PillButton
+          label={t('order.toGroup')}
+          onPress={() =>
+            navigation.dispatch(StackActions.popTo('Group', {groupId}))
+          }
         />
       )}
       <PillButton
-        look={canTryAgain || stage === 'awaiting_mobile' ? 'outline' : 'main'}
+        look={
+          canTryAgain || canJoin || stage === 'awaiting_mobile'
+            ? 'outline'
+            : 'main'
+        }
         label={t('common.toHome')}
         onPress={() =>
           navigation.dispatch(StackActions.popTo('Tabs', {screen: 'Home'}))
         }
       />
+      {isWaiting(order) && <CancelOrderButton order={order} />}
     </>
   );
 }
 
 export function OrderScreen({route}: OpenedWith<'Order'>): ReactNode {
   const {t} = useTranslation();
-  const read = useFollowedOrder(route.params.orderId);
+  const {orderId, groupId} = route.params;
+  const read = useFollowedOrder(orderId);
   return (
     <InnerPage
       title={t('order.title')}
-      actions={read.data && <OrderSteps order={read.data} />}>
+      actions={read.data && <OrderSteps order={read.data} groupId={groupId} />}>
       <Loaded read={read}>{order => <OrderOutcome order={order} />}</Loaded>
     </InnerPage>
   );

@@ -1,3 +1,4 @@
+import type {SentOf} from '@boxing-club/contract/endpoints';
 import type {Order, PayMethod} from '@boxing-club/contract/subjects/orders';
 import {StackActions, useNavigation} from '@react-navigation/native';
 import {Linking} from 'react-native';
@@ -12,24 +13,24 @@ export function openPayment({paymentUrl}: Order): void {
 
 interface Checkout {
   /** Places the order, and puts its screen in this one's place. */
-  order: (productId: string, method: PayMethod) => void;
+  order: (wanted: SentOf<'POST /orders', 'body'>) => void;
   /** The method being tried. */
   pending: PayMethod | undefined;
   error: unknown;
 }
 
-export function useCheckout(): Checkout {
+export function useCheckout(groupId: string | undefined): Checkout {
   const navigation = useNavigation();
   const placing = usePlaceOrder();
   return {
-    order: (productId, method) =>
+    order: body =>
       placing.mutate(
-        {body: {productId, method}},
+        {body},
         {
           onSuccess: order => {
             openPayment(order);
             navigation.dispatch(
-              StackActions.replace('Order', {orderId: order.id}),
+              StackActions.replace('Order', {orderId: order.id, groupId}),
             );
           },
         },

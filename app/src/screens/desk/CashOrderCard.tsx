@@ -1,67 +1,84 @@
 import type {DeskOrder} from '@boxing-club/contract/subjects/orders';
-import {spacedPhone} from '@boxing-club/contract/typed-input';
+import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Card, FactRow} from '../../components/Card';
+import {Card} from '../../components/Card';
 import {ConfirmButton} from '../../components/ConfirmButton';
 import {IconNote} from '../../components/IconNote';
 import {LargeFigure} from '../../components/ResultCard';
+import {ServerButton} from '../../components/ServerButton';
 import {flashNotice} from '../../components/toasts';
-import {useConfirmCash, useMarkRefunded} from '../../hooks/desk';
+import {isPaidFor, isWaiting} from '../../hooks/orders';
+import {useMarkRefunded} from '../../hooks/till';
 import {factLine, nameInWords, tenge} from '../../text/phrases';
+import {CancelOrderButton} from '../buy/CancelOrderButton';
+import {OrderFacts} from '../till/OrderFacts';
+
+interface Props {
+  order: DeskOrder;
+}
+
+function RefundButton({order}: Props): ReactNode {
+  const {t} = useTranslation();
+  const refunding = useMarkRefunded();
+  return (
+    <ConfirmButton
+      small
+      label={t('till.refund.action')}
+      question={{
+        title: t('till.refund.title'),
+        warning: (
+          <LargeFigure
+            figure={tenge(order.amountKzt)}
+            caption={factLine(nameInWords(order), order.title)}
+          />
+        ),
+        confirmLabel: t('till.refund.confirm'),
+        onConfirm: async () => {
+          await refunding.mutateAsync({id: order.id});
+          flashNotice(t('till.refund.done'));
+        },
+      }}
+    />
+  );
+}
+
+function OrderJob({order}: Props): ReactNode {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  if (order.refundDue) {
+    return <RefundButton order={order} />;
+  }
+  if (order.status === 'awaiting_cash') {
+    return (
+      <ServerButton
+        small
+        label={t('till.cash.action')}
+        onPress={() => navigation.navigate('TakeCash', {order})}
+      />
+    );
+  }
+  return (
+    <>
+      <IconNote
+        tone="caution"
+        text={t(
+          isPaidFor(order)
+            ? 'till.paidAlready'
+            : `order.status.${order.status}`,
+        )}
+      />
+      {isWaiting(order) && <CancelOrderButton small order={order} />}
+    </>
+  );
+}
 
 /** An order at the desk: cash to take, money to return, or why neither is due. */
-export function CashOrderCard({order}: {order: DeskOrder}): ReactNode {
-  const {t} = useTranslation();
-  const confirming = useConfirmCash();
-  const refunding = useMarkRefunded();
-  const job = order.refundDue ? 'refund' : 'cash';
-  const summary = factLine(nameInWords(order), order.title);
-
-  async function settle(): Promise<void> {
-    await (order.refundDue ? refunding : confirming).mutateAsync({
-      id: order.id,
-    });
-    flashNotice(t(`till.${job}.done`));
-  }
-
+export function CashOrderCard({order}: Props): ReactNode {
   return (
     <Card>
-      <FactRow label={nameInWords(order)} value={spacedPhone(order.phone)} />
-      <FactRow
-        label={order.title}
-        value={tenge(order.amountKzt)}
-        tone="price"
-      />
-      {order.deskCode && (
-        <FactRow label={t('order.deskCode')} value={order.deskCode} />
-      )}
-      {order.providerRef && (
-        <FactRow label={t('till.payment')} value={order.providerRef} />
-      )}
-      {!order.refundDue && order.status !== 'awaiting_cash' ? (
-        <IconNote
-          tone="caution"
-          text={t(
-            order.status === 'paid'
-              ? 'till.paidAlready'
-              : `order.status.${order.status}`,
-          )}
-        />
-      ) : (
-        <ConfirmButton
-          small
-          label={t(`till.${job}.action`)}
-          question={{
-            title: t(`till.${job}.title`),
-            warning: (
-              <LargeFigure figure={tenge(order.amountKzt)} caption={summary} />
-            ),
-            confirmLabel: t(`till.${job}.confirm`),
-            onConfirm: settle,
-          }}
-        />
-      )}
+      <OrderFacts order={order} />
+      <OrderJob order={order} />
     </Card>
   );
 }

@@ -1,16 +1,25 @@
 import {useNavigation} from '@react-navigation/native';
 import Moneys from 'iconsax-react-native/dist/esm/Moneys';
+import Receipt21 from 'iconsax-react-native/dist/esm/Receipt21';
+import Ticket from 'iconsax-react-native/dist/esm/Ticket';
 import SearchNormal1 from 'iconsax-react-native/dist/esm/SearchNormal1';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 import {LabelledInput} from '../../components/LabelledInput';
 import {PillButton} from '../../components/PillButton';
 import {IconNote} from '../../components/IconNote';
 import {Section} from '../../components/Section';
 import {Empty, Loaded} from '../../components/states';
-import {useCashOrders, useRefundsDue} from '../../hooks/desk';
+import {useCashOrders, useRefundsDue} from '../../hooks/till';
 import {CashOrderCard} from './CashOrderCard';
 import {DeskPage} from './DeskPage';
+
+const SHORTCUTS = [
+  {screen: 'Sell', icon: Ticket, label: 'sell.action'},
+  {screen: 'Takings', icon: Receipt21, label: 'takings.title'},
+  {screen: 'MemberSearch', icon: SearchNormal1, label: 'desk.findMember'},
+] as const;
 
 function Till({branchId}: {branchId: string}): ReactNode {
   const {t} = useTranslation();
@@ -28,13 +37,19 @@ function Till({branchId}: {branchId: string}): ReactNode {
         value={typed}
         onChangeText={setTyped}
       />
-      <PillButton
-        small
-        look="outline"
-        icon={SearchNormal1}
-        label={t('desk.findMember')}
-        onPress={() => navigation.navigate('MemberSearch', {branchId})}
-      />
+      <View className="flex-row flex-wrap gap-2">
+        {SHORTCUTS.map(({screen, icon, label}) => (
+          <PillButton
+            key={screen}
+            small
+            look="outline"
+            className="grow"
+            icon={icon}
+            label={t(label)}
+            onPress={() => navigation.navigate(screen, {branchId})}
+          />
+        ))}
+      </View>
       {refunds.length > 0 && (
         <Section title={t('till.refunds')}>
           <IconNote text={t('till.refundsHint')} />
