@@ -1,11 +1,11 @@
-import {SECOND} from '@boxing-club/contract/club-time';
 import type {MemberQuery} from '@boxing-club/contract/subjects/desk';
+import {useArea} from '../store/area';
+import {useMe} from './account';
+import {useBranches} from './branches';
 import {useRead, useWrite, type Read, type Write} from './calls';
 
-const LIVE = {refetchInterval: 3 * SECOND};
-
 export const useDoorLog = (id: string): Read<'GET /branches/:id/door'> =>
-  useRead('GET /branches/:id/door', {id}, LIVE);
+  useRead('GET /branches/:id/door', {id});
 
 export const useFoundMembers = (
   id: string,
@@ -13,11 +13,31 @@ export const useFoundMembers = (
 ): Read<'GET /branches/:id/members'> =>
   useRead('GET /branches/:id/members', {id, query});
 
+export const useMemberCard = (
+  id: string,
+  userId: string,
+): Read<'GET /branches/:id/members/:userId'> =>
+  useRead('GET /branches/:id/members/:userId', {id, userId});
+
+export const useDismissRefusal =
+  (): Write<'POST /branches/:id/refusals/:refusalId/dismiss'> =>
+    useWrite('POST /branches/:id/refusals/:refusalId/dismiss');
+
+/** The branch that a branch admin is working at. */
+export function useDeskBranchId(): string | undefined {
+  const {staffBranchIds} = useMe();
+  const chosen = useArea(choices => choices.deskBranchId);
+  return staffBranchIds.find(id => id === chosen) ?? staffBranchIds[0];
+}
+
+export const useIsSwitchedOff = (branchId: string | undefined): boolean =>
+  useBranches().data?.find(({id}) => id === branchId)?.active === false;
+
 export const useCashOrders = (
   id: string,
   deskCode?: string,
 ): Read<'GET /branches/:id/orders'> =>
-  useRead('GET /branches/:id/orders', {id, query: {deskCode}}, LIVE);
+  useRead('GET /branches/:id/orders', {id, query: {deskCode}});
 
 export const useRefundsDue = (id: string): Read<'GET /branches/:id/refunds'> =>
   useRead('GET /branches/:id/refunds', {id});

@@ -7,9 +7,11 @@ import {useEffect, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {preloadSheet} from '../components/Sheet';
 import {useMe} from '../hooks/account';
+import {useDeskBranchId} from '../hooks/desk';
 import {ClubScreen} from '../screens/club/ClubScreen';
 import {CoachDayScreen} from '../screens/coaching/CoachDayScreen';
 import {DeskScreen} from '../screens/desk/DeskScreen';
+import {RefusalAlert} from '../screens/desk/RefusalAlert';
 import {TillScreen} from '../screens/desk/TillScreen';
 import {OwnBranchScreen} from '../screens/settings/BranchSettingsScreen';
 import {clubScreens} from './clubScreens';
@@ -58,14 +60,18 @@ export function StaffNavigator(): ReactNode {
   useEffect(() => {
     void preloadSheet();
   }, []);
+  const branchId = useDeskBranchId();
   return (
-    <Stack.Navigator screenOptions={NO_HEADER}>
-      <Stack.Screen name="Tabs" component={StaffTabs} />
-      {deskScreens}
-      {tillScreens}
-      {timetableScreens}
-      {clubScreens}
-      {accountScreens}
-    </Stack.Navigator>
+    <>
+      {branchId && <RefusalAlert key={branchId} branchId={branchId} />}
+      <Stack.Navigator screenOptions={NO_HEADER}>
+        <Stack.Screen name="Tabs" component={StaffTabs} />
+        {deskScreens}
+        {tillScreens}
+        {timetableScreens}
+        {clubScreens}
+        {accountScreens}
+      </Stack.Navigator>
+    </>
   );
 }

@@ -1,5 +1,9 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import {create} from 'zustand';
 import {useSignIn} from './signIn';
+
+/** Sign-out removes all that is kept under `account:`. */
+const DESK_BRANCH_KEY = 'account:desk-branch';
 
 export type Area = 'member' | 'staff';
 
@@ -18,4 +22,24 @@ export const useArea = create<Choices>(set => ({
   deskBranchId: null,
 }));
 
-useSignIn.subscribe(() => useArea.setState(useArea.getInitialState()));
+export function chooseDeskBranch(deskBranchId: string): void {
+  useArea.setState({deskBranchId});
+  // A full disk costs only the memory of the choice.
+  AsyncStorage.setItem(DESK_BRANCH_KEY, deskBranchId).catch(() => {});
+}
+
+async function recallDeskBranch(token: string | null): Promise<void> {
+  const deskBranchId = token && (await AsyncStorage.getItem(DESK_BRANCH_KEY));
+  if (deskBranchId && useSignIn.getState().token === token) {
+    useArea.setState({deskBranchId});
+  }
+}
+
+function startAfresh({token}: {token: string | null}): void {
+  useArea.setState(useArea.getInitialState());
+  recallDeskBranch(token).catch(() => {});
+}
+
+// In a browser this module may load after the sign-in was resumed.
+startAfresh(useSignIn.getState());
+useSignIn.subscribe(startAfresh);

@@ -20,7 +20,7 @@ export type DeskParams = {
     };
   DoorCode: {codeId: string; name: string};
   Statement: AboutPass;
-  CorrectPass: AboutPass;
-  CancelPass: AboutPass;
+  CorrectPass: AboutPass & Pick<UserContact, 'memberName'>;
+  CancelPass: AboutPass & Pick<UserContact, 'memberName'>;
   MoveNumber: {oldPhone?: string};
 };

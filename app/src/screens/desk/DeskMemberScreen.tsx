@@ -1,3 +1,4 @@
+import type {MemberCard} from '@boxing-club/contract/subjects/desk';
 import {spacedPhone} from '@boxing-club/contract/typed-input';
 import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
@@ -8,20 +9,66 @@ import {InnerPage} from '../../components/InnerPage';
 import {Section} from '../../components/Section';
 import {ServerButton} from '../../components/ServerButton';
 import {Loaded} from '../../components/states';
-import {useFoundMembers} from '../../hooks/desk';
-import {isLive} from '../../hooks/passes';
-import {type OpenedWith} from '../../navigation/screenParams';
-import {dateInWords} from '../../text/dates';
-import {nameInWords, sessionsInWords} from '../../text/phrases';
+import {useIsSwitchedOff, useMemberCard} from '../../hooks/desk';
+import type {OpenedWith} from '../../navigation/screenParams';
+import {dateAndTime} from '../../text/dates';
+import {nameInWords} from '../../text/phrases';
 import {CashOrderCard} from './CashOrderCard';
+import {FewAtFirst} from './FewAtFirst';
+import {HeldPassRow, OpenBookingRow} from './MemberCardRows';
+
+const PASSES_AT_ONCE = 4;
+
+function Records({card}: {card: MemberCard}): ReactNode {
+  const {t} = useTranslation();
+  const {memberName, orders, passes, bookings, checkIns} = card;
+  return (
+    <>
+      {orders.length > 0 && (
+        <Section title={t('desk.waitingOrders')}>
+          {orders.map(order => (
+            <CashOrderCard key={order.id} order={order} />
+          ))}
+        </Section>
+      )}
+      <Section title={t('desk.passesHere')}>
+        {passes.length === 0 && (
+          <ClubText tone="muted">{t('desk.noPasses')}</ClubText>
+        )}
+        <FewAtFirst rows={passes} atOnce={PASSES_AT_ONCE}>
+          {pass => <HeldPassRow key={pass.id} {...{pass, memberName}} />}
+        </FewAtFirst>
+      </Section>
+      {bookings.length > 0 && (
+        <Section title={t('desk.openBookings')}>
+          {bookings.map(booking => (
+            <OpenBookingRow key={booking.id} booking={booking} />
+          ))}
+        </Section>
+      )}
+      <Section title={t('desk.lastCheckIns')}>
+        {checkIns.length === 0 ? (
+          <ClubText tone="muted">{t('desk.noCheckIns')}</ClubText>
+        ) : (
+          <Card>
+            {checkIns.map(({id, at, passTitle}) => (
+              <FactRow key={id} label={dateAndTime(at)} value={passTitle} />
+            ))}
+          </Card>
+        )}
+      </Section>
+    </>
+  );
+}
 
 export function DeskMemberScreen({route}: OpenedWith<'DeskMember'>): ReactNode {
   const {t} = useTranslation();
-  const navigation = useNavigation();
-  const {branchId, person} = route.params;
-  const read = useFoundMembers(branchId, {phone: person.phone});
-  const {passes = [], orders = []} =
-    read.data?.find(({userId}) => userId === person.userId) ?? {};
+  const {navigate} = useNavigation();
+  const {branchId} = route.params;
+  const read = useMemberCard(branchId, route.params.person.userId);
+  const {userId, memberName, phone} = read.data ?? route.params.person;
+  const person = {userId, memberName, phone};
+  const switchedOff = useIsSwitchedOff(branchId);
   return (
     <InnerPage
       title={nameInWords(person)}
@@ -29,43 +76,21 @@ export function DeskMemberScreen({route}: OpenedWith<'DeskMember'>): ReactNode {
       pinned={
         <ServerButton
           label={t('desk.checkIn')}
-          onPress={() => navigation.navigate('ManualCheckIn', route.params)}
+          onPress={() => navigate('ManualCheckIn', {branchId, person})}
         />
       }>
       <ClubText tone="muted" centred>
-        {spacedPhone(person.phone)}
+        {spacedPhone(phone)}
       </ClubText>
-      <Loaded read={read}>
-        {() => (
-          <>
-            {orders.map(order => (
-              <CashOrderCard key={order.id} order={order} />
-            ))}
-            <Section title={t('desk.passesHere')}>
-              {passes.length === 0 && (
-                <ClubText tone="muted">{t('desk.noPasses')}</ClubText>
-              )}
-              {passes.map(pass => (
-                <Card key={pass.id}>
-                  <FactRow
-                    label={pass.title}
-                    value={t(`pass.status.${pass.status}`)}
-                    tone={isLive(pass) ? 'good' : 'muted'}
-                  />
-                  <FactRow
-                    label={t('fact.left')}
-                    value={sessionsInWords(pass.sessionsLeft)}
-                  />
-                  <FactRow
-                    label={t('fact.validUntil')}
-                    value={dateInWords(pass.endsAt)}
-                  />
-                </Card>
-              ))}
-            </Section>
-          </>
-        )}
-      </Loaded>
+      {!switchedOff && (
+        <ServerButton
+          small
+          look="outline"
+          label={t('desk.sell')}
+          onPress={() => navigate('Sell', {branchId, contact: person})}
+        />
+      )}
+      <Loaded read={read}>{card => <Records card={card} />}</Loaded>
     </InnerPage>
   );
 }

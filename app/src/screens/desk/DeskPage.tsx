@@ -1,10 +1,12 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Chips} from '../../components/Chips';
+import {IconNote} from '../../components/IconNote';
 import {TabPage} from '../../components/TabPage';
 import {useMe} from '../../hooks/account';
 import {useBranchNames} from '../../hooks/branches';
-import {useArea} from '../../store/area';
+import {useDeskBranchId, useIsSwitchedOff} from '../../hooks/desk';
+import {chooseDeskBranch} from '../../store/area';
 import {factLine} from '../../text/phrases';
 
 interface Props {
@@ -17,9 +19,8 @@ export function DeskPage({title, children}: Props): ReactNode {
   const {t} = useTranslation();
   const {staffBranchIds} = useMe();
   const nameOf = useBranchNames();
-  const chosen = useArea(choices => choices.deskBranchId);
-  const branchId =
-    staffBranchIds.find(id => id === chosen) ?? staffBranchIds[0];
+  const branchId = useDeskBranchId();
+  const switchedOff = useIsSwitchedOff(branchId);
   return (
     <TabPage
       key={branchId}
@@ -30,9 +31,10 @@ export function DeskPage({title, children}: Props): ReactNode {
           label={t('fact.branch')}
           options={staffBranchIds.map(value => ({value, label: nameOf(value)}))}
           chosen={branchId}
-          onPick={deskBranchId => useArea.setState({deskBranchId})}
+          onPick={chooseDeskBranch}
         />
       )}
+      {switchedOff && <IconNote tone="caution" text={t('desk.switchedOff')} />}
       {branchId && children(branchId)}
     </TabPage>
   );

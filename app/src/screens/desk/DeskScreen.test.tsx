@@ -41,7 +41,7 @@ beforeEach(() => {
 async function checkInByHand() {
   await launchSignedIn();
   await tap('Найти участника');
-  await type('Любая часть номера', '00-01');
+  await type('Имя или часть номера', '00-01');
   await tap(/Әлия Сынақ/);
   await tap('Отметить вход');
   expect(server.sent('POST /checkins/manual')).toEqual([]);

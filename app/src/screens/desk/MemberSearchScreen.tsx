@@ -1,4 +1,9 @@
-import {phonePartField} from '@boxing-club/contract/fields';
+import {livePassesOn} from '@boxing-club/contract/pass-rules';
+import {
+  MOST_FOUND,
+  MemberQuery,
+  type FoundMember,
+} from '@boxing-club/contract/subjects/desk';
 import {spacedPhone} from '@boxing-club/contract/typed-input';
 import {useNavigation} from '@react-navigation/native';
 import Profile from 'iconsax-react-native/dist/esm/Profile';
@@ -6,31 +11,51 @@ import SearchNormal1 from 'iconsax-react-native/dist/esm/SearchNormal1';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {LinkCard} from '../../components/Card';
+import {IconNote} from '../../components/IconNote';
 import {InnerPage} from '../../components/InnerPage';
 import {LabelledInput} from '../../components/LabelledInput';
-import {IconNote} from '../../components/IconNote';
 import {Empty, Loaded} from '../../components/states';
 import {useMe} from '../../hooks/account';
 import {useFoundMembers} from '../../hooks/desk';
-import {type OpenedWith} from '../../navigation/screenParams';
-import {nameInWords} from '../../text/phrases';
+import type {OpenedWith, ScreenParams} from '../../navigation/screenParams';
+import {serverToday} from '../../store/serverClock';
+import {balanceInWords, nameInWords} from '../../text/phrases';
 
-function Matches({
+const LONGEST_SEARCH = 100;
+
+type Search = ScreenParams['MemberSearch'];
+
+const queryIn = (typed: string): MemberQuery | undefined =>
+  MemberQuery.safeParse(/\p{L}/u.test(typed) ? {name: typed} : {phone: typed})
+    .data;
+
+function MatchRow({
+  person,
   branchId,
-  digits,
-}: {
-  branchId: string;
-  digits: string;
-}): ReactNode {
-  const {t} = useTranslation();
-  const navigation = useNavigation();
-  const read = useFoundMembers(branchId, {phone: digits});
+  training,
+}: Search & {person: FoundMember}): ReactNode {
+  const {navigate} = useNavigation();
   // A coach sees no passes, and goes straight to confirming the name.
-  const next = useMe().staffBranchIds.includes(branchId)
-    ? 'DeskMember'
-    : 'ManualCheckIn';
+  const atDesk = useMe().staffBranchIds.includes(branchId) && !training;
+  const [pass] = livePassesOn(person.passes, serverToday());
   return (
-    <Loaded read={read}>
+    <LinkCard
+      icon={Profile}
+      title={nameInWords(person)}
+      lines={[spacedPhone(person.phone), pass && balanceInWords(pass)]}
+      onPress={() =>
+        atDesk
+          ? navigate('DeskMember', {branchId, person})
+          : navigate('ManualCheckIn', {branchId, person, training})
+      }
+    />
+  );
+}
+
+function Matches({query, ...search}: Search & {query: MemberQuery}): ReactNode {
+  const {t} = useTranslation();
+  return (
+    <Loaded read={useFoundMembers(search.branchId, query)}>
       {people =>
         people.length === 0 ? (
           <Empty
@@ -39,15 +64,14 @@ function Matches({
             hint={t('desk.nobodyHint')}
           />
         ) : (
-          people.map(person => (
-            <LinkCard
-              key={person.userId}
-              icon={Profile}
-              title={nameInWords(person)}
-              lines={[spacedPhone(person.phone)]}
-              onPress={() => navigation.navigate(next, {branchId, person})}
-            />
-          ))
+          <>
+            {people.map(person => (
+              <MatchRow key={person.userId} person={person} {...search} />
+            ))}
+            {people.length === MOST_FOUND && (
+              <IconNote text={t('desk.manyFound')} />
+            )}
+          </>
         )
       }
     </Loaded>
@@ -59,20 +83,24 @@ export function MemberSearchScreen({
 }: OpenedWith<'MemberSearch'>): ReactNode {
   const {t} = useTranslation();
   const [typed, setTyped] = useState('');
-  const digits = phonePartField.safeParse(typed).data;
+  const query = queryIn(typed);
   return (
     <InnerPage title={t('desk.findMember')}>
       <LabelledInput
-        label={t('desk.phonePart')}
+        label={t('desk.searchBy')}
         autoFocus
-        inputMode="tel"
+        autoCorrect={false}
+        inputMode="search"
+        maxLength={LONGEST_SEARCH}
         value={typed}
         onChangeText={setTyped}
       />
-      {digits ? (
-        <Matches branchId={route.params.branchId} digits={digits} />
+      {query ? (
+        <Matches query={query} {...route.params} />
       ) : (
-        <IconNote text={t('problem.search_short')} />
+        <IconNote
+          text={t(typed ? 'problem.search_short' : 'desk.searchHint')}
+        />
       )}
     </InnerPage>
   );
