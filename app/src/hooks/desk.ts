@@ -33,20 +33,5 @@ export function useDeskBranchId(): string | undefined {
 export const useIsSwitchedOff = (branchId: string | undefined): boolean =>
   useBranches().data?.find(({id}) => id === branchId)?.active === false;
 
-export const useCashOrders = (
-  id: string,
-  deskCode?: string,
-): Read<'GET /branches/:id/orders'> =>
-  useRead('GET /branches/:id/orders', {id, query: {deskCode}});
-
-export const useRefundsDue = (id: string): Read<'GET /branches/:id/refunds'> =>
-  useRead('GET /branches/:id/refunds', {id});
-
 export const useUndoCheckIn = (): Write<'POST /checkins/:id/undo'> =>
   useWrite('POST /checkins/:id/undo');
-
-export const useConfirmCash = (): Write<'POST /orders/:id/confirm'> =>
-  useWrite('POST /orders/:id/confirm');
-
-export const useMarkRefunded = (): Write<'POST /orders/:id/refunded'> =>
-  useWrite('POST /orders/:id/refunded');

@@ -1,3 +1,4 @@
+import {amountField} from '@boxing-club/contract/fields';
 import {CancellationInput} from '@boxing-club/contract/subjects/passes';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -10,11 +11,11 @@ import {Loaded} from '../../components/states';
 import {useCancelPass, useStatement} from '../../hooks/statements';
 import type {OpenedWith} from '../../navigation/screenParams';
 import {nameInWords} from '../../text/phrases';
-import {mayBeBlank} from './mayBeBlank';
+import {unlessBlank} from './mayBeBlank';
 import {PassFacts} from './PassFacts';
 
 const Cancellation = CancellationInput.extend({
-  refundKzt: mayBeBlank(CancellationInput.shape.refundKzt),
+  refundKzt: unlessBlank(amountField),
 });
 
 export function CancelPassScreen({route}: OpenedWith<'CancelPass'>): ReactNode {

@@ -1,10 +1,9 @@
 import * as z from 'zod';
 
-/** The rule of a field that may be left empty. */
-export const mayBeBlank = <Clean, Typed>(
-  field: z.ZodType<Clean, Typed>,
+export const unlessBlank = <Clean>(
+  field: z.ZodType<Clean, string | number>,
 ): z.ZodType<Clean | undefined, string> =>
   z
     .string()
-    .transform(text => (text.trim() ? (text as Typed) : undefined))
-    .pipe(field);
+    .transform((text): string | number | undefined => text.trim() || undefined)
+    .pipe(field.optional());
