@@ -9,6 +9,7 @@ import {ORDER_REASONS} from './subjects/orders';
 import {PASS_REASONS} from './subjects/passes';
 import {SIGN_IN_REASONS} from './subjects/sign-in';
 import {STAFF_REASONS} from './subjects/staff';
+import {USER_REASONS} from './subjects/users';
 
 /** Each reason's HTTP status and English message. */
 export const REASONS = {
@@ -24,6 +25,7 @@ export const REASONS = {
   ...GROUP_REASONS,
   ...BOOKING_REASONS,
   ...PASS_REASONS,
+  ...USER_REASONS,
   ...COACH_REASONS,
   ...STAFF_REASONS,
   ...BRANCH_REASONS,

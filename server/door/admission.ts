@@ -10,7 +10,6 @@ import {
 } from '../check-ins/check-ins';
 import {newId} from '../database/ids';
 import type {Db, Scope} from '../database/store';
-import {groupById} from '../groups/groups';
 import {changePass} from '../passes/ledger';
 import {
   livePassesOf,
@@ -19,7 +18,11 @@ import {
   type PassRecord,
 } from '../passes/passes';
 import {nearestGroup} from '../schedule/group-arrival';
-import {bookingTraining, groupTraining} from '../schedule/trainings';
+import {
+  bookingTraining,
+  groupTraining,
+  groupTrainingOn,
+} from '../schedule/trainings';
 import {memberNameOf, type Named} from '../users/users';
 import type {Entry} from './ladder';
 
@@ -46,17 +49,17 @@ async function trainingOf(
     return null;
   }
   return id === groupId
-    ? groupTraining(await groupById(db, id), clubDate(at))
+    ? groupTrainingOn(db, id, clubDate(at))
     : bookingTraining(await bookingById(db, id));
 }
 
-async function describe(
-  {db, now}: Scope,
+function describe(
+  now: number,
   member: Named,
   checkIn: CheckInRow,
   pass: PassRecord,
   livePasses: PassRecord[],
-): Promise<Admission> {
+): Omit<Admission, 'training'> {
   const next = livePasses.find(
     ({id, branchId}) => branchId === pass.branchId && id !== pass.id,
   );
@@ -69,7 +72,6 @@ async function describe(
     pass: passView(pass, now),
     nextPass: next ? passView(next, now) : null,
     memberName: memberNameOf(member),
-    training: await trainingOf(db, checkIn),
   };
 }
 
@@ -81,13 +83,11 @@ export async function admissionOf(
 ): Promise<Admission> {
   const {db, now} = scope;
   const livePasses = await livePassesOf(db, checkIn.userId, clubDate(now));
-  return describe(
-    scope,
-    member,
-    checkIn,
-    await passById(db, checkIn.passId),
-    livePasses,
-  );
+  const pass = await passById(db, checkIn.passId);
+  return {
+    ...describe(now, member, checkIn, pass, livePasses),
+    training: await trainingOf(db, checkIn),
+  };
 }
 
 /** What the member holds at the time of arrival. */
@@ -106,17 +106,17 @@ export async function admit(
 ): Promise<Admission> {
   const {db, now} = scope;
   const byUserId = 'byUserId' in proof ? proof.byUserId : null;
-  const group = training
-    ? training.kind === 'group'
-      ? training
-      : undefined
+  const meeting = training
+    ? undefined
     : await nearestGroup({db, now: at ?? now}, member.id, branchId);
+  const attended =
+    training ?? (meeting ? groupTraining(meeting, meeting.date) : null);
   const checkIn: CheckInRow = {
     id: newId(),
     userId: member.id,
     branchId,
     passId: pass.id,
-    groupId: group?.id ?? null,
+    groupId: attended?.kind === 'group' ? attended.id : null,
     bookingId: booking?.id ?? null,
     trainingId: training?.id ?? null,
     bookingStatusBefore: null,
@@ -139,5 +139,8 @@ export async function admit(
     {sessions: booking ? 0 : -1},
     {kind: 'check_in', byUserId: byUserId ?? member.id, checkInId: checkIn.id},
   );
-  return describe(scope, member, checkIn, charged, livePasses);
+  return {
+    ...describe(now, member, checkIn, charged, livePasses),
+    training: booking ? await trainingOf(db, checkIn) : attended,
+  };
 }

@@ -3,11 +3,12 @@ import {bookingById, isOpen, standingBookingsOf} from '../bookings/bookings';
 import {cancelBooking, settleBookings} from '../bookings/outcomes';
 import {chore} from '../database/chore';
 import type {Scope} from '../database/store';
+import {releaseSeatsOf} from '../groups/seats';
 import {cancelOrders, waitingOrdersOf} from '../orders/orders';
 import {eraseNotes, voidPass} from '../passes/ledger';
 import {livePassesOf} from '../passes/passes';
 import {setStaffRoles} from '../staff/staff';
-import {unindexPhone} from '../users/phone-search';
+import {unindexUser} from '../users/search-index';
 import {BLANK_PROFILE, freshCaller} from '../users/users';
 import {eraseCoach, retireCoach} from './coach-editing';
 
@@ -19,7 +20,8 @@ export async function deleteAccount(
   userId: string,
 ): Promise<void> {
   const {db, now} = scope;
-  const {phone, coachId} = await freshCaller(db, userId);
+  const user = await freshCaller(db, userId);
+  const {coachId} = user;
   await setStaffRoles(db, userId, {clubAdmin: false, staffBranchIds: []});
   if (coachId) {
     await retireCoach(scope, coachId);
@@ -34,10 +36,9 @@ export async function deleteAccount(
   for (const pass of await livePassesOf(db, userId, clubDate(now))) {
     await voidPass(scope, pass, {byUserId: userId});
   }
-  for (const table of ['sessions', 'seats'] as const) {
-    await db.deleteFrom(table).where('userId', '=', userId).execute();
-  }
-  await unindexPhone(db, userId, phone);
+  await db.deleteFrom('sessions').where('userId', '=', userId).execute();
+  await releaseSeatsOf(scope, userId);
+  await unindexUser(db, user);
   await db
     .updateTable('users')
     .set({deletedAt: now, purgeAt: now + PERSONAL_DATA_KEPT})

@@ -25,6 +25,7 @@ const tellHolder = (
   notify(scope, pass.userId, topic, {
     subject: pass.title,
     branch: pass.branchName,
+    sessions: pass.sessionsLeft,
     moment: clubMoment(pass.endsAt),
   });
 

@@ -23,6 +23,7 @@ export const ru = {
   reason: {
     ...bookings.reason,
     ...common.reason,
+    ...desk.reason,
     ...door.reason,
     ...forms.reason,
     ...orders.reason,

@@ -5,13 +5,13 @@ export const PASS_MESSAGES = {
     type: 'info',
     ru: {
       title: 'Абонемент исправлен',
-      body: ({subject, branch, date}) =>
-        `«${subject}», ${branch}. Последний день: ${date}. Остаток и причина — в выписке.`,
+      body: ({subject, branch, date, sessions}) =>
+        `«${subject}», ${branch}. Остаток: ${sessions}. Последний день: ${date}. Причина — в выписке.`,
     },
     kk: {
       title: 'Абонемент түзетілді',
-      body: ({subject, branch, date}) =>
-        `«${subject}», ${branch}. Соңғы күні: ${date}. Қалдығы мен себебі үзіндіде көрсетілген.`,
+      body: ({subject, branch, date, sessions}) =>
+        `«${subject}», ${branch}. Қалдығы: ${sessions}. Соңғы күні: ${date}. Себебі үзіндіде көрсетілген.`,
     },
   },
   pass_cancelled: {

@@ -15,14 +15,27 @@ import {useTickingNow} from '../../hooks/clock';
 import type {OpenedWith} from '../../navigation/screenParams';
 import {dayAndTime} from '../../text/dates';
 
+/** What cancelling now would do with the booking's session. */
+function costOfCancelling(
+  {unlimited, checkInId, startsAt}: IndividualBooking,
+  now: number,
+): 'cancelUnlimited' | 'cancelAttended' | 'cancelFree' | 'cancelLate' {
+  if (unlimited) {
+    return 'cancelUnlimited';
+  }
+  if (checkInId) {
+    return 'cancelAttended';
+  }
+  return cancellationIsFree(Date.parse(startsAt), now)
+    ? 'cancelFree'
+    : 'cancelLate';
+}
+
 function CancelButton({booking}: {booking: IndividualBooking}): ReactNode {
   const {t} = useTranslation();
   const cancelling = useCancelBooking();
   // Ticks, so that the warning is still true if the sheet is left open.
-  const free = cancellationIsFree(
-    Date.parse(booking.startsAt),
-    useTickingNow(),
-  );
+  const cost = costOfCancelling(booking, useTickingNow());
   return (
     <ConfirmButton
       look="danger"
@@ -30,13 +43,16 @@ function CancelButton({booking}: {booking: IndividualBooking}): ReactNode {
       question={{
         title: t('booking.cancelTitle'),
         warning: (
-          <ClubText tone={free ? 'ink' : 'bad'}>
-            {t(free ? 'booking.cancelFree' : 'booking.cancelLate')}
+          <ClubText tone={cost === 'cancelLate' ? 'bad' : 'ink'}>
+            {t(`booking.${cost}`)}
           </ClubText>
         ),
         confirmLabel: t('booking.cancel'),
         onConfirm: () =>
-          cancelling.mutateAsync({id: booking.id, body: {onlyIfFree: free}}),
+          cancelling.mutateAsync({
+            id: booking.id,
+            body: {onlyIfFree: cost === 'cancelFree'},
+          }),
       }}
     />
   );
@@ -63,6 +79,12 @@ export function BookingScreen({route}: OpenedWith<'Booking'>): ReactNode {
               label={t('fact.status')}
               value={t(`booking.status.${booking.status}`)}
             />
+            {booking.sessionFate && !booking.unlimited && (
+              <FactRow
+                label={t('booking.session')}
+                value={t(`booking.sessionFate.${booking.sessionFate}`)}
+              />
+            )}
             <FactRow
               label={t('fact.start')}
               value={dayAndTime(booking.startsAt)}
