@@ -86,7 +86,7 @@ export const moveSessions = async (
 
 export type NewPass = Omit<
   Tables['passes'],
-  'id' | 'cancelledAt' | 'createdAt' | 'status'
+  'id' | 'cancelledAt' | 'createdAt'
 >;
 
 /** It starts empty, and its first line brings the sessions. */
@@ -122,7 +122,6 @@ export async function issuePass(
         endsAt,
       },
       sessionsLeft: sessionsLeft === null ? null : 0,
-      status: 'active',
       createdAt: now,
     })
     .execute();

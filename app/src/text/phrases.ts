@@ -42,7 +42,9 @@ export const distanceInWords = (metres: number): string =>
         value: (metres / 1000).toFixed(1).replace('.', ','),
       });
 
-export const groupTimes = (group: Group): string =>
+export const groupTimes = (
+  group: Pick<Group, 'weekdays' | 'startTime' | 'durationMin'>,
+): string =>
   factLine(
     group.weekdays.map(weekdayShort).join(', '),
     group.startTime,

@@ -10,7 +10,6 @@ export interface PassTables {
       sessionsLeft: number | null;
       startsAt: string;
       endsAt: string;
-      status: string;
       cancelledAt: number | null;
       createdAt: number;
     };

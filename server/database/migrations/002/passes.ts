@@ -15,6 +15,7 @@ const DERIVE_THE_STATUS = [
   `update passes set "cancelledAt" = u."deletedAt" from users u
     where u.id = passes."userId" and passes.status = 'cancelled'`,
   'drop index passes_by_status',
+  'alter table passes drop column status',
   'create index passes_at_branch on passes ("branchId", "endsAt")',
 ];
 
