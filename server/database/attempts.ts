@@ -2,6 +2,7 @@
 import {DAY} from '@boxing-club/contract/club-time';
 import {createHash} from 'node:crypto';
 import {badField} from '../errors/refusal';
+import {chore} from './chore';
 import type {Scope} from './store';
 
 const KEPT_FOR = 7 * DAY;
@@ -69,9 +70,19 @@ export async function createOnce<Asked extends Attempt>(
   return recordId;
 }
 
-export async function forgetOldAttempts({db, now}: Scope): Promise<void> {
-  await db
-    .deleteFrom('attempts')
-    .where('at', '<', now - KEPT_FOR)
-    .execute();
-}
+export const forgetOldAttempts = chore({
+  name: 'forgetting old attempts',
+  erases: true,
+  due: ({db, now}, limit) =>
+    db
+      .selectFrom('attempts')
+      .select(['userId', 'kind', 'attemptId'])
+      .where('at', '<', now - KEPT_FOR)
+      .limit(limit)
+      .execute(),
+  settle: ({db}, key) =>
+    db
+      .deleteFrom('attempts')
+      .where(({and}) => and(key))
+      .execute(),
+});

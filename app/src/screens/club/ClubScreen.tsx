@@ -2,6 +2,7 @@ import {CLUB_WIDE} from '@boxing-club/contract/door-code';
 import {spacedPhone} from '@boxing-club/contract/typed-input';
 import {useNavigation} from '@react-navigation/native';
 import Buildings from 'iconsax-react-native/dist/esm/Buildings';
+import Moneys from 'iconsax-react-native/dist/esm/Moneys';
 import Profile from 'iconsax-react-native/dist/esm/Profile';
 import ScanBarcode from 'iconsax-react-native/dist/esm/ScanBarcode';
 import Simcard1 from 'iconsax-react-native/dist/esm/Simcard1';
@@ -22,6 +23,8 @@ export function ClubScreen(): ReactNode {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const nameOf = useBranchNames();
+  const branchesRead = useBranches();
+  const firstBranch = branchesRead.data?.[0];
   const clubWide = t('code.clubWide');
   return (
     <TabPage title={t('nav.club')}>
@@ -32,8 +35,17 @@ export function ClubScreen(): ReactNode {
           navigation.navigate('DoorCode', {codeId: CLUB_WIDE, name: clubWide})
         }
       />
+      {firstBranch && (
+        <LinkCard
+          icon={Moneys}
+          title={t('takings.title')}
+          onPress={() =>
+            navigation.navigate('Takings', {branchId: firstBranch.id})
+          }
+        />
+      )}
       <Section title={t('nav.branches')}>
-        <Loaded read={useBranches()}>
+        <Loaded read={branchesRead}>
           {branches =>
             branches.map(({id, name, active}) => (
               <LinkCard
