@@ -56,6 +56,9 @@ const BookTraining = lazyScreen(() =>
 const Booking = lazyScreen(() =>
   import('../screens/bookings/BookingScreen').then(m => m.BookingScreen),
 );
+const Statement = lazyScreen(() =>
+  import('../screens/desk/StatementScreen').then(m => m.StatementScreen),
+);
 
 /** The door's code first, then the screens that must open with no signal. */
 async function fetchAhead(): Promise<void> {
@@ -148,6 +151,7 @@ export function MemberNavigator(): ReactNode {
       <Stack.Screen name="Order" component={Order} />
       <Stack.Screen name="BookTraining" component={BookTraining} />
       <Stack.Screen name="Booking" component={Booking} />
+      <Stack.Screen name="Statement" component={Statement} />
       {accountScreens}
     </Stack.Navigator>
   );
