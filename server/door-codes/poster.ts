@@ -6,26 +6,51 @@ import {QR_OPTIONS, type PostedCode} from './door-codes';
 
 const CM = 72 / 2.54;
 const PAGE_WIDTH = 21 * CM;
+const PAGE_HEIGHT = 29.7 * CM;
 const MARGIN = 1.5 * CM;
 const TEXT_WIDTH = PAGE_WIDTH - 2 * MARGIN;
-const HEADER_HEIGHT = 6.4 * CM;
-const CODE_WIDTH = 14.5 * CM;
-/** Leaves the code its quiet zone of four modules on every side. */
-const CODE_TOP = HEADER_HEIGHT + 2.2 * CM;
+const HEADER_HEIGHT = 4.6 * CM;
+const CODE_WIDTH = 13.5 * CM;
+/** Four modules of white on every side of the code. */
+const QUIET_ZONE = 1.9 * CM;
+const CODE_TOP = HEADER_HEIGHT + QUIET_ZONE;
+const STEPS_TOP = CODE_TOP + CODE_WIDTH + QUIET_ZONE;
+const COLUMN_GAP = CM;
+const FOOTER_HEIGHT = 2.6 * CM;
 const INK = '#16181b';
 const LIME = '#bcdc64';
 
-function drawTitle(page: PDFKit.PDFDocument, title: string): void {
-  page.rect(0, 0, PAGE_WIDTH, HEADER_HEIGHT).fill(LIME);
+/** A lime band across the page, with its words as large as they fit. */
+function drawBand(
+  page: PDFKit.PDFDocument,
+  words: string,
+  top: number,
+  height: number,
+): void {
+  page.rect(0, top, PAGE_WIDTH, height).fill(LIME);
   const block = {width: TEXT_WIDTH, align: 'center'} as const;
   const heightAt = (size: number): number =>
-    page.fontSize(size).heightOfString(title, block);
+    page.fontSize(size).heightOfString(words, block);
   const size =
-    [54, 44, 34, 26].find(each => heightAt(each) <= HEADER_HEIGHT - 2 * CM) ??
-    20;
+    [54, 44, 34, 26, 20].find(each => heightAt(each) <= height - CM) ?? 14;
   page
     .fill(INK)
-    .text(title, MARGIN, (HEADER_HEIGHT - heightAt(size)) / 2, block);
+    .text(words, MARGIN, top + (height - heightAt(size)) / 2, block);
+}
+
+function drawSteps(
+  page: PDFKit.PDFDocument,
+  steps: string[],
+  column: number,
+): void {
+  const width = (TEXT_WIDTH - COLUMN_GAP) / 2;
+  const left = MARGIN + column * (width + COLUMN_GAP);
+  page.fontSize(14).fill(INK).list(steps, left, STEPS_TOP, {
+    listType: 'numbered',
+    width,
+    textIndent: 20,
+    paragraphGap: 5,
+  });
 }
 
 /** One path of vector squares: sharp at any resolution, with no seams between modules. */
@@ -43,9 +68,13 @@ function drawCode(page: PDFKit.PDFDocument, payload: string): void {
   page.fill('black').restore();
 }
 
-/** An A4 page in both languages. */
+/**
+ * An A4 page in both languages. The club's web address is in words: a second
+ * code would compete with the first for the camera.
+ */
 export async function drawPoster(
   {payload, branchName}: PostedCode,
+  address: string,
   assetsDir: string,
 ): Promise<Buffer> {
   // Loaded on first use: most runs of the server never print.
@@ -61,20 +90,13 @@ export async function drawPoster(
     info: {Title: title},
   });
 
-  drawTitle(page, title);
+  drawBand(page, title, 0, HEADER_HEIGHT);
+  drawBand(page, address, PAGE_HEIGHT - FOOTER_HEIGHT, FOOTER_HEIGHT);
   drawCode(page, payload);
-  page
-    .font(font('Regular'))
-    .fontSize(20)
-    .fill(INK)
-    .text(
-      texts
-        .map(text => (branchName ? text.scan : text.scanAndChoose))
-        .join('\n'),
-      MARGIN,
-      CODE_TOP + CODE_WIDTH + 2.3 * CM,
-      {width: TEXT_WIDTH, align: 'center', lineGap: 10},
-    );
+  page.font(font('Regular'));
+  texts.forEach(({open, signIn, scan, scanAndChoose}, column) =>
+    drawSteps(page, [open, signIn, branchName ? scan : scanAndChoose], column),
+  );
   page.end();
   return buffer(page);
 }

@@ -1,12 +1,13 @@
 // A phone opens the poster in its browser, which cannot send the bearer header.
 // The signature covers the secret, so the link dies with a rotation.
+import {LANGUAGES} from '@boxing-club/contract/club-rules';
 import {MINUTE} from '@boxing-club/contract/club-time';
 import {idField} from '@boxing-club/contract/fields';
 import * as z from 'zod';
 import type {Club} from '../club';
 import {postedCode, type PostedCode} from '../door-codes/door-codes';
-import {Refusal} from '../errors/refusal';
 import {sameSecret} from '../secrets';
+import {POSTER_TEXTS} from '../texts/poster';
 import {findUser} from '../users/users';
 import {administers} from './access';
 
@@ -28,11 +29,12 @@ export function posterLink(
   return `/posters/${target}?${new URLSearchParams({by, until: String(until), signature})}`;
 }
 
+/** Null for a link that has died, or was never ours. */
 export async function codeOfLink(
   {store, keyed}: Club,
   target: string,
   query: unknown,
-): Promise<PostedCode> {
+): Promise<PostedCode | null> {
   const {db, now} = store.read();
   const link = LinkQuery.safeParse(query).data;
   const account = link && (await findUser(db, link.by));
@@ -47,9 +49,10 @@ export async function codeOfLink(
       return code;
     }
   }
-  throw new Refusal(
-    'forbidden',
-    {},
-    'This link no longer works; open the poster from the app again',
-  );
+  return null;
 }
+
+/** A person is looking at the browser's tab, so it gets words and not JSON. */
+export const DEAD_LINK_PAGE = `<!doctype html><meta charset="utf-8"><meta name="viewport" content="width=device-width">${LANGUAGES.map(
+  language => `<p lang="${language}">${POSTER_TEXTS[language].deadLink}</p>`,
+).join('')}`;

@@ -7,8 +7,9 @@ import {
   type PostedCode,
 } from '../../door-codes/door-codes';
 import {drawPoster} from '../../door-codes/poster';
+import {Refusal} from '../../errors/refusal';
 import {ownOrClubAdminOf, pathId} from '../access';
-import {codeOfLink, posterLink} from '../poster-links';
+import {DEAD_LINK_PAGE, codeOfLink, posterLink} from '../poster-links';
 import {outsideContract, type Routes} from '../route';
 
 export const doorCodeRoutes: Routes = (route, club, app) => {
@@ -29,7 +30,8 @@ export const doorCodeRoutes: Routes = (route, club, app) => {
     reply: FastifyReply,
     code: PostedCode,
   ): Promise<Buffer> => {
-    const pdf = await drawPoster(code, assetsDir);
+    // The address by which the admin reached the club is the one that members use.
+    const pdf = await drawPoster(code, reply.request.host, assetsDir);
     reply
       .type('application/pdf')
       .header(
@@ -60,7 +62,22 @@ export const doorCodeRoutes: Routes = (route, club, app) => {
   app.get<{Params: {id: string}}>(
     '/posters/:id',
     outsideContract('anyone'),
-    async ({params, query}, reply) =>
-      sendPoster(reply, await codeOfLink(club, params.id, query)),
+    async ({params, query, headers}, reply) => {
+      const code = await codeOfLink(club, params.id, query);
+      if (code) {
+        return sendPoster(reply, code);
+      }
+      if (headers.accept?.includes('text/html')) {
+        return reply
+          .code(403)
+          .type('text/html; charset=utf-8')
+          .send(DEAD_LINK_PAGE);
+      }
+      throw new Refusal(
+        'forbidden',
+        {},
+        'This link no longer works; open the poster from the app again',
+      );
+    },
   );
 };

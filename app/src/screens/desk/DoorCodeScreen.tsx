@@ -1,16 +1,19 @@
 import Printer from 'iconsax-react-native/dist/esm/Printer';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Image, Linking, View} from 'react-native';
-import {ErrorNote} from '../../components/ErrorNote';
+import {Image, View} from 'react-native';
+import {ErrorNote, FailureNote} from '../../components/ErrorNote';
 import {ConfirmButton} from '../../components/ConfirmButton';
 import {InnerPage} from '../../components/InnerPage';
 import {IconNote} from '../../components/IconNote';
 import {ServerButton} from '../../components/ServerButton';
 import {Loaded} from '../../components/states';
-import {useDoorCode, useRotateCode} from '../../hooks/doorCodes';
+import {
+  useDoorCode,
+  usePrintPoster,
+  useRotateCode,
+} from '../../hooks/doorCodes';
 import {type OpenedWith} from '../../navigation/screenParams';
-import {onServer} from '../../services/api';
 
 const CODE_SIZE = {width: 240, height: 240};
 
@@ -19,17 +22,19 @@ export function DoorCodeScreen({route}: OpenedWith<'DoorCode'>): ReactNode {
   const {codeId, name} = route.params;
   const read = useDoorCode(codeId);
   const rotating = useRotateCode(codeId);
-  const code = read.data;
+  const printing = usePrintPoster(codeId);
   return (
     <InnerPage
       title={name}
       actions={
-        code && (
+        read.data && (
           <>
+            <FailureNote error={printing.error} />
             <ServerButton
               icon={Printer}
               label={t(rotating.isSuccess ? 'code.printNew' : 'code.print')}
-              onPress={() => Linking.openURL(onServer(code.posterUrl))}
+              busy={printing.isPending}
+              onPress={printing.mutate}
             />
             <ConfirmButton
               look="danger"
