@@ -8,6 +8,8 @@ test.each([
   'chk1|a',
   'chk1||s',
   'chk1|a|',
+  'chk1| |x',
+  'chk1|\t\u00a0|x',
   'chk1|a|s|more',
   'CHK1|a|s',
   'chk2|a|s',

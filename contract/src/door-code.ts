@@ -14,7 +14,9 @@ export const writeDoorCode = ({target, secret}: DoorCode): string =>
 
 /** Null for any text that is not a club code. */
 export function readDoorCode(text: string): DoorCode | null {
-  const [format, target, secret, ...rest] = text.trim().split('|');
+  const [format, target, secret, ...rest] = text
+    .split('|')
+    .map(field => field.trim());
   return format === FORMAT && target && secret && rest.length === 0
     ? {target, secret}
     : null;

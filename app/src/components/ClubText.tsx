@@ -11,7 +11,7 @@ const KINDS = {
   label: 'font-strong text-base',
   body: 'font-regular text-base',
   small: 'font-regular text-sm',
-  clock: 'font-strong text-[24px] leading-[32px] web:tabular-nums',
+  clock: 'font-strong text-[24px] leading-[32px]',
   tab: 'font-strong text-[14px] leading-[20px]',
 };
 

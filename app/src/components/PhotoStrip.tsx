@@ -18,7 +18,8 @@ export function PhotoStrip({urls}: {urls: string[]}): ReactNode {
   return (
     <View
       className="overflow-hidden rounded-card bg-card"
-      onLayout={event => setWidth(event.nativeEvent.layout.width)}>
+      // A browser measures a screen that lies under another as 0 by 0.
+      onLayout={event => setWidth(event.nativeEvent.layout.width || width)}>
       <ScrollView
         horizontal
         pagingEnabled

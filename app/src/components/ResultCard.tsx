@@ -1,17 +1,19 @@
 import type {Icon} from 'iconsax-react-native';
 import {useEffect, type ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {Animated, StyleSheet, View} from 'react-native';
 import Svg from 'react-native-svg';
 import {announce} from '../device/announce';
+import {useArrival} from '../hooks/motion';
 import {usePalette} from '../hooks/palette';
 import {ClubText} from './ClubText';
 import {Glow} from './Glow';
 import {Glyph} from './Glyph';
 
 const MOODS = {
-  good: 'success',
-  caution: 'warning',
-  bad: 'error',
+  good: {glow: 'success', tone: 'good'},
+  caution: {glow: 'warning', tone: 'caution'},
+  bad: {glow: 'error', tone: 'bad'},
+  plain: {glow: 'line', tone: 'ink'},
 } as const;
 
 export type Mood = keyof typeof MOODS;
@@ -36,14 +38,19 @@ export function ResultCard({
   spoken,
   children,
 }: Props): ReactNode {
-  const color = usePalette()[MOODS[mood]];
+  const {glow, tone} = MOODS[mood];
+  const color = usePalette()[glow];
+  // Only the light and the icon arrive: the words are there from the first frame.
+  const arrival = useArrival(true, {onMount: true});
   const speech = [title, advice, spoken].filter(Boolean).join('. ');
   useEffect(() => announce(speech), [speech]);
   return (
     <View className="grow justify-center pt-6">
       <View>
         <View className="gap-4 overflow-hidden rounded-card border border-edge bg-card px-4 pb-6 pt-11">
-          <View aria-hidden style={StyleSheet.absoluteFill}>
+          <Animated.View
+            aria-hidden
+            style={[StyleSheet.absoluteFill, {opacity: arrival}]}>
             <Svg width="100%" height="100%">
               <Glow
                 color={color}
@@ -62,9 +69,9 @@ export function ResultCard({
                 ry={28}
               />
             </Svg>
-          </View>
+          </Animated.View>
           <View className="gap-2">
-            <ClubText kind="title" tone={mood} role="heading" centred>
+            <ClubText kind="title" tone={tone} role="heading" centred>
               {title}
             </ClubText>
             {advice && <ClubText centred>{advice}</ClubText>}
@@ -72,7 +79,9 @@ export function ResultCard({
           {children}
         </View>
         <View className="absolute -top-[26px] h-[52px] w-[52px] items-center justify-center self-center rounded-full border border-edge bg-panel">
-          <Glyph icon={icon} color={mood} size={34} filled />
+          <Animated.View style={{transform: [{scale: arrival}]}}>
+            <Glyph icon={icon} color={tone} size={34} filled />
+          </Animated.View>
         </View>
       </View>
     </View>

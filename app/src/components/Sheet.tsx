@@ -14,7 +14,10 @@ const SheetPanel = lazyPart(
 export const preloadSheet = SheetPanel.preload;
 
 /** A bottom sheet, open for as long as it is rendered. */
-export function Sheet(props: SheetPanelProps): ReactNode {
+export function Sheet({
+  backdropCloses = true,
+  ...props
+}: SheetPanelProps & {backdropCloses?: boolean}): ReactNode {
   return (
     <Modal
       transparent
@@ -26,7 +29,7 @@ export function Sheet(props: SheetPanelProps): ReactNode {
         <Pressable
           aria-hidden
           tabIndex={-1}
-          onPress={props.onClose}
+          onPress={backdropCloses ? props.onClose : undefined}
           style={StyleSheet.absoluteFill}
         />
         <View pointerEvents="box-none" className="w-full max-w-column flex-1">

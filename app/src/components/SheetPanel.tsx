@@ -11,6 +11,8 @@ import {RoundButton} from './RoundButton';
 export interface SheetPanelProps {
   title: string;
   onClose: () => void;
+  /** The sheet has begun to slide. */
+  onMove?: () => void;
   children: ReactNode;
 }
 
@@ -32,6 +34,7 @@ const Backing = ({style}: Pick<ViewProps, 'style'>): ReactNode => (
 export function SheetPanel({
   title,
   onClose,
+  onMove,
   children,
 }: SheetPanelProps): ReactNode {
   const {t} = useTranslation();
@@ -50,6 +53,7 @@ export function SheetPanel({
         animationConfigs={OPENING}
         handleComponent={Grabber}
         backgroundComponent={Backing}
+        onAnimate={onMove}
         onClose={onClose}>
         <BottomSheetScrollView>
           <View className="gap-3 px-5" style={{paddingBottom: bottom + 24}}>

@@ -8,7 +8,7 @@ import {ClubText} from './ClubText';
 const LOOK: ToastConfig = {
   success: ({text1, isVisible}) =>
     isVisible && (
-      <View className="mx-5 rounded-card bg-ink px-5 py-3">
+      <View pointerEvents="none" className="mx-5 rounded-card bg-ink px-5 py-3">
         <ClubText kind="label" tone="inverse" centred>
           {text1}
         </ClubText>

@@ -1,10 +1,17 @@
 import {useEffect, useEffectEvent, useRef, useState} from 'react';
 import type {ReactElement} from 'react';
-import {Pressable, StyleSheet, type GestureResponderEvent} from 'react-native';
+import {
+  Platform,
+  Pressable,
+  StyleSheet,
+  type GestureResponderEvent,
+} from 'react-native';
 import {
   Camera,
   useCameraDevice,
+  useCameraDevices,
   useCodeScanner,
+  type CameraDevice,
   type CameraRuntimeError,
 } from 'react-native-vision-camera';
 import type {CameraFault, CodeCameraProps} from './cameraTypes';
@@ -12,8 +19,16 @@ import {likeliestCode} from './likeliestCode';
 
 export type {CameraFault};
 
-/** Android lists its cameras a moment late, so an empty list is given time. */
-const DEVICE_WAIT = 3000;
+/**
+ * On Android the library reads its list of cameras once, and if CameraX was not
+ * ready by then it stays empty. Its view needs no more than an id, which CameraX
+ * resolves afresh, and phones give their main back camera this one.
+ */
+const UNLISTED_ANDROID_CAMERA = {
+  id: '0',
+  position: 'back',
+  hasTorch: false,
+} as CameraDevice;
 
 // Keyed by string: the native side sends codes that the library's type omits.
 const FAULTS: Record<string, CameraFault> = {
@@ -24,14 +39,23 @@ const FAULTS: Record<string, CameraFault> = {
   'code-scanner/cannot-load-model': 'model_missing',
 };
 
-/** CameraX reopens the camera by itself after this one. */
-const PASSING_ERROR: string = 'system/recoverable-error';
+/** `RecoverableError` in CameraError.kt: CameraX reopens the camera by itself. */
+const PASSING_ERROR: string = 'session/recoverable-error';
 
 /** ML Kit's missing model arrives as `unknown/unknown`, with these words. */
 const MODEL_MISSING = /module to be downloaded|load.*(barcode|mlkit).*module/i;
 
-const faultOf = ({code, message}: CameraRuntimeError): CameraFault =>
-  FAULTS[code] ?? (MODEL_MISSING.test(message) ? 'model_missing' : 'failed');
+function faultOf(
+  {code, message}: CameraRuntimeError,
+  device: CameraDevice,
+): CameraFault {
+  if (MODEL_MISSING.test(message)) {
+    return 'model_missing';
+  }
+  const noSuchId =
+    device === UNLISTED_ANDROID_CAMERA && code === 'unknown/unknown';
+  return noSuchId ? 'unlisted' : (FAULTS[code] ?? 'failed');
+}
 
 /** The phones' scanner is part of the app: there is nothing to fetch. */
 export function warmUpScanner(): void {}
@@ -44,7 +68,12 @@ export function CodeCamera({
   onReady,
   onFault,
 }: CodeCameraProps): ReactElement | null {
-  const device = useCameraDevice('back');
+  const listIsEmpty = useCameraDevices().length === 0;
+  const device =
+    useCameraDevice('back') ??
+    (listIsEmpty && Platform.OS === 'android'
+      ? UNLISTED_ANDROID_CAMERA
+      : undefined);
   const camera = useRef<Camera>(null);
   const [started, setStarted] = useState(false);
   const scanning = active && !frozen;
@@ -63,8 +92,7 @@ export function CodeCamera({
   const reportAbsent = useEffectEvent(() => onFault('absent'));
   useEffect(() => {
     if (active && !device) {
-      const timer = setTimeout(() => reportAbsent(), DEVICE_WAIT);
-      return () => clearTimeout(timer);
+      reportAbsent();
     }
   }, [active, device]);
 
@@ -103,7 +131,7 @@ export function CodeCamera({
         onError={error => {
           // Losing the camera while in the background is no fault.
           if (active && error.code !== PASSING_ERROR) {
-            onFault(faultOf(error));
+            onFault(faultOf(error, device));
           }
         }}
       />

@@ -1,8 +1,11 @@
-import {useEffect, useEffectEvent, useRef, useState} from 'react';
+import {useEffect, useEffectEvent, useReducer, useRef, useState} from 'react';
 import type {CSSProperties, ReactElement} from 'react';
+import {checkCamera} from './cameraAccess.web';
+import {claimCameraStream} from './cameraHeadStart.web';
 import {
+  backLenses,
+  chooseLensAfter,
   closeCameraStream,
-  openCameraStream,
   streamFault,
 } from './cameraStream.web';
 import type {CameraFault, CodeCameraProps} from './cameraTypes';
@@ -27,6 +30,7 @@ const hasTorch = (track: MediaStreamTrack): boolean =>
 /** A failure here is left for the scanner, which tries again and reports it. */
 export function warmUpScanner(): void {
   loadFrameReader().catch(() => {});
+  checkCamera().catch(() => {});
 }
 
 export function CodeCamera({
@@ -39,6 +43,7 @@ export function CodeCamera({
 }: CodeCameraProps): ReactElement {
   const videoRef = useRef<HTMLVideoElement>(null);
   const [track, setTrack] = useState<MediaStreamTrack | null>(null);
+  const [lensSwitches, reopen] = useReducer((count: number) => count + 1, 0);
   const reportCode = useEffectEvent(onCode);
   const reportReady = useEffectEvent(onReady);
   const reportFault = useEffectEvent(onFault);
@@ -49,8 +54,18 @@ export function CodeCamera({
       return;
     }
     let wanted = true;
-    warmUpScanner();
-    const opening = openCameraStream();
+    const opening = claimCameraStream();
+    const describe = async (opened: MediaStreamTrack): Promise<void> => {
+      const lenses = await backLenses().catch(() => []);
+      const switchLens = (): void =>
+        void chooseLensAfter(opened, lenses).then(reopen);
+      if (wanted) {
+        reportReady({
+          hasTorch: hasTorch(opened),
+          ...(lenses.length > 1 && {switchLens}),
+        });
+      }
+    };
     opening.then(
       stream => {
         const [videoTrack] = stream.getVideoTracks();
@@ -58,7 +73,7 @@ export function CodeCamera({
           videoTrack.onended = () => reportFault('failed');
           video.srcObject = stream;
           setTrack(videoTrack);
-          reportReady({hasTorch: hasTorch(videoTrack)});
+          void describe(videoTrack);
         }
       },
       error => wanted && reportFault(streamFault(error)),
@@ -69,7 +84,7 @@ export function CodeCamera({
       // Also closes a stream that opens only after the scanner was left.
       opening.then(closeCameraStream, () => {});
     };
-  }, [active]);
+  }, [active, lensSwitches]);
 
   useEffect(() => {
     const video = videoRef.current;
@@ -87,8 +102,9 @@ export function CodeCamera({
         await new Promise(resume => setTimeout(resume, PAUSE_BETWEEN_READS));
       }
     };
-    // Reading waits for a fresh frame: the frozen one still shows the old code.
-    const playing = video.play().then(() => nextFrame(video));
+    // A frozen picture still shows the old code, so reading waits for a new one.
+    const wasFrozen = video.played.length > 0;
+    const playing = video.play().then(() => wasFrozen && nextFrame(video));
     playing.catch(fail('failed'));
     loadFrameReader().then(
       readFrame =>

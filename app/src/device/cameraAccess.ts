@@ -45,6 +45,9 @@ async function recentRefusal(): Promise<CameraAccess | null> {
     : null;
 }
 
+/** A phone's check is quick, so no earlier answer is kept. */
+export const knownCameraAccess = (): CameraAccess | null => null;
+
 /** Never prompts. */
 export async function checkCamera(): Promise<CameraAccess> {
   const access = ACCESS[await check(CAMERA)];

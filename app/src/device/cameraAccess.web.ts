@@ -17,12 +17,25 @@ async function hasCamera(): Promise<boolean> {
   return devices.some(device => device.kind === 'videoinput');
 }
 
+let lastingGrant = false;
+
+/**
+ * A grant that the last check found. A browser's check takes as long as the
+ * camera's start, so the scanner goes ahead on this while it checks again.
+ */
+export const knownCameraAccess = (): CameraAccess | null =>
+  lastingGrant ? 'granted' : null;
+
 /** Never prompts. */
 export async function checkCamera(): Promise<CameraAccess> {
-  if (!(await hasCamera())) {
+  const [present, state] = await Promise.all([
+    hasCamera(),
+    browserPermission('camera'),
+  ]);
+  lastingGrant = present && state === 'granted';
+  if (!present) {
     return 'absent';
   }
-  const state = await browserPermission('camera');
   if (state === 'granted') {
     return 'granted';
   }

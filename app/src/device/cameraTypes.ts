@@ -2,7 +2,19 @@
 export type CameraAccess =
   'granted' | 'unasked' | 'denied' | 'blocked' | 'absent';
 
-export type CameraFault = 'absent' | 'blocked' | 'model_missing' | 'failed';
+export type CameraFault =
+  | 'absent'
+  | 'blocked'
+  | 'model_missing'
+  | 'failed'
+  /** The library's list of cameras is empty until the app is started again. */
+  | 'unlisted';
+
+export interface ReadyCamera {
+  hasTorch: boolean;
+  /** Moves to the next back lens, where the member has a choice of them. */
+  switchLens?: () => void;
+}
 
 export interface CodeCameraProps {
   /** False releases the camera. */
@@ -12,7 +24,7 @@ export interface CodeCameraProps {
   torch: boolean;
   /** Called for every frame that shows a code, many times a second. */
   onCode: (text: string) => void;
-  onReady: (camera: {hasTorch: boolean}) => void;
+  onReady: (camera: ReadyCamera) => void;
   /** To recover, mount the camera again under a new key. */
   onFault: (fault: CameraFault) => void;
 }

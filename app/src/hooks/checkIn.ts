@@ -1,35 +1,57 @@
+// Sending an attempt. These are not mutations of the query cache, which would
+// keep the scanned secret.
 import type {SentOf} from '@boxing-club/contract/endpoints';
 import {useQueryClient} from '@tanstack/react-query';
 import {callClub} from '../services/api';
-import {isAdmission, verdictOf, type Verdict} from '../services/door';
+import {answerOf, isAdmission, type DoorAnswer} from '../services/door';
+import type {Deliver} from '../services/doorAttempt';
+import {firstAnswer, type ResendLimits} from '../services/doorResends';
+import {aheadOfReads} from '../services/reads';
+import {setOffline} from '../store/connection';
+import {rememberAttempt} from '../store/openAttempt';
 import {showAdmission} from './history';
 
-// Not mutations of the query cache: that would keep the scanned secret.
+type CheckInCall = 'POST /checkins' | 'POST /checkins/manual';
+type Asked<Call extends CheckInCall> = Omit<SentOf<Call, 'body'>, 'attemptId'>;
 
-export function useSendScan(): (
-  scan: SentOf<'POST /checkins', 'body'>,
-) => Promise<Verdict> {
-  const queries = useQueryClient();
-  return async body => {
-    // Android runs five calls to a host at once, and on a weak signal stalled
-    // reads would fill them. They are all asked again after the verdict.
-    void queries.cancelQueries();
-    const verdict = await verdictOf(callClub('POST /checkins', {body}));
-    if (isAdmission(verdict)) {
-      showAdmission(queries, verdict);
-    }
-    void queries.invalidateQueries();
-    return verdict;
-  };
+export type ManualCheckIn = Asked<'POST /checkins/manual'>;
+
+async function answerOrOffline(
+  call: (signal: AbortSignal) => Parameters<typeof answerOf>[0],
+  limits: ResendLimits,
+): Promise<DoorAnswer | null> {
+  const answer = await firstAnswer(signal => answerOf(call(signal)), limits);
+  if (!answer && !limits.leaving.aborted) {
+    setOffline(true);
+  }
+  return answer;
 }
 
-export function useSendManualCheckIn(): (
-  attempt: SentOf<'POST /checkins/manual', 'body'>,
-) => Promise<Verdict> {
+export function useScanDelivery(): (scan: Asked<'POST /checkins'>) => Deliver {
   const queries = useQueryClient();
-  return async body => {
-    const verdict = await verdictOf(callClub('POST /checkins/manual', {body}));
-    void queries.invalidateQueries();
-    return verdict;
-  };
+  return scan => (attempt, limits) =>
+    aheadOfReads(async () => {
+      const body = {...scan, attemptId: attempt.attemptId};
+      rememberAttempt(attempt);
+      const answer = await answerOrOffline(
+        signal => callClub('POST /checkins', {body}, signal),
+        limits,
+      );
+      if (answer && isAdmission(answer)) {
+        showAdmission(queries, answer);
+      }
+      return answer;
+    });
 }
+
+export const manualDelivery =
+  (checkIn: ManualCheckIn): Deliver =>
+  ({attemptId}, limits) => {
+    const body = {...checkIn, attemptId};
+    return aheadOfReads(() =>
+      answerOrOffline(
+        signal => callClub('POST /checkins/manual', {body}, signal),
+        limits,
+      ),
+    );
+  };

@@ -9,7 +9,6 @@ import {
 } from '@tanstack/react-query';
 import {callClub} from '../services/api';
 import {readKey} from '../store/readCache';
-import {passForHome} from './passes';
 
 type HistoryPages = InfiniteData<ReplyOf<'GET /me/checkins'>>;
 
@@ -34,14 +33,22 @@ export const prefetchHistory = (queries: QueryClient): Promise<void> =>
 /** Puts a check-in into Home and History at once: the signal may not last. */
 export function showAdmission(
   queries: QueryClient,
-  {checkIn, pass}: Admission,
+  {checkIn, pass, nextPass}: Admission,
 ): void {
   queries.setQueryData<ReplyOf<'GET /me/pass'>>(
     readKey('GET /me/pass'),
     known => {
-      const others = known?.passes.filter(({id}) => id !== pass.id) ?? [];
-      const passes = [pass, ...others];
-      return {passes, pass: passForHome(passes, known?.pass) ?? null};
+      const told = nextPass ? [pass, nextPass] : [pass];
+      const others = known?.passes.filter(
+        ({id}) => !told.some(each => each.id === id),
+      );
+      return {
+        // Home chooses among `passes` by the date, and does not read this one.
+        pass: known?.pass ?? null,
+        passes: [...told, ...(others ?? [])],
+        bookings:
+          known?.bookings.filter(({id}) => id !== checkIn.bookingId) ?? [],
+      };
     },
   );
   queries.setQueryData(historyPages.queryKey, known => {

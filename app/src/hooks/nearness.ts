@@ -1,3 +1,4 @@
+import {compareNames} from '@boxing-club/contract/names';
 import type {Branch} from '@boxing-club/contract/subjects/branches';
 import {useEffect, useState} from 'react';
 import {
@@ -36,7 +37,7 @@ export const nearestFirst = (
     }))
     .sort(
       (a, b) =>
-        (a.metres ?? 0) - (b.metres ?? 0) || a.name.localeCompare(b.name, 'ru'),
+        (a.metres ?? 0) - (b.metres ?? 0) || compareNames(a.name, b.name),
     );
 
 interface Position {

@@ -1,5 +1,6 @@
 import {PASS_ENDING_DAYS} from '@boxing-club/contract/club-rules';
 import {daysBetween} from '@boxing-club/contract/club-time';
+import {isLiveOn, livePassesOn} from '@boxing-club/contract/pass-rules';
 import type {Pass} from '@boxing-club/contract/subjects/passes';
 import {serverToday} from '../store/serverClock';
 import {useRead, type Read} from './calls';
@@ -8,21 +9,11 @@ export const usePasses = (): Read<'GET /me/pass'> =>
   useRead('GET /me/pass', {});
 
 /** A stored pass may have ended since it was read. */
-export const isLive = (pass: Pass): boolean =>
-  pass.status === 'active' && pass.endsAt >= serverToday();
+export const isLive = (pass: Pass): boolean => isLiveOn(pass, serverToday());
 
 /** The passes that admit today, the one that a check-in would use first. */
 export const livePasses = (passes: Pass[]): Pass[] =>
-  passes.filter(isLive).sort((a, b) => daysBetween(b.endsAt, a.endsAt));
-
-/** The pass that the server chose for Home while it is live, else the next one. */
-export function passForHome(
-  passes: Pass[],
-  chosen: Pass | null | undefined,
-): Pass | undefined {
-  const live = livePasses(passes);
-  return live.find(({id}) => id === chosen?.id) ?? live[0];
-}
+  livePassesOn(passes, serverToday());
 
 export const endsSoon = (pass: Pass): boolean =>
   daysBetween(serverToday(), pass.endsAt) <= PASS_ENDING_DAYS;

@@ -3,14 +3,29 @@ import type {Admission, DoorRefusal} from '@boxing-club/contract/subjects/door';
 import {serverNow} from '../store/serverClock';
 import {refusalIn} from './api';
 
-/** What a member, or the desk, learns from one try at the door. */
-export type Verdict =
+/** Enough to ask what became of an attempt. It holds no secret. */
+export interface OpenAttempt {
+  attemptId: string;
+  /** When its latest run of resends began, by the device's clock. */
+  sentAt: number;
+}
+
+/** What the server said to one copy of an attempt. */
+export type DoorAnswer =
   | DoorRefusal
   | ({reason: 'admitted'} & Admission)
-  | {reason: 'not_club_code'}
-  | {reason: 'unknown'}
+  | {reason: 'undone'}
   | {reason: 'rate_limited'; retryAt: number}
   | {reason: 'rejected'; error: unknown};
+
+/** What a member, or the desk, is shown for an attempt. */
+export type Verdict =
+  | DoorAnswer
+  | {reason: 'unknown'; attempt: OpenAttempt}
+  /** An unknown result that a look-up showed to have cost nothing. */
+  | {reason: 'not_recorded'}
+  /** A refusal whose cause has since been paid away. */
+  | {reason: 'pass_ready'};
 
 /** The attempt may have succeeded, so it must be repeated, not made anew. */
 export const isUnsettled = ({reason}: Verdict): boolean =>
@@ -20,8 +35,10 @@ export const isAdmission = (
   verdict: Verdict,
 ): verdict is Extract<Verdict, Admission> => 'checkIn' in verdict;
 
-/** Turns a check-in call into its verdict. It never rejects. */
-export async function verdictOf(call: Promise<Admission>): Promise<Verdict> {
+/** Null when the server's answer did not come through. It never rejects. */
+export async function answerOf(
+  call: Promise<Admission>,
+): Promise<DoorAnswer | null> {
   try {
     return {...(await call), reason: 'admitted'};
   } catch (error) {
@@ -33,19 +50,26 @@ export async function verdictOf(call: Promise<Admission>): Promise<Verdict> {
       case 'no_valid_pass':
       case 'branch_closed':
         return refusal as DoorRefusal;
+      case 'attempt_undone':
+        return {reason: 'undone'};
       case 'rate_limited':
         return {
           reason: 'rate_limited',
           retryAt: serverNow() + (refusal.retryAfterSec ?? 0) * SECOND,
         };
       case 'invalid_input':
+        // Nobody typed a scanned code, so there is no field to put right.
+        return refusal.field === 'secret' || refusal.field === 'branchId'
+          ? {reason: 'code_invalid'}
+          : {reason: 'rejected', error};
+      case 'training_not_now':
       case 'signed_out':
       case 'forbidden':
       case 'not_found':
         return {reason: 'rejected', error};
       default:
         // Only the server's own no is a failure. All else may have succeeded.
-        return {reason: 'unknown'};
+        return null;
     }
   }
 }

@@ -1,4 +1,6 @@
-import {Component, useSyncExternalStore} from 'react';
+import {readFileSync} from 'node:fs';
+import {dirname, join} from 'node:path';
+import {Component} from 'react';
 import type {
   CameraProps,
   CameraRuntimeError,
@@ -13,9 +15,21 @@ type Device = {id: string; hasTorch: boolean} | undefined;
 const BACK_CAMERA: Device = {id: 'back', hasTorch: true};
 let device: Device = BACK_CAMERA;
 let mounted: Camera | undefined;
-const deviceListeners = new Set<() => void>();
 
-/** Call `scan`, `fail` and `setDevice` inside `act`. */
+const LIBRARY = dirname(
+  require.resolve('react-native-vision-camera/package.json'),
+);
+const source = path => readFileSync(join(LIBRARY, path), 'utf8');
+
+/** From the library's own types and Android source, so that a test cannot make one up. */
+const ERROR_CODES = [
+  ...source('src/CameraError.ts').matchAll(/'([a-z-]+)\/([a-z-]+)'/g),
+  ...source(
+    'android/src/main/java/com/mrousavy/camera/core/CameraError.kt',
+  ).matchAll(/CameraError\(\s*"([a-z-]+)",\s*"([a-z-]+)"/g),
+].map(([, domain, id]) => `${domain}/${id}`);
+
+/** Call `scan` and `fail` inside `act`. */
 export const camera = {
   get isMounted() {
     return mounted !== undefined;
@@ -34,13 +48,15 @@ export const camera = {
     mounted?.props.codeScanner?.onCodeScanned(codes, {width: 640, height: 480});
   },
   fail(code = 'device/camera-already-in-use', message = 'The camera failed') {
+    if (!ERROR_CODES.includes(code)) {
+      throw new Error(`The library never sends ${code}`);
+    }
     const error = Object.assign(new Error(message), {code});
     mounted?.props.onError?.(error as CameraRuntimeError);
   },
-  /** Null for a phone that lists no back camera. */
+  /** Null for an empty list. The library reads it once, so set it before the scanner opens. */
   setDevice(next: {hasTorch: boolean} | null) {
     device = next ? {id: 'back', ...next} : undefined;
-    deviceListeners.forEach(listener => listener());
   },
   reset() {
     device = BACK_CAMERA;
@@ -49,13 +65,8 @@ export const camera = {
   },
 };
 
-function onDevicesChanged(listener: () => void) {
-  deviceListeners.add(listener);
-  return () => deviceListeners.delete(listener);
-}
-
-export const useCameraDevice = () =>
-  useSyncExternalStore(onDevicesChanged, () => device);
+export const useCameraDevice = () => device;
+export const useCameraDevices = () => (device ? [device] : []);
 
 export class Camera extends Component<CameraProps> {
   componentDidMount() {
@@ -68,7 +79,7 @@ export class Camera extends Component<CameraProps> {
   componentDidUpdate(before: {isActive: boolean}) {
     const {isActive, onStarted, onStopped, torch} = this.props;
     if (torch === 'on' && !this.props.device.hasTorch) {
-      camera.fail('device/flash-unavailable');
+      camera.fail('device/flash-not-available');
     }
     if (isActive !== before.isActive) {
       (isActive ? onStarted : onStopped)?.();

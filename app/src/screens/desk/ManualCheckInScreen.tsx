@@ -1,85 +1,152 @@
 import {StackActions, useNavigation} from '@react-navigation/native';
 import UserTick from 'iconsax-react-native/dist/esm/UserTick';
-import {nanoid} from 'nanoid/non-secure';
-import {useRef, useState, type ReactNode} from 'react';
+import {useEffectEvent, useLayoutEffect, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {InnerPage} from '../../components/InnerPage';
 import {PillButton} from '../../components/PillButton';
 import {ServerButton} from '../../components/ServerButton';
-import {Empty, Waiting} from '../../components/states';
+import {Empty} from '../../components/states';
 import {useMe} from '../../hooks/account';
-import {useSendManualCheckIn} from '../../hooks/checkIn';
+import {useSettlingVerdict} from '../../hooks/verdicts';
 import {type OpenedWith} from '../../navigation/screenParams';
 import {isAdmission, isUnsettled, type Verdict} from '../../services/door';
+import {serverToday} from '../../store/serverClock';
+import {problemInWords} from '../../text/failures';
 import {nameInWords} from '../../text/phrases';
+import {ArrivalTime, readArrival, type TypedArrival} from '../door/ArrivalTime';
+import {Checking} from '../door/Checking';
 import {RetryButton} from '../door/RetryButton';
+import {useManualAttempt} from '../door/useManualAttempt';
 import {VerdictCard} from '../door/VerdictCard';
 
-/** The desk's and the coach's check-in: the name first, then the door's verdict. */
-export function ManualCheckInScreen({
-  route,
-}: OpenedWith<'ManualCheckIn'>): ReactNode {
+type Opened = OpenedWith<'ManualCheckIn'>;
+
+interface ResultProps {
+  verdict: Verdict;
+  person: Opened['route']['params']['person'];
+  /** Where an admission leads: the desk's list, ready for the next member. */
+  toDeskList: boolean;
+  /** False once the attempt is too old to be sent again. */
+  onResend: () => boolean;
+  onStartAgain: () => void;
+}
+
+function Result({
+  verdict: given,
+  person,
+  toDeskList,
+  onResend,
+  onStartAgain,
+}: ResultProps): ReactNode {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {branchId, person} = route.params;
-  const sendCheckIn = useSendManualCheckIn();
-  const atDesk = useMe().staffBranchIds.includes(branchId);
-  const [attemptId] = useState(nanoid);
-  const [outcome, setOutcome] = useState<Verdict | 'unasked' | 'sending'>(
-    'unasked',
-  );
-  const inFlight = useRef(false);
-
-  async function send(): Promise<void> {
-    if (!inFlight.current) {
-      inFlight.current = true;
-      setOutcome('sending');
-      setOutcome(
-        await sendCheckIn({userId: person.userId, branchId, attemptId}),
-      );
-      inFlight.current = false;
-    }
-  }
-
-  const title = t('desk.checkIn');
-  if (outcome === 'unasked') {
-    return (
-      <InnerPage
-        title={title}
-        actions={<ServerButton label={t('desk.nameMatches')} onPress={send} />}>
-        <Empty
-          icon={UserTick}
-          title={nameInWords(person)}
-          hint={t('desk.askName')}
-        />
-      </InnerPage>
-    );
-  }
-  if (outcome === 'sending') {
-    return (
-      <InnerPage title={title}>
-        <Waiting label={t('scanner.sending')} />
-      </InnerPage>
-    );
-  }
-  // After an admission the desk returns to its list, ready for the next member.
+  const {verdict, lookUp} = useSettlingVerdict(given, person.userId);
+  const admitted = isAdmission(verdict);
   const done = (): void =>
     navigation.dispatch(
-      atDesk && isAdmission(outcome)
-        ? StackActions.popToTop()
-        : StackActions.pop(),
+      toDeskList && admitted ? StackActions.popToTop() : StackActions.pop(),
     );
   return (
     <InnerPage
-      title={isAdmission(outcome) ? title : nameInWords(person)}
+      title={admitted ? t('desk.checkIn') : nameInWords(person)}
       actions={
-        isUnsettled(outcome) ? (
-          <RetryButton verdict={outcome} onRetry={send} />
+        isUnsettled(verdict) ? (
+          <RetryButton
+            verdict={verdict}
+            onRetry={() => onResend() || lookUp()}
+          />
         ) : (
-          <PillButton label={t('common.done')} onPress={done} />
+          <>
+            <PillButton label={t('common.done')} onPress={done} />
+            {!admitted && (
+              <PillButton
+                look="outline"
+                label={t('manual.again')}
+                onPress={onStartAgain}
+              />
+            )}
+          </>
         )
       }>
-      <VerdictCard verdict={outcome} context="desk" />
+      <VerdictCard verdict={verdict} context="desk" />
+    </InnerPage>
+  );
+}
+
+/** The desk's and the coach's check-in: the name first, then the door's verdict. */
+export function ManualCheckInScreen({route}: Opened): ReactNode {
+  const {t} = useTranslation();
+  const {branchId, person, training, confirmed} = route.params;
+  const atDesk = useMe().staffBranchIds.includes(branchId) && !training;
+  const {state, send, retry, reset} = useManualAttempt();
+  const [earlier, setEarlier] = useState<TypedArrival | null>(null);
+  const [error, setError] = useState<string | null>(null);
+
+  function confirm(): void {
+    const at = earlier ? readArrival(earlier) : {value: undefined};
+    if ('problem' in at) {
+      setError(problemInWords(at.problem));
+    } else {
+      send({userId: person.userId, branchId, training, at: at.value});
+    }
+  }
+
+  function typeArrival(typed: TypedArrival | null): void {
+    setEarlier(typed);
+    setError(null);
+  }
+
+  const onOpened = useEffectEvent(() => confirmed && confirm());
+  useLayoutEffect(() => void onOpened(), []);
+
+  if (state?.step === 'verdict') {
+    return (
+      <Result
+        verdict={state.verdict}
+        person={person}
+        toDeskList={atDesk}
+        onResend={retry}
+        onStartAgain={reset}
+      />
+    );
+  }
+  if (state) {
+    return (
+      <InnerPage title={t('desk.checkIn')}>
+        <Checking />
+      </InnerPage>
+    );
+  }
+  return (
+    <InnerPage
+      title={t('desk.checkIn')}
+      actions={
+        <>
+          <ServerButton label={t('desk.nameMatches')} onPress={confirm} />
+          {atDesk && (
+            <PillButton
+              look="quiet"
+              label={t(earlier ? 'manual.now' : 'manual.earlier')}
+              onPress={() =>
+                typeArrival(earlier ? null : {date: serverToday(), time: ''})
+              }
+            />
+          )}
+        </>
+      }>
+      <Empty
+        icon={UserTick}
+        title={nameInWords(person)}
+        hint={t('desk.askName')}
+      />
+      {earlier && (
+        <ArrivalTime
+          typed={earlier}
+          error={error}
+          onChange={typeArrival}
+          onSubmit={confirm}
+        />
+      )}
     </InnerPage>
   );
 }

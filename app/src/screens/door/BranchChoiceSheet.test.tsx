@@ -1,4 +1,5 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
+import {heldBooking, CLUB_CODE, sheetSettles} from '../../../testing/atTheDoor';
 import {phone} from '../../../testing/native/phone';
 import {usualAnswers} from '../../../testing/records/answers';
 import {MEDEU, TURKSIB} from '../../../testing/records/branches';
@@ -13,7 +14,6 @@ import {
   tap,
 } from '../../../testing/wholeApp';
 
-const CLUB_CODE = 'chk1|club|club-secret';
 const ANY_BRANCH = /^(Медеу|Алатау|Турксиб|Бостандык)$/;
 const rowNames = () =>
   screen.getAllByText(ANY_BRANCH).map(text => text.props.children);
@@ -21,6 +21,7 @@ const rowNames = () =>
 async function openSheet() {
   await openScanner();
   await scan(CLUB_CODE);
+  await sheetSettles();
 }
 
 test('lists the active branches by name, sends nothing and asks for no location', async () => {
@@ -78,7 +79,7 @@ test('closing sends nothing, and scanning resumes without reopening it at once',
   expect(server.sent('POST /checkins')).toEqual([]);
 });
 
-test('after a refusal the member chooses again without rescanning', async () => {
+test('after a refusal the member chooses again without rescanning, on a row at rest', async () => {
   server.answers['POST /checkins'] = ({body}) =>
     body.branchId === 'medeu'
       ? admission()
@@ -89,6 +90,11 @@ test('after a refusal the member chooses again without rescanning', async () => 
     screen.getByText('Ваш абонемент — для зала «Медеу»'),
   ).toBeOnTheScreen();
   await tap('Выбрать другой зал');
+  // The second half of a double tap lands on whichever row slides under it.
+  await advanceClock(200);
+  await tap(/Алатау/);
+  expect(server.sent('POST /checkins')).toHaveLength(1);
+  await sheetSettles();
   await tap(/Медеу/);
   expect(screen.getByText('Проходите!')).toBeOnTheScreen();
 });
@@ -107,4 +113,27 @@ test('with no branches loaded it loads them, with a retry', async () => {
   server.answers['GET /branches'] = usualAnswers()['GET /branches'];
   await tap('Повторить');
   expect(rowNames()).toHaveLength(3);
+});
+
+test('before opening a row says that check-in has begun and when the gym opens; on a closed date, that', async () => {
+  server.clockAhead = (11 * 60 + 35) * 60_000;
+  server.answers['GET /branches'] = [
+    MEDEU,
+    {...TURKSIB, closedDates: ['2030-03-05']},
+  ];
+  await openSheet();
+  expect(button(/Медеу/)).toHaveTextContent(
+    /Отметиться можно, зал откроется в 07:00/,
+  );
+  expect(button(/Турксиб/)).toHaveTextContent('ТурксибСегодня закрыт');
+});
+
+test('a booking that holds the last session marks its row', async () => {
+  server.answers['GET /me/pass'] = {
+    pass: null,
+    passes: [],
+    bookings: [heldBooking()],
+  };
+  await openSheet();
+  expect(button(/Медеу/)).toHaveTextContent(/Запись: сегодня, 20:00/);
 });

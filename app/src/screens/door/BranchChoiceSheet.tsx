@@ -1,14 +1,7 @@
-import {doorAdmits} from '@boxing-club/contract/hours';
 import type {Branch} from '@boxing-club/contract/subjects/branches';
-import Clock from 'iconsax-react-native/dist/esm/Clock';
 import Home2 from 'iconsax-react-native/dist/esm/Home2';
-import TickCircle from 'iconsax-react-native/dist/esm/TickCircle';
-import Ticket from 'iconsax-react-native/dist/esm/Ticket';
-import {useState, type ReactNode} from 'react';
+import {useEffect, useReducer, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Pressable, View} from 'react-native';
-import {ClubText} from '../../components/ClubText';
-import {IconNote} from '../../components/IconNote';
 import {Sheet} from '../../components/Sheet';
 import {Empty, Loaded} from '../../components/states';
 import type {Coordinates} from '../../device/location';
@@ -18,7 +11,10 @@ import {nearestFirst} from '../../hooks/nearness';
 import {livePasses, usePasses} from '../../hooks/passes';
 import {useOffline} from '../../store/connection';
 import {serverNow} from '../../store/serverClock';
-import {distanceInWords, sessionsInWords} from '../../text/phrases';
+import {BranchChoiceRow} from './BranchChoiceRow';
+
+/** The sheet's slide, and then the longest gap in a double tap. */
+const SETTLING_TIME = 500;
 
 interface ChoiceProps {
   position: Coordinates | null;
@@ -28,59 +24,49 @@ interface ChoiceProps {
 function BranchRows({
   branches,
   position,
+  atRest,
   onChoose,
-}: ChoiceProps & {branches: Branch[]}): ReactNode {
+}: ChoiceProps & {branches: Branch[]; atRest: boolean}): ReactNode {
   const {t} = useTranslation();
   const {homeBranchId} = useMe();
   const offline = useOffline();
-  const passes = livePasses(usePasses().data?.passes ?? []);
+  const {passes = [], bookings = []} = usePasses().data ?? {};
   // Fixed when first shown: a late position or reply must not move a row, or
   // change its height, under a thumb.
   const [rows] = useState(() =>
     nearestFirst(branches, position).map(branch => ({
-      ...branch,
-      open: doorAdmits(branch, serverNow()),
-      pass: passes.find(pass => pass.branchId === branch.id),
+      branch,
+      now: serverNow(),
+      pass: livePasses(passes).find(pass => pass.branchId === branch.id),
+      booking: bookings.find(booking => booking.branchId === branch.id),
+      isHome: branch.id === homeBranchId,
     })),
   );
 
   if (rows.length === 0) {
     return <Empty icon={Home2} title={t('branch.none')} />;
   }
-  return rows.map(({id, name, metres, open, pass}) => (
-    <Pressable
-      key={id}
-      role="button"
-      disabled={offline}
-      onPress={() => onChoose(id)}
-      className={`gap-1 rounded-card border bg-row px-5 py-3 active:opacity-70 ${pass ? 'border-violet' : 'border-row'} ${offline ? 'opacity-40' : ''}`}>
-      <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
-        <ClubText kind="label">{name}</ClubText>
-        {metres !== null && (
-          <ClubText kind="small" tone="muted">
-            {distanceInWords(metres)}
-          </ClubText>
-        )}
-      </View>
-      <View className="flex-row flex-wrap gap-x-3 gap-y-1">
-        <IconNote
-          icon={open ? TickCircle : Clock}
-          tone={open ? 'good' : 'muted'}
-          text={t(open ? 'choice.open' : 'choice.closed')}
-        />
-        {pass && (
-          <IconNote
-            icon={Ticket}
-            tone="price"
-            text={sessionsInWords(pass.sessionsLeft)}
-          />
-        )}
-        {id === homeBranchId && (
-          <IconNote icon={Home2} text={t('branch.home')} />
-        )}
-      </View>
-    </Pressable>
+  return rows.map(row => (
+    <BranchChoiceRow
+      key={row.branch.id}
+      {...row}
+      dimmed={offline}
+      disabled={offline || !atRest}
+      onPress={() => onChoose(row.branch.id)}
+    />
   ));
+}
+
+/** False from each move, and from the rows' arrival, until things have settled. */
+function useRest(rowsShown: boolean): {atRest: boolean; onMove: () => void} {
+  const [moves, onMove] = useReducer((count: number) => count + 1, 0);
+  const state = `${moves} ${rowsShown}`;
+  const [settled, setSettled] = useState('');
+  useEffect(() => {
+    const timer = setTimeout(() => setSettled(state), SETTLING_TIME);
+    return () => clearTimeout(timer);
+  }, [state]);
+  return {atRest: settled === state, onMove};
 }
 
 /** The club-wide code's question. It never chooses for the member. */
@@ -91,12 +77,18 @@ export function BranchChoiceSheet({
   const {t} = useTranslation();
   const offline = useOffline();
   const read = useBranches();
+  // The second half of a double tap must neither choose nor close.
+  const {atRest, onMove} = useRest(read.data !== undefined);
   return (
     <Sheet
       title={t(offline ? 'choice.offline' : 'choice.title')}
+      backdropCloses={atRest}
+      onMove={onMove}
       onClose={onClose}>
       <Loaded read={read}>
-        {branches => <BranchRows branches={branches} {...choice} />}
+        {branches => (
+          <BranchRows branches={branches} atRest={atRest} {...choice} />
+        )}
       </Loaded>
     </Sheet>
   );

@@ -20,6 +20,7 @@ const ICONS: Record<CameraObstacle, Icon> = {
   absent: CameraSlash,
   model_missing: Refresh2,
   failed: Warning2,
+  unlisted: Refresh2,
 };
 
 interface Props {
@@ -37,11 +38,12 @@ export function CameraObstaclePage({
   const {t} = useTranslation();
   const blocked = obstacle === 'blocked';
   const toSettings = blocked || obstacle === 'denied' ? openAppSettings : null;
+  // Apple rejects a button that says "Allow" ahead of the system's own prompt.
   const mayPrompt = obstacle === 'unasked' || obstacle === 'denied';
   const askButton = (
     <PillButton
       look={blocked && toSettings ? 'outline' : 'main'}
-      label={t(mayPrompt ? 'camera.allow' : 'common.retry')}
+      label={t(mayPrompt ? 'camera.continue' : 'common.retry')}
       onPress={onAsk}
     />
   );
@@ -51,7 +53,7 @@ export function CameraObstaclePage({
       actions={
         <>
           <IconNote text={t('camera.deskCanHelp')} />
-          {!blocked && askButton}
+          {!blocked && obstacle !== 'unlisted' && askButton}
           {toSettings && (
             <PillButton
               look={blocked ? 'main' : 'outline'}

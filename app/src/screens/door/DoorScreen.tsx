@@ -1,44 +1,32 @@
 import {useEffect, useState, type ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Vibration} from 'react-native';
 import {useStore} from 'zustand';
-import {Page} from '../../components/Page';
-import {useSendScan} from '../../hooks/checkIn';
+import {useScanDelivery} from '../../hooks/checkIn';
 import {usePosition} from '../../hooks/nearness';
 import {BranchChoiceSheet} from './BranchChoiceSheet';
 import {createDoorFlow} from './doorFlow';
-import {NextSteps} from './NextSteps';
 import {Scanner} from './Scanner';
-import {VerdictCard} from './VerdictCard';
+import {VerdictPage} from './VerdictPage';
 
 const BUZZ_TIME = 60;
 
 export function DoorScreen(): ReactNode {
-  const {t} = useTranslation();
-  const sendScan = useSendScan();
-  const [flow] = useState(() => createDoorFlow(sendScan));
+  const deliveryOf = useScanDelivery();
+  const [flow] = useState(() => createDoorFlow(deliveryOf));
   const door = useStore(flow.steps);
   // Found while the member aims, so that the branch list has it from the start.
   const {position} = usePosition();
   useEffect(() => flow.leave, [flow]);
 
   if (door.step === 'verdict') {
-    return (
-      <Page actions={<NextSteps {...door} flow={flow} />}>
-        <VerdictCard verdict={door.verdict} />
-      </Page>
-    );
+    return <VerdictPage {...door} flow={flow} />;
   }
   return (
     <>
       <Scanner
         frozen={door.step !== 'scanning'}
         sending={door.step === 'sending'}
-        hint={t(
-          door.step === 'scanning' && door.timedOut
-            ? 'scanner.timedOut'
-            : 'scanner.hint',
-        )}
+        note={door.step === 'scanning' ? door.note : undefined}
         onCode={text => {
           if (flow.read(text)) {
             Vibration.vibrate(BUZZ_TIME);

@@ -1,30 +1,38 @@
+import type {Admission} from '@boxing-club/contract/subjects/door';
 import {StackActions, useNavigation} from '@react-navigation/native';
+import {useMutation} from '@tanstack/react-query';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {PillButton} from '../../components/PillButton';
+import {ErrorNote} from '../../components/ErrorNote';
 import {IconNote} from '../../components/IconNote';
-import {showRoute} from '../../components/showRoute';
+import {PillButton} from '../../components/PillButton';
+import {openRoute} from '../../device/routeTo';
+import {useBranches} from '../../hooks/branches';
 import {runsOut} from '../../hooks/passes';
 import {type ScreenParams} from '../../navigation/screenParams';
-import {isAdmission, isUnsettled, type Verdict} from '../../services/door';
-import type {DoorFlow} from './doorFlow';
-import {RetryButton} from './RetryButton';
-
-interface Props {
-  verdict: Verdict;
-  canChooseAgain: boolean;
-  flow: DoorFlow;
-}
+import {isAdmission} from '../../services/door';
+import type {DoorFlow, VerdictStep} from './doorFlow';
 
 interface Step {
   label: string;
   onPress: () => void;
 }
 
+const needsRenewal = ({pass, nextPass}: Admission): boolean =>
+  runsOut(pass) && !nextPass;
+
 /** The buttons under a verdict, the likeliest first. */
-export function NextSteps({verdict, canChooseAgain, flow}: Props): ReactNode {
+export function NextSteps({
+  verdict,
+  canResend,
+  canChooseAgain,
+  flow,
+}: Omit<VerdictStep, 'step'> & {flow: DoorFlow}): ReactNode {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const branches = useBranches().data;
+  // Toasts are hidden at the door, so a failure is shown here.
+  const routing = useMutation({mutationFn: openRoute});
 
   // Replacing this screen ends the flow, and with it the scanned secret.
   const leaveFor = <Name extends keyof ScreenParams>(
@@ -35,8 +43,13 @@ export function NextSteps({verdict, canChooseAgain, flow}: Props): ReactNode {
     label,
     onPress: () => navigation.dispatch(StackActions.replace(name, params)),
   });
+  const buyAt = (
+    label: string,
+    branch: {id: string; active: boolean} | undefined,
+  ): Step | false =>
+    branch?.active === true && leaveFor(label, 'Buy', {branchId: branch.id});
   const scanAgain = {label: t('verdict.scanAgain'), onPress: flow.scanAgain};
-  const chooseAgain = {
+  const chooseAgain = canChooseAgain && {
     label: t('verdict.chooseAgain'),
     onPress: flow.chooseAgain,
   };
@@ -47,41 +60,50 @@ export function NextSteps({verdict, canChooseAgain, flow}: Props): ReactNode {
       case 'already_checked_in':
         return [
           {label: t('common.done'), onPress: navigation.goBack},
-          runsOut(verdict.pass) &&
-            leaveFor(t('buy.another'), 'Buy', {
-              branchId: verdict.checkIn.branchId,
-            }),
+          needsRenewal(verdict) &&
+            buyAt(
+              t('buy.another'),
+              branches?.find(({id}) => id === verdict.checkIn.branchId),
+            ),
         ];
       case 'wrong_branch':
         return [
-          canChooseAgain && chooseAgain,
-          {
+          chooseAgain,
+          verdict.passBranch.active && {
             label: t('verdict.routeTo', {branch: verdict.passBranch.name}),
-            onPress: () => showRoute(verdict.passBranch),
+            onPress: () => routing.mutate(verdict.passBranch),
           },
-          leaveFor(t('verdict.buyHere'), 'Buy', {branchId: verdict.branch.id}),
+          buyAt(t('verdict.buyHere'), verdict.branch),
         ];
       case 'no_valid_pass':
         return [
-          verdict.order
+          verdict.order && verdict.branch.active
             ? leaveFor(t('verdict.openOrder'), 'Order', {
                 orderId: verdict.order.id,
               })
-            : leaveFor(t('buy.title'), 'Buy', {branchId: verdict.branch.id}),
+            : buyAt(t('buy.title'), verdict.branch),
           scanAgain,
         ];
       case 'branch_closed':
         return [
-          leaveFor(t('verdict.seeHours'), 'Branch', {
-            branchId: verdict.branch.id,
-          }),
-          canChooseAgain && chooseAgain,
+          verdict.branch.active &&
+            leaveFor(t('verdict.seeHours'), 'Branch', {
+              branchId: verdict.branch.id,
+            }),
+          chooseAgain,
+        ];
+      case 'not_recorded':
+        return [
+          canResend
+            ? {label: t('common.retry'), onPress: flow.retry}
+            : scanAgain,
         ];
       case 'unknown':
       case 'rate_limited':
         return [];
-      case 'not_club_code':
       case 'code_invalid':
+      case 'pass_ready':
+      case 'undone':
       case 'rejected':
         return [scanAgain];
     }
@@ -90,7 +112,7 @@ export function NextSteps({verdict, canChooseAgain, flow}: Props): ReactNode {
   const admitted = isAdmission(verdict);
   return (
     <>
-      {admitted && runsOut(verdict.pass) && (
+      {admitted && needsRenewal(verdict) && (
         <IconNote
           tone="caution"
           text={t(
@@ -100,9 +122,7 @@ export function NextSteps({verdict, canChooseAgain, flow}: Props): ReactNode {
           )}
         />
       )}
-      {isUnsettled(verdict) && (
-        <RetryButton verdict={verdict} onRetry={flow.retry} />
-      )}
+      {routing.isError && <ErrorNote text={t('branch.noMapsApp')} />}
       {steps()
         .filter(step => step !== false)
         .map((step, index) => (

@@ -1,12 +1,14 @@
 import type {DoorRefusal} from '@boxing-club/contract/subjects/door';
 import TicketExpired from 'iconsax-react-native/dist/esm/TicketExpired';
+import UserTick from 'iconsax-react-native/dist/esm/UserTick';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {FactRow} from '../../components/Card';
+import {IconNote} from '../../components/IconNote';
 import {LargeFigure, ResultCard} from '../../components/ResultCard';
-import {dateInWords} from '../../text/dates';
-import {tenge} from '../../text/phrases';
+import {dateInWords, dayAndTime} from '../../text/dates';
+import {factLine, tenge} from '../../text/phrases';
 
 interface Props {
   refusal: Extract<DoorRefusal, {reason: 'no_valid_pass'}>;
@@ -15,7 +17,9 @@ interface Props {
 
 export function NoPassCard({refusal, context}: Props): ReactNode {
   const {t} = useTranslation();
-  const {branch, detail, order, pass} = refusal;
+  const {branch, booking, detail, pass} = refusal;
+  // A gym that is switched off takes no money.
+  const order = branch.active ? refusal.order : null;
   const cause =
     detail === 'awaiting_payment' && !order?.deskCode
       ? 'awaiting_mobile'
@@ -25,10 +29,14 @@ export function NoPassCard({refusal, context}: Props): ReactNode {
       mood="bad"
       icon={TicketExpired}
       title={t('verdict.no_valid_pass')}
-      advice={t(`verdict.noPass.${cause}`, {
-        context,
-        date: pass ? dateInWords(pass.endsAt) : '',
-      })}
+      advice={
+        branch.active
+          ? t(`verdict.noPass.${cause}`, {
+              context,
+              date: pass ? dateInWords(pass.endsAt) : '',
+            })
+          : t('verdict.closedForNow')
+      }
       spoken={order?.deskCode ?? undefined}>
       {order?.deskCode && (
         <LargeFigure figure={order.deskCode} caption={t('order.deskCode')} />
@@ -49,6 +57,15 @@ export function NoPassCard({refusal, context}: Props): ReactNode {
           />
         )}
       </View>
+      {booking && (
+        <IconNote
+          icon={UserTick}
+          tone="ink"
+          text={t('verdict.heldByBooking', {
+            booking: factLine(dayAndTime(booking.startsAt), booking.coachName),
+          })}
+        />
+      )}
     </ResultCard>
   );
 }

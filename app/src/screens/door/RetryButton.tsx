@@ -1,3 +1,4 @@
+import {useMutation} from '@tanstack/react-query';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {PillButton} from '../../components/PillButton';
@@ -7,13 +8,15 @@ import {waitInWords} from '../../text/dates';
 
 interface Props {
   verdict: Verdict;
-  onRetry: () => void;
+  /** Sends the same attempt again, or looks it up once it is too old for that. */
+  onRetry: () => unknown;
 }
 
-/** Repeats the same attempt. It stays enabled offline: only trying can tell. */
+/** It stays enabled offline: only trying can tell. */
 export function RetryButton({verdict, onRetry}: Props): ReactNode {
   const {t} = useTranslation();
   const wait = useSecondsUntil('retryAt' in verdict ? verdict.retryAt : 0);
+  const retrying = useMutation({mutationFn: async () => onRetry()});
   return (
     <PillButton
       label={
@@ -22,7 +25,8 @@ export function RetryButton({verdict, onRetry}: Props): ReactNode {
           : t('common.retry')
       }
       disabled={wait > 0}
-      onPress={onRetry}
+      busy={retrying.isPending}
+      onPress={retrying.mutate}
     />
   );
 }

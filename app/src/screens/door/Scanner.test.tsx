@@ -1,5 +1,10 @@
 import {act, screen} from '@testing-library/react-native';
-import {Platform, Vibration} from 'react-native';
+import {Linking, Platform, Vibration} from 'react-native';
+import {
+  BRANCH_CODE,
+  expectNoTexts,
+  expectTexts,
+} from '../../../testing/atTheDoor';
 import {phone} from '../../../testing/native/phone';
 import {admission} from '../../../testing/records/passes';
 import {SILENCE, server} from '../../../testing/standIn';
@@ -14,7 +19,6 @@ import {
 } from '../../../testing/wholeApp';
 import {useConnection} from '../../store/connection';
 
-const BRANCH_CODE = 'chk1|medeu|gym-secret';
 const DESK_CAN_HELP = /Администратор на стойке может отметить/;
 
 afterEach(() => jest.restoreAllMocks());
@@ -42,7 +46,7 @@ test('says why the camera is needed before the system asks', async () => {
   expect(screen.getByText('Нужна камера')).toBeOnTheScreen();
   expect(screen.getByText(DESK_CAN_HELP)).toBeOnTheScreen();
   expect(phone.permissions.prompts).toEqual([]);
-  await tap('Разрешить камеру');
+  await tap('Продолжить');
   expect(phone.permissions.prompts).toEqual(['camera']);
   expect(phone.camera.isActive).toBe(true);
 });
@@ -52,11 +56,11 @@ test('on Android a refusal can be asked again', async () => {
   phone.permissions.willAnswer('camera', 'denied');
   await launchSignedIn();
   await tap('Отметиться');
-  await tap('Разрешить камеру');
+  await tap('Продолжить');
   expect(screen.getByText('Вы не разрешили камеру')).toBeOnTheScreen();
   expect(screen.getByText(DESK_CAN_HELP)).toBeOnTheScreen();
   phone.permissions.willAnswer('camera', 'granted');
-  await tap('Разрешить камеру');
+  await tap('Продолжить');
   expect(phone.camera.isActive).toBe(true);
 });
 
@@ -65,7 +69,7 @@ test('a block that Android reports as a denial leads to Settings, and the return
   phone.permissions.set('camera', 'blocked');
   await launchSignedIn();
   await tap('Отметиться');
-  await tap('Разрешить камеру');
+  await tap('Продолжить');
   expect(screen.getByText('Доступ к камере закрыт')).toBeOnTheScreen();
   await tap('Открыть настройки');
   expect(phone.permissions.settingsOpened).toBe(1);
@@ -148,8 +152,45 @@ test('a scan gives up stalled reads, which then never count as Offline', async (
 });
 
 test('a stored balance of nothing does not block a scan', async () => {
-  server.answers['GET /me/pass'] = {pass: null, passes: []};
+  server.answers['GET /me/pass'] = {pass: null, passes: [], bookings: []};
   await openScanner();
   await scan(BRANCH_CODE);
   expect(button('Готово')).toBeOnTheScreen();
+});
+
+test.each(['https://pay.example/1', 'chk1|medeu', 'chk1||secret', 'chk1| |x'])(
+  '%s is refused while the camera keeps looking, and the poster then admits with no tap',
+  async text => {
+    await openScanner();
+    await scan(text);
+    expectTexts('Это не код клуба');
+    expect(phone.camera.isActive).toBe(true);
+    expect(server.sent('POST /checkins')).toEqual([]);
+    expect(Linking.openURL).not.toHaveBeenCalled();
+    await scan(` ${BRANCH_CODE}\n`);
+    await advanceClock(5000);
+    expectTexts('Проходите!');
+  },
+);
+
+test('the refusal of a foreign code goes once the code is out of view', async () => {
+  await openScanner();
+  for (let frame = 0; frame < 3; frame++) {
+    await scan('WIFI:S:Gym;;');
+    await advanceClock(2000);
+    expectTexts('Это не код клуба');
+  }
+  await advanceClock(1000);
+  expectNoTexts('Это не код клуба');
+});
+
+test('an Android camera that can be neither listed nor opened says what helps', async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  phone.camera.setDevice(null);
+  await openScanner();
+  await act(async () =>
+    phone.camera.fail('unknown/unknown', 'No available camera can be found'),
+  );
+  expectTexts(/Закройте приложение совсем/, DESK_CAN_HELP);
+  expect(screen.queryByRole('button', {name: 'Повторить'})).toBeNull();
 });

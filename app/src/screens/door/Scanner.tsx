@@ -1,5 +1,6 @@
 import {useIsFocused, useNavigation} from '@react-navigation/native';
 import ArrowLeft2 from 'iconsax-react-native/dist/esm/ArrowLeft2';
+import Convertshape from 'iconsax-react-native/dist/esm/Convertshape';
 import Flash from 'iconsax-react-native/dist/esm/Flash';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -7,23 +8,25 @@ import {StatusBar, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {InnerPage} from '../../components/InnerPage';
 import {RoundButton} from '../../components/RoundButton';
-import {Waiting} from '../../components/states';
+import type {ReadyCamera} from '../../device/cameraTypes';
 import {CodeCamera} from '../../device/CodeCamera';
 import {useInForeground} from '../../hooks/foreground';
 import {useOffline} from '../../store/connection';
 import {CameraObstaclePage} from './CameraObstaclePage';
+import {Checking, useCheckingWords} from './Checking';
 import {DemoCodes} from './DemoCodes';
+import type {ScannerNote} from './doorFlow';
 import {useCameraState} from './useCameraState';
 import {Viewfinder} from './Viewfinder';
 
 interface Props {
   frozen: boolean;
   sending: boolean;
-  hint: string;
+  note?: ScannerNote;
   onCode: (text: string) => void;
 }
 
-export function Scanner({frozen, sending, hint, onCode}: Props): ReactNode {
+export function Scanner({frozen, sending, note, onCode}: Props): ReactNode {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
@@ -32,14 +35,17 @@ export function Scanner({frozen, sending, hint, onCode}: Props): ReactNode {
   const inForeground = useInForeground();
   // A scan is never queued, so none is taken while offline.
   const offline = useOffline();
-  const [hasTorch, setHasTorch] = useState(false);
+  const checkingWords = useCheckingWords(sending);
+  const [{hasTorch, switchLens}, setReady] = useState<ReadyCamera>({
+    hasTorch: false,
+  });
   const [torch, setTorch] = useState(false);
 
   const demoCodes = <DemoCodes disabled={frozen || offline} onCode={onCode} />;
   if (camera.state !== 'granted') {
     return sending || camera.state === 'checking' ? (
       <InnerPage title={t('scanner.title')}>
-        {sending && <Waiting label={t('scanner.sending')} />}
+        {sending && <Checking />}
       </InnerPage>
     ) : (
       <CameraObstaclePage obstacle={camera.state} onAsk={camera.ask}>
@@ -48,7 +54,7 @@ export function Scanner({frozen, sending, hint, onCode}: Props): ReactNode {
     );
   }
 
-  const restingHint = offline ? t('scanner.offline') : hint;
+  const hint = offline ? 'offline' : (note ?? 'hint');
   return (
     <View className="flex-1 overflow-hidden bg-night">
       {focused && <StatusBar barStyle="light-content" />}
@@ -57,17 +63,20 @@ export function Scanner({frozen, sending, hint, onCode}: Props): ReactNode {
         frozen={frozen || offline}
         torch={torch}
         onCode={onCode}
-        onReady={ready => setHasTorch(ready.hasTorch)}
+        onReady={setReady}
         onFault={camera.onFault}
       />
       <Viewfinder
-        caption={sending ? t('scanner.sending') : restingHint}
+        refusal={
+          hint === 'not_club_code' ? t('verdict.not_club_code') : undefined
+        }
+        caption={sending ? checkingWords : t(`scanner.${hint}`)}
         busy={sending}
         taken={frozen}
       />
       <View
         pointerEvents="box-none"
-        className="absolute inset-x-5 flex-row justify-between"
+        className="absolute inset-x-5 flex-row gap-3"
         style={{top: insets.top + 12}}>
         <RoundButton
           look="overCamera"
@@ -75,6 +84,15 @@ export function Scanner({frozen, sending, hint, onCode}: Props): ReactNode {
           label={t('common.back')}
           onPress={navigation.goBack}
         />
+        <View pointerEvents="none" className="flex-1" />
+        {switchLens && (
+          <RoundButton
+            look="overCamera"
+            icon={Convertshape}
+            label={t('scanner.switchLens')}
+            onPress={switchLens}
+          />
+        )}
         {hasTorch && (
           <RoundButton
             look={torch ? 'lit' : 'overCamera'}

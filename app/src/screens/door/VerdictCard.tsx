@@ -2,6 +2,7 @@ import Clock from 'iconsax-react-native/dist/esm/Clock';
 import CloseCircle from 'iconsax-react-native/dist/esm/CloseCircle';
 import Location from 'iconsax-react-native/dist/esm/Location';
 import MessageQuestion from 'iconsax-react-native/dist/esm/MessageQuestion';
+import RotateLeft from 'iconsax-react-native/dist/esm/RotateLeft';
 import ScanBarcode from 'iconsax-react-native/dist/esm/ScanBarcode';
 import ShieldCross from 'iconsax-react-native/dist/esm/ShieldCross';
 import Timer1 from 'iconsax-react-native/dist/esm/Timer1';
@@ -14,6 +15,17 @@ import {dateOf, dayInWords, timeOf} from '../../text/dates';
 import {failureInWords} from '../../text/failures';
 import {AdmissionCard} from './AdmissionCard';
 import {NoPassCard} from './NoPassCard';
+
+/** The verdicts that carry no facts. */
+const BARE = {
+  code_invalid: {mood: 'bad', icon: ShieldCross},
+  undone: {mood: 'bad', icon: RotateLeft},
+  not_recorded: {mood: 'bad', icon: CloseCircle},
+  unknown: {mood: 'caution', icon: MessageQuestion},
+  rate_limited: {mood: 'caution', icon: Timer1},
+  // Not green: the member has paid, but is not in yet.
+  pass_ready: {mood: 'plain', icon: ScanBarcode},
+} as const;
 
 interface Props {
   verdict: Verdict;
@@ -34,24 +46,6 @@ export function VerdictCard({verdict, context}: Props): ReactNode {
           context={context}
         />
       );
-    case 'not_club_code':
-      return (
-        <ResultCard
-          mood="bad"
-          icon={ScanBarcode}
-          title={t('verdict.not_club_code')}
-          advice={t('verdict.notClubCodeAdvice')}
-        />
-      );
-    case 'code_invalid':
-      return (
-        <ResultCard
-          mood="bad"
-          icon={ShieldCross}
-          title={t('verdict.code_invalid')}
-          advice={t('verdict.codeInvalidAdvice')}
-        />
-      );
     case 'wrong_branch':
       return (
         <ResultCard
@@ -61,7 +55,12 @@ export function VerdictCard({verdict, context}: Props): ReactNode {
             context,
             branch: verdict.passBranch.name,
           })}
-          advice={t('verdict.wrongBranchAdvice', {branch: verdict.branch.name})}
+          advice={t(
+            verdict.passBranch.active
+              ? 'verdict.wrongBranchAdvice'
+              : 'verdict.passBranchOff',
+            {branch: verdict.branch.name},
+          )}
         />
       );
     case 'no_valid_pass':
@@ -85,24 +84,6 @@ export function VerdictCard({verdict, context}: Props): ReactNode {
         </ResultCard>
       );
     }
-    case 'unknown':
-      return (
-        <ResultCard
-          mood="caution"
-          icon={MessageQuestion}
-          title={t('verdict.unknown')}
-          advice={t('verdict.unknownAdvice')}
-        />
-      );
-    case 'rate_limited':
-      return (
-        <ResultCard
-          mood="caution"
-          icon={Timer1}
-          title={t('verdict.rate_limited')}
-          advice={t('verdict.rateLimitedAdvice')}
-        />
-      );
     case 'rejected':
       return (
         <ResultCard
@@ -110,6 +91,14 @@ export function VerdictCard({verdict, context}: Props): ReactNode {
           icon={CloseCircle}
           title={t('verdict.rejected')}
           advice={failureInWords(verdict.error)}
+        />
+      );
+    default:
+      return (
+        <ResultCard
+          {...BARE[verdict.reason]}
+          title={t(`verdict.${verdict.reason}`)}
+          advice={t(`verdict.advice.${verdict.reason}`, {context})}
         />
       );
   }

@@ -8,14 +8,16 @@ const CORNERS =
   'M2 24V14A12 12 0 0 1 14 2h10M76 2h10a12 12 0 0 1 12 12v10M98 76v10a12 12 0 0 1-12 12H76M24 98H14A12 12 0 0 1 2 86V76';
 
 interface Props {
+  /** Why the code in view is passed over. */
+  refusal?: string;
   caption: string;
   /** A code has been read. */
   taken: boolean;
   busy: boolean;
 }
 
-export function Viewfinder({caption, taken, busy}: Props): ReactNode {
-  const {lime, snow} = usePalette();
+export function Viewfinder({refusal, caption, taken, busy}: Props): ReactNode {
+  const {lime, snow, error} = usePalette();
   return (
     // Taps go through to the camera, which focuses on them.
     <View
@@ -26,7 +28,7 @@ export function Viewfinder({caption, taken, busy}: Props): ReactNode {
           <Path
             d={CORNERS}
             fill="none"
-            stroke={taken ? lime : snow}
+            stroke={taken ? lime : refusal ? error : snow}
             strokeWidth={2}
             strokeLinecap="round"
           />
@@ -36,9 +38,16 @@ export function Viewfinder({caption, taken, busy}: Props): ReactNode {
         aria-live="polite"
         className="max-w-full flex-row items-center gap-3 rounded-card bg-night px-5 py-3">
         {busy && <ActivityIndicator aria-hidden color={lime} />}
-        <ClubText tone="snow" centred className="shrink">
-          {caption}
-        </ClubText>
+        <View className="shrink gap-1">
+          {refusal && (
+            <ClubText kind="heading" tone="snow" centred>
+              {refusal}
+            </ClubText>
+          )}
+          <ClubText tone="snow" centred>
+            {caption}
+          </ClubText>
+        </View>
       </View>
     </View>
   );

@@ -1,27 +1,38 @@
 // The scanner's steps, from a read to a verdict, with no screen in them.
-import {MINUTE, SECOND} from '@boxing-club/contract/club-time';
+import {SECOND} from '@boxing-club/contract/club-time';
 import {CLUB_WIDE, readDoorCode} from '@boxing-club/contract/door-code';
-import {nanoid} from 'nanoid/non-secure';
 import {createStore, type StoreApi} from 'zustand';
-import {isUnsettled, type Verdict} from '../../services/door';
-
-/** How long a scanned club-wide code can still be used to choose a branch. */
-const SECRET_LIFE = 2 * MINUTE;
+import {
+  SCAN_LIFE,
+  startAttempt,
+  type Attempt,
+  type AttemptStep,
+  type Deliver,
+} from '../../services/doorAttempt';
+import {isWithin} from '../../services/doorResends';
 
 /** After the sheet closes, the camera still sees the poster for a moment. */
 const PAUSE_AFTER_CLOSING = 1.5 * SECOND;
 
-export interface Attempt {
+/** How long a foreign code is spoken of after it was last in view. */
+const FOREIGN_NOTE_TIME = 3 * SECOND;
+
+export interface Scan {
   branchId: string;
   secret: string;
-  attemptId: string;
 }
 
+export type ScannerNote = 'timed_out' | 'not_club_code';
+
+export type VerdictStep = Extract<AttemptStep, {step: 'verdict'}> & {
+  canChooseAgain: boolean;
+};
+
 export type DoorStep =
-  | {step: 'scanning'; timedOut?: boolean}
+  | {step: 'scanning'; note?: ScannerNote}
   | {step: 'choosing'}
   | {step: 'sending'}
-  | {step: 'verdict'; verdict: Verdict; canChooseAgain: boolean};
+  | VerdictStep;
 
 export interface DoorFlow {
   steps: StoreApi<DoorStep>;
@@ -30,29 +41,30 @@ export interface DoorFlow {
   choose(branchId: string): void;
   closeChoice(): void;
   chooseAgain(): void;
-  retry(): void;
+  /** Says whether the attempt was young enough to be sent again. */
+  retry(): boolean;
   scanAgain(): void;
-  /** Drops every secret. */
+  /** Stops the resends and drops every secret, for good. */
   leave(): void;
 }
 
 /**
  * Each action tests the current step and changes it in the same tick, which is
- * what makes thirty reads, or a double tap, one request. Secrets live in this
+ * what makes thirty reads, or a double tap, one attempt. Secrets live in this
  * closure and nowhere else.
  */
-export function createDoorFlow(
-  send: (attempt: Attempt) => Promise<Verdict>,
-): DoorFlow {
+export function createDoorFlow(deliveryOf: (scan: Scan) => Deliver): DoorFlow {
   const steps = createStore<DoorStep>(() => ({step: 'scanning'}));
   const go = (next: DoorStep): void => steps.setState(next, true);
+  let left = false;
   const isAt = (step: DoorStep['step']): boolean =>
-    steps.getState().step === step;
+    !left && steps.getState().step === step;
 
   let clubCode: {secret: string; scannedAt: number} | null = null;
-  let unsettled: Attempt | null = null;
+  let attempt: Attempt | undefined;
   let expiry: ReturnType<typeof setTimeout> | undefined;
-  let deafUntil = 0;
+  let foreignNote: ReturnType<typeof setTimeout> | undefined;
+  let closedAt = -Infinity;
 
   function dropClubCode(): void {
     clubCode = null;
@@ -63,53 +75,59 @@ export function createDoorFlow(
     dropClubCode();
     const current = steps.getState();
     if (current.step === 'choosing') {
-      go({step: 'scanning', timedOut: true});
+      go({step: 'scanning', note: 'timed_out'});
     } else if (current.step === 'verdict') {
       go({...current, canChooseAgain: false});
     }
   }
 
-  /** Looks at the clock too, since timers stand still in the background. */
-  function clubSecret(): string | undefined {
-    if (clubCode && Date.now() - clubCode.scannedAt >= SECRET_LIFE) {
+  function liveClubCode(): typeof clubCode {
+    if (clubCode && !isWithin(SCAN_LIFE, clubCode.scannedAt)) {
       expire();
     }
-    return clubCode?.secret;
+    return clubCode;
   }
 
-  async function ask(attempt: Attempt): Promise<void> {
-    go({step: 'sending'});
-    unsettled = attempt;
-    const verdict = await send(attempt);
-    if (!isUnsettled(verdict)) {
-      unsettled = null;
-      if (
-        verdict.reason !== 'wrong_branch' &&
-        verdict.reason !== 'branch_closed'
-      ) {
-        dropClubCode();
-      }
+  function follow(next: AttemptStep): void {
+    if (next.step === 'sending') {
+      return go(next);
     }
-    go({
-      step: 'verdict',
-      verdict,
-      canChooseAgain: !unsettled && clubSecret() !== undefined,
-    });
+    const {reason} = next.verdict;
+    const tryElsewhere =
+      reason === 'wrong_branch' || reason === 'branch_closed';
+    if (!tryElsewhere && !next.canResend) {
+      dropClubCode();
+    }
+    go({...next, canChooseAgain: tryElsewhere && liveClubCode() !== null});
   }
 
-  function leave(): void {
+  /** The camera keeps looking: a desk's payment code hangs beside the poster. */
+  function noteForeignCode(): void {
+    const current = steps.getState();
+    if (current.step === 'scanning' && current.note !== 'not_club_code') {
+      go({step: 'scanning', note: 'not_club_code'});
+    }
+    foreignNote = setTimeout(() => go({step: 'scanning'}), FOREIGN_NOTE_TIME);
+  }
+
+  function endScan(): void {
     dropClubCode();
-    unsettled = null;
+    clearTimeout(foreignNote);
+    attempt?.leave();
   }
 
   function resume(): void {
-    leave();
+    endScan();
     go({step: 'scanning'});
   }
 
   return {
     steps,
-    leave,
+
+    leave() {
+      left = true;
+      endScan();
+    },
 
     scanAgain() {
       if (isAt('verdict')) {
@@ -118,58 +136,50 @@ export function createDoorFlow(
     },
 
     read(text) {
-      if (!isAt('scanning') || Date.now() < deafUntil) {
+      if (!isAt('scanning') || isWithin(PAUSE_AFTER_CLOSING, closedAt)) {
         return false;
       }
+      clearTimeout(foreignNote);
       const code = readDoorCode(text);
       if (!code) {
-        go({
-          step: 'verdict',
-          verdict: {reason: 'not_club_code'},
-          canChooseAgain: false,
-        });
+        noteForeignCode();
       } else if (code.target === CLUB_WIDE) {
         clubCode = {secret: code.secret, scannedAt: Date.now()};
-        expiry = setTimeout(expire, SECRET_LIFE);
+        expiry = setTimeout(expire, SCAN_LIFE);
         go({step: 'choosing'});
       } else {
-        void ask({
-          branchId: code.target,
-          secret: code.secret,
-          attemptId: nanoid(),
-        });
+        const scan = {branchId: code.target, secret: code.secret};
+        attempt = startAttempt(deliveryOf(scan), follow);
       }
-      return true;
+      return code !== null;
     },
 
     choose(branchId) {
-      const secret = clubSecret();
-      if (secret && isAt('choosing')) {
-        void ask({branchId, secret, attemptId: nanoid()});
+      const code = liveClubCode();
+      if (code && isAt('choosing')) {
+        const deliver = deliveryOf({branchId, secret: code.secret});
+        attempt = startAttempt(deliver, follow, code.scannedAt);
       }
     },
 
     closeChoice() {
       if (isAt('choosing')) {
-        deafUntil = Date.now() + PAUSE_AFTER_CLOSING;
+        closedAt = Date.now();
         resume();
       }
     },
 
     chooseAgain() {
-      if (isAt('verdict') && !unsettled) {
+      const current = steps.getState();
+      if (current.step === 'verdict' && current.canChooseAgain) {
         go(
-          clubSecret()
+          liveClubCode()
             ? {step: 'choosing'}
-            : {step: 'scanning', timedOut: true},
+            : {step: 'scanning', note: 'timed_out'},
         );
       }
     },
 
-    retry() {
-      if (unsettled && isAt('verdict')) {
-        void ask(unsettled);
-      }
-    },
+    retry: () => isAt('verdict') && attempt?.retry() === true,
   };
 }

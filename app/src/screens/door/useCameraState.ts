@@ -1,5 +1,9 @@
 import {useEffect, useState} from 'react';
-import {checkCamera, requestCamera} from '../../device/cameraAccess';
+import {
+  checkCamera,
+  knownCameraAccess,
+  requestCamera,
+} from '../../device/cameraAccess';
 import {type CameraAccess, type CameraFault} from '../../device/cameraTypes';
 import {useInForeground} from '../../hooks/foreground';
 
@@ -14,13 +18,17 @@ interface CameraControl {
 
 /** Checks again whenever the app returns, as it does from Settings. */
 export function useCameraState(): CameraControl {
-  const [state, setState] = useState<CameraControl['state']>('checking');
+  const [state, setState] = useState<CameraControl['state']>(
+    () => knownCameraAccess() ?? 'checking',
+  );
+  const [fault, setFault] = useState<CameraFault | null>(null);
   const inForeground = useInForeground();
-  const fail = (): void => setState('failed');
+  const fail = (): void => setFault('failed');
 
   useEffect(() => {
     let current = inForeground;
     if (inForeground) {
+      setFault(null);
       checkCamera().then(access => {
         // The permission dialog itself takes the app out of the foreground, and
         // a check on return knows less than the request that just answered.
@@ -37,8 +45,14 @@ export function useCameraState(): CameraControl {
   }, [inForeground]);
 
   return {
-    state,
-    ask: () => void requestCamera().then(setState, fail),
-    onFault: setState,
+    // Kept apart, so that a check that ends late cannot wipe a fault.
+    state:
+      state === 'granted' || state === 'checking' ? (fault ?? state) : state,
+    ask: () =>
+      void requestCamera().then(access => {
+        setState(access);
+        setFault(null);
+      }, fail),
+    onFault: setFault,
   };
 }

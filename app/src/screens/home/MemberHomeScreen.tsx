@@ -1,8 +1,8 @@
 import type {BranchDetail} from '@boxing-club/contract/subjects/branches';
+import type {Pass} from '@boxing-club/contract/subjects/passes';
 import {useNavigation} from '@react-navigation/native';
 import Calendar from 'iconsax-react-native/dist/esm/Calendar';
 import Location from 'iconsax-react-native/dist/esm/Location';
-import Scan from 'iconsax-react-native/dist/esm/Scan';
 import Ticket from 'iconsax-react-native/dist/esm/Ticket';
 import UserTick from 'iconsax-react-native/dist/esm/UserTick';
 import type {ReactNode} from 'react';
@@ -10,7 +10,6 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {LinkCard} from '../../components/Card';
 import {ClubText} from '../../components/ClubText';
-import {IconNote} from '../../components/IconNote';
 import {PhotoStrip} from '../../components/PhotoStrip';
 import {PillButton} from '../../components/PillButton';
 import {Section} from '../../components/Section';
@@ -21,13 +20,14 @@ import {TrainingCard} from '../../components/TrainingCard';
 import {useMe} from '../../hooks/account';
 import {useBranch, useBranches} from '../../hooks/branches';
 import {useWaitingOrders} from '../../hooks/orders';
-import {livePasses, passForHome, usePasses} from '../../hooks/passes';
+import {livePasses, usePasses} from '../../hooks/passes';
 import {useCalendarMonth, useNextTraining} from '../../hooks/trainings';
 import {useOffline} from '../../store/connection';
 import {serverToday} from '../../store/serverClock';
 import {hoursToday} from '../../text/dates';
-import {balanceInWords, factLine} from '../../text/phrases';
-import {PassCard} from './PassCard';
+import {CheckInBar} from './CheckInBar';
+import {LeftAttemptCard} from './LeftAttemptCard';
+import {PassSummary} from './PassSummary';
 import {WaitingOrderCard} from './WaitingOrderCard';
 
 function BranchHeading({
@@ -59,39 +59,28 @@ function BranchHeading({
   );
 }
 
-function PassSummary(): ReactNode {
-  const read = usePasses();
-  return (
-    <Loaded read={read}>
-      {({pass, passes}) => {
-        const shown = passForHome(passes, pass);
-        return (
-          <>
-            <PassCard pass={shown} />
-            {livePasses(passes)
-              .filter(other => other !== shown)
-              .map(other => (
-                <IconNote
-                  key={other.id}
-                  icon={Ticket}
-                  text={factLine(
-                    other.title,
-                    other.branchName,
-                    balanceInWords(other),
-                  )}
-                />
-              ))}
-          </>
-        );
-      }}
-    </Loaded>
-  );
+/** Where a pass can pay for a booking, the home branch first. Never a closed gym. */
+function useBranchToBookAt(
+  homeBranchId: string,
+  passes: Pass[] = [],
+): string | undefined {
+  // Read now also so that the club-wide code's list opens at once.
+  const branches = useBranches().data;
+  const paidAt = livePasses(passes).map(pass => pass.branchId);
+  return [
+    ...paidAt.filter(id => id === homeBranchId),
+    ...paidAt,
+    homeBranchId,
+  ].find(id => branches?.find(branch => branch.id === id)?.active !== false);
 }
 
 function HomeContent({branchId}: {branchId: string}): ReactNode {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const branch = useBranch(branchId).data;
+  const passes = usePasses();
+  const bookAt = useBranchToBookAt(branchId, passes.data?.passes);
+  const offline = useOffline();
   const orders = useWaitingOrders().data;
   const training = useNextTraining().data?.training;
   // Read now, so that the calendar has something to show with no signal.
@@ -99,18 +88,22 @@ function HomeContent({branchId}: {branchId: string}): ReactNode {
   return (
     <>
       <BranchHeading branch={branch} />
-      <PassSummary />
+      <Loaded read={passes}>
+        {held => <PassSummary {...held} homeBranchId={branchId} />}
+      </Loaded>
       {orders?.map(order => (
         <WaitingOrderCard key={order.id} order={order} />
       ))}
       <View className="flex-row flex-wrap gap-2">
-        <ServerButton
-          className="grow"
-          look="outline"
-          icon={Ticket}
-          label={t('buy.action')}
-          onPress={() => navigation.navigate('Buy', {branchId})}
-        />
+        {branch?.active !== false && (
+          <ServerButton
+            className="grow"
+            look="outline"
+            icon={Ticket}
+            label={t('buy.action')}
+            onPress={() => navigation.navigate('Buy', {branchId})}
+          />
+        )}
         <PillButton
           className="grow"
           look="outline"
@@ -131,13 +124,17 @@ function HomeContent({branchId}: {branchId: string}): ReactNode {
         lines={[t('home.aboutBranchHint')]}
         onPress={() => navigation.navigate('Branch', {branchId})}
       />
-      <LinkCard
-        icon={UserTick}
-        title={t('booking.title')}
-        lines={[t('home.bookHint')]}
-        disabled={useOffline()}
-        onPress={() => navigation.navigate('BookTraining', {branchId})}
-      />
+      {bookAt && (
+        <LinkCard
+          icon={UserTick}
+          title={t('booking.title')}
+          lines={[t('home.bookHint')]}
+          disabled={offline}
+          onPress={() =>
+            navigation.navigate('BookTraining', {branchId: bookAt})
+          }
+        />
+      )}
     </>
   );
 }
@@ -146,23 +143,9 @@ export function MemberHomeScreen(): ReactNode {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {homeBranchId} = useMe();
-  const offline = useOffline();
-  // Read now, so that the club-wide code's list opens at once.
-  useBranches();
   return (
-    <TabPage
-      pinned={
-        <>
-          {offline && (
-            <IconNote tone="caution" text={t('home.checkInOffline')} />
-          )}
-          <ServerButton
-            icon={Scan}
-            label={t('scanner.title')}
-            onPress={() => navigation.navigate('Door')}
-          />
-        </>
-      }>
+    <TabPage pinned={<CheckInBar />}>
+      <LeftAttemptCard />
       {homeBranchId ? (
         <HomeContent branchId={homeBranchId} />
       ) : (

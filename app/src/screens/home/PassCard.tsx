@@ -1,14 +1,15 @@
 import type {Pass} from '@boxing-club/contract/subjects/passes';
+import ArrowRight2 from 'iconsax-react-native/dist/esm/ArrowRight2';
 import Warning2 from 'iconsax-react-native/dist/esm/Warning2';
 import {useId, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {Pressable, StyleSheet, View} from 'react-native';
 import Svg, {Defs, LinearGradient, Rect, Stop} from 'react-native-svg';
 import {ClubText} from '../../components/ClubText';
 import {Glow} from '../../components/Glow';
+import {Glyph} from '../../components/Glyph';
 import {IconNote} from '../../components/IconNote';
 import {usePalette} from '../../hooks/palette';
-import {endsSoon} from '../../hooks/passes';
 import {dateInWords} from '../../text/dates';
 import {factLine} from '../../text/phrases';
 
@@ -21,7 +22,12 @@ function GlowingFrame({color}: {color: string}): ReactNode {
     <View
       aria-hidden
       style={StyleSheet.absoluteFill}
-      onLayout={event => setSize(event.nativeEvent.layout)}>
+      onLayout={({nativeEvent: {layout}}) => {
+        // A browser measures a screen that lies under another as 0 by 0.
+        if (layout.width > 0) {
+          setSize(layout);
+        }
+      }}>
       <Svg width={width} height={height}>
         <Glow
           color={color}
@@ -61,7 +67,7 @@ function GlowingFrame({color}: {color: string}): ReactNode {
   );
 }
 
-function Balance({pass}: {pass: Pass}): ReactNode {
+function Balance({pass, ending}: {pass: Pass; ending: boolean}): ReactNode {
   const {t} = useTranslation();
   const until = t('pass.validUntil', {date: dateInWords(pass.endsAt)});
   return (
@@ -81,7 +87,7 @@ function Balance({pass}: {pass: Pass}): ReactNode {
           </ClubText>
         </View>
       )}
-      {endsSoon(pass) ? (
+      {ending ? (
         <IconNote tone="caution" icon={Warning2} text={until} />
       ) : (
         <ClubText kind="small">{until}</ClubText>
@@ -90,20 +96,58 @@ function Balance({pass}: {pass: Pass}): ReactNode {
   );
 }
 
+interface Props {
+  pass: Pass | null;
+  /** The pass is about to end, and no other follows it. */
+  ending: boolean;
+  /** What stands in place of a pass. */
+  emptyTitle: string;
+  /** Opens the statement, where there is one. */
+  onPress?: () => void;
+  children: ReactNode;
+}
+
+const FRAME =
+  'min-h-24 justify-center gap-1 overflow-hidden rounded-card bg-panel p-5';
+
 /** Home's hero card. Its border turns orange when the pass is about to end. */
-export function PassCard({pass}: {pass: Pass | undefined}): ReactNode {
+export function PassCard({
+  pass,
+  ending,
+  emptyTitle,
+  onPress,
+  children,
+}: Props): ReactNode {
   const {t} = useTranslation();
   const {violet, warning} = usePalette();
-  return (
-    <View
-      testID="pass-card"
-      className="min-h-24 justify-center gap-1 overflow-hidden rounded-card bg-panel p-5">
-      <GlowingFrame color={pass && endsSoon(pass) ? warning : violet} />
+  const content = (
+    <>
+      <GlowingFrame color={ending ? warning : violet} />
       {pass ? (
-        <Balance pass={pass} />
+        <Balance pass={pass} ending={ending} />
       ) : (
-        <ClubText kind="heading">{t('pass.none')}</ClubText>
+        <ClubText kind="heading">{emptyTitle}</ClubText>
       )}
+      {children}
+    </>
+  );
+  return onPress ? (
+    <Pressable
+      testID="pass-card"
+      role="button"
+      onPress={() => onPress()}
+      className={`${FRAME} active:opacity-70`}>
+      {content}
+      <View className="flex-row items-center gap-1 self-end">
+        <ClubText kind="small" tone="muted">
+          {t('pass.statement')}
+        </ClubText>
+        <Glyph icon={ArrowRight2} color="muted" size={16} />
+      </View>
+    </Pressable>
+  ) : (
+    <View testID="pass-card" className={FRAME}>
+      {content}
     </View>
   );
 }

@@ -4,14 +4,12 @@ import Moneys from 'iconsax-react-native/dist/esm/Moneys';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {LinkCard} from '../../components/Card';
-import {useFollowedOrder} from '../../hooks/orders';
 import {factLine, tenge} from '../../text/phrases';
 
-/** Leads back to an unpaid order, and goes on following it after a restart. */
+/** Leads back to an unpaid order. */
 export function WaitingOrderCard({order}: {order: Order}): ReactNode {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  useFollowedOrder(order.id, order);
   return (
     <LinkCard
       icon={Moneys}
