@@ -4,6 +4,7 @@
 import {MINUTE, SECOND} from '@boxing-club/contract/club-time';
 import type {Endpoint, ReplyOf} from '@boxing-club/contract/endpoints';
 import {
+  LONGEST_TRUSTED,
   PULSE_INTERVAL,
   READS_BY_MARK,
   type Mark,
@@ -20,9 +21,6 @@ import {callClub} from './api';
 import {isFollowed, rereadAll} from './reads';
 
 const BEAT = 3 * SECOND;
-
-/** For what no mark can see, such as a seat that is held no longer. */
-const LONGEST_TRUSTED = 10 * MINUTE;
 
 const PULSE_KEY = readKey('GET /me/pulse');
 

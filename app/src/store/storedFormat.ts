@@ -1,4 +1,5 @@
 // The format in which replies are kept on the device, and the way up to it.
+import {clubMoment} from '@boxing-club/contract/club-time';
 import type {Endpoint} from '@boxing-club/contract/endpoints';
 import type {DehydratedState} from '@tanstack/react-query';
 import type {ClockReading} from './serverClock';
@@ -18,24 +19,42 @@ export interface StoredReads {
   clientState: DehydratedState;
 }
 
+type Fields = Record<string, unknown>;
+
 const unchanged = (reply: unknown): unknown => reply;
 
-const upgradeBranch = (branch: unknown): object => ({
-  ...(branch as object),
+const upgradeBranch = (branch: Fields): Fields => ({
+  ...branch,
   closedDates: [],
   address: null,
   phone: null,
 });
 
+const upgradePass = (pass: Fields): Fields => ({
+  ...pass,
+  createdAt: new Date(clubMoment(pass.startsAt as string)).toISOString(),
+});
+
 /** So that the first start after an upgrade needs no signal. */
-const FROM_VERSION_1: Partial<Record<Endpoint, (reply: unknown) => unknown>> = {
+const FROM_VERSION_1: Partial<Record<Endpoint, (reply: never) => unknown>> = {
   'GET /me': unchanged,
-  'GET /me/pass': reply => ({...(reply as object), bookings: []}),
+  'GET /me/pass': ({
+    pass,
+    passes,
+  }: {
+    pass: Fields | null;
+    passes: Fields[];
+  }) => ({
+    pass: pass && upgradePass(pass),
+    passes: passes.map(upgradePass),
+    bookings: [],
+  }),
   'GET /me/checkins': unchanged,
   'GET /me/calendar': unchanged,
   'GET /me/next-training': unchanged,
-  'GET /branches': reply => (reply as unknown[]).map(upgradeBranch),
+  'GET /branches': (branches: Fields[]) => branches.map(upgradeBranch),
   'GET /branches/:id': upgradeBranch,
+  'GET /coaches': unchanged,
 };
 
 /** Null for a copy that this version of the app cannot use. */
@@ -45,7 +64,7 @@ export function upToDate(stored: StoredReads): StoredReads | null {
   }
   const queries = stored.clientState.queries.flatMap(read => {
     const data = FROM_VERSION_1[read.queryKey[0] as Endpoint]?.(
-      read.state.data,
+      read.state.data as never,
     );
     return data ? [{...read, state: {...read.state, data}}] : [];
   });

@@ -1,6 +1,10 @@
 // Dates and times in words, always in club time. Month and weekday names come
 // from the translations: Chromium and Hermes have no Kazakh `Intl` data.
 import {
+  DAY,
+  HOUR,
+  MINUTE,
+  SECOND,
   clubDate,
   clubTime,
   daysBetween,
@@ -72,7 +76,16 @@ export function hoursToday(times: OpeningTimes): string {
     : t('hours.today', {hours});
 }
 
-export const waitInWords = (seconds: number): string =>
-  seconds > 90
-    ? t('unit.minutes', {count: Math.ceil(seconds / 60)})
+/** Rounded up, so that nobody is told to come back too soon. */
+export function waitInWords(seconds: number): string {
+  const wait = seconds * SECOND;
+  if (wait > 48 * HOUR) {
+    return t('unit.days', {count: Math.ceil(wait / DAY)});
+  }
+  if (wait > 90 * MINUTE) {
+    return t('longWait.hours', {count: Math.ceil(wait / HOUR)});
+  }
+  return seconds > 90
+    ? t('unit.minutes', {count: Math.ceil(wait / MINUTE)})
     : t('unit.seconds', {count: seconds});
+}
