@@ -9,8 +9,9 @@ const FONTS = ['Onest-Regular.ttf', 'Onest-SemiBold.ttf', 'OFL.txt'];
 
 export const serverBundle = (folder: string): BuildOptions => ({
   absWorkingDir: ROOT,
-  entryPoints: ['server/cli.ts'],
-  outfile: join(folder, 'cli.js'),
+  entryPoints: ['server/cli.ts', 'server/**/*.worker.ts'],
+  entryNames: '[name]',
+  outdir: folder,
   bundle: true,
   platform: 'node',
   format: 'esm',
