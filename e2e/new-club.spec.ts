@@ -69,7 +69,9 @@ test('an empty database becomes a working club through the screens alone', async
 
   const desk = await signUp(deskPhone, 'Администратор');
   await desk.tab('Касса');
-  await desk.confirm('Принять оплату', 'Да, выдать абонемент');
+  await desk.tap('Принять оплату');
+  await desk.tap('Да, выдать абонемент');
+  await desk.tap('Готово');
   await member.sees('Абонемент активен');
   await member.tap('На главную');
   await member.tap(/О зале/);

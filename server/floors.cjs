@@ -15,6 +15,7 @@ module.exports = [
   ['users', 'notices', 'photos'],
   ['club.ts'],
   ['providers', 'live'],
-  ['database', 'texts', 'settings.ts', 'secrets.ts'],
-  ['errors', 'escape.ts', 'threads.ts', 'turns.ts'],
+  ['database', 'texts'],
+  ['settings.ts', 'secrets.ts', 'turns.ts'],
+  ['errors', 'escape.ts', 'threads.ts'],
 ];

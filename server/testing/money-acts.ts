@@ -3,6 +3,7 @@ import {
   DAY,
   HOUR,
   MINUTE,
+  SECOND,
   clubDate,
   shiftDate,
 } from '@boxing-club/contract/club-time';
@@ -13,7 +14,8 @@ import type {TestClub} from './test-club';
 const WEIGHTS = {
   sell: 4,
   order: 2,
-  link: 4,
+  link: 3,
+  tryAgain: 2,
   confirm: 2,
   dropOrder: 1,
   provider: 4,
@@ -97,6 +99,17 @@ export async function moneyWorld(club: TestClub, places) {
           productId,
           method: act === 'link' ? 'mobile' : 'cash',
         });
+      case 'tryAgain': {
+        const last = made.orders.findLast(({method}) => method === 'mobile');
+        club.advanceClock(200 * SECOND);
+        return (
+          last &&
+          send(member, 'POST /orders', {
+            productId: last.productId,
+            method: 'mobile',
+          })
+        );
+      }
       case 'confirm':
         return atDesk(
           made.orders.findLast(({method}) => method === 'cash'),
@@ -194,7 +207,12 @@ export async function moneyWorld(club: TestClub, places) {
   function remember(act: string, {status, body}: Answer): void {
     const list = body.checkIn
       ? made.checkIns
-      : {book: made.bookings, order: made.orders, link: made.orders}[act];
+      : {
+          book: made.bookings,
+          order: made.orders,
+          link: made.orders,
+          tryAgain: made.orders,
+        }[act];
     const thing = body.checkIn ?? body;
     if (status === 200 && list && !list.some(({id}) => id === thing.id)) {
       list.push(thing);
