@@ -1,12 +1,11 @@
 import {randomUUID} from 'node:crypto';
+import {v7} from 'uuid';
 
-let lastTick = 0;
-
-/** Sorts by the time of making, so that an insert touches the end of an index. */
-export function newId(): string {
-  lastTick = Math.max(lastTick + 1, Date.now() * 1000);
-  return lastTick.toString(36).padStart(11, '0') + randomUUID().slice(0, 8);
-}
+/**
+ * Sorts by the time of making, so that an insert touches the end of an index.
+ * The first release's ids begin with a digit; the letter puts these after them.
+ */
+export const newId = (): string => `u${v7().replaceAll('-', '')}`;
 
 /** Short, because it is printed in the door code. Hex can never spell `club`. */
 export const newBranchId = (): string => randomUUID().slice(0, 8);
