@@ -1,44 +1,43 @@
 import {MAX_PHOTO_BYTES} from '@boxing-club/contract/club-rules';
 import type {FastifyRequest} from 'fastify';
+import {createWriteStream} from 'node:fs';
+import {mkdtemp, rm} from 'node:fs/promises';
+import {tmpdir} from 'node:os';
+import {join} from 'node:path';
+import {pipeline} from 'node:stream/promises';
 import {Refusal, badField} from '../errors/refusal';
+import {takingTurns} from '../turns';
+import {preparePhoto} from './decoding';
 
-const LONGEST_SIDE = 1280;
 /** Room for the multipart headers around a photo of the largest size. */
 const ENVELOPE_BYTES = 16 * 1024;
+const MOST_UPLOADS = 12;
 
-/** Upright, small enough for a weak signal, and with no metadata, such as where it was taken. */
-async function preparePhoto(file: Buffer): Promise<Buffer> {
-  // Loaded on first use: most runs of the server never see an upload.
-  const {default: sharp} = await import('sharp');
-  sharp.cache(false);
-  try {
-    // Some phones write JPEGs that decode with a warning.
-    const picture = sharp(file, {failOn: 'error'});
-    const {format} = await picture.metadata();
-    if (!['jpeg', 'png', 'webp', 'heif'].includes(format)) {
-      throw new Error(`${format} is not a photo's format`);
-    }
-    return await picture
-      .rotate()
-      .resize(LONGEST_SIDE, LONGEST_SIDE, {
-        fit: 'inside',
-        withoutEnlargement: true,
-      })
-      .flatten({background: 'white'})
-      .jpeg({quality: 82, progressive: true})
-      .toBuffer();
-  } catch {
-    throw badField('photo', 'not_a_picture');
-  }
-}
+const asUpload = takingTurns({atOnce: MOST_UPLOADS, waiting: 0});
+const asDecoding = takingTurns({atOnce: 1, waiting: MOST_UPLOADS});
 
-async function readUpload(
-  request: FastifyRequest,
-): Promise<Buffer | undefined> {
-  const part = await request.file({
-    limits: {fileSize: MAX_PHOTO_BYTES, files: 1, fields: 10, fieldSize: 1024},
+/** To a file, so that uploads which wait their turn hold no memory. */
+async function receive(request: FastifyRequest, file: string): Promise<void> {
+  const limits = {
+    fileSize: MAX_PHOTO_BYTES,
+    files: 1,
+    fields: 10,
+    fieldSize: 1024,
+  };
+  // A body that is not multipart, or is cut short, holds no photo.
+  const noPhoto = badField('photo', 'required');
+  const part = await request.file({limits}).catch(error => {
+    throw error.statusCode === 413 ? error : noPhoto;
   });
-  return part?.fieldname === 'photo' ? part.toBuffer() : undefined;
+  if (part?.fieldname !== 'photo') {
+    throw noPhoto;
+  }
+  await pipeline(part.file, createWriteStream(file)).catch(error => {
+    throw error.path || error.syscall === 'write' ? error : noPhoto;
+  });
+  if (part.file.truncated) {
+    throw new Refusal('too_large');
+  }
 }
 
 export async function uploadedPhoto(request: FastifyRequest): Promise<Buffer> {
@@ -48,16 +47,14 @@ export async function uploadedPhoto(request: FastifyRequest): Promise<Buffer> {
   ) {
     throw new Refusal('too_large');
   }
-  // A body that is not multipart, or is cut short, holds no photo.
-  const file = await readUpload(request).catch(
-    (error: {statusCode?: number}) => {
-      if (error.statusCode === 413) {
-        throw error;
-      }
-    },
-  );
-  if (!file) {
-    throw badField('photo', 'required');
-  }
-  return preparePhoto(file);
+  return asUpload(async () => {
+    const folder = await mkdtemp(join(tmpdir(), 'boxing-club-photo-'));
+    const file = join(folder, 'upload');
+    try {
+      await receive(request, file);
+      return await asDecoding(() => preparePhoto(file));
+    } finally {
+      await rm(folder, {recursive: true, force: true});
+    }
+  });
 }
