@@ -8,8 +8,14 @@ export const SIGN_IN_REASONS = {
   code_wrong: [401, 'The code is wrong'],
   code_expired: [401, 'The code has expired or was used; ask for a new one'],
   locked_out: [423, 'Too many wrong codes; try again later'],
-  resend_too_soon: [429, 'A code was sent less than a minute ago'],
+  resend_too_soon: [429, 'A code was just sent, and still works'],
+  code_just_used: [429, 'A code was just used; a new one can be sent shortly'],
+  too_many_codes: [429, 'This number has had all its texts for the day'],
   sms_down: [502, 'The SMS gateway did not take the message'],
+  sms_unanswered: [
+    502,
+    'The SMS gateway did not answer; the code works if it arrives',
+  ],
 } as const;
 
 export const SIGN_IN_CALLS = {

@@ -1,7 +1,7 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {phone} from '../../../testing/native/phone';
 import {user} from '../../../testing/records/users';
-import {refuse, server} from '../../../testing/standIn';
+import {CUT, refuse, server} from '../../../testing/standIn';
 import {
   advanceClock,
   button,
@@ -113,4 +113,51 @@ test('an unfinished profile resumes at the next launch', async () => {
   await type('Код из SMS', '123456');
   await relaunch();
   expect(screen.getByText(/Клуб хранит ваш телефон/)).toBeOnTheScreen();
+});
+
+test('a code known to be wrong spends no second try, and one that got no answer can be sent again', async () => {
+  await askForCode();
+  server.answers['POST /auth/verify'] = refuse('code_wrong', {triesLeft: 4});
+  await type('Код из SMS', '111111');
+  await tap('Войти');
+  await type('Код из SMS', '11111');
+  await type('Код из SMS', '111 111');
+  expect(server.sent('POST /auth/verify')).toHaveLength(1);
+  expect(screen.getByText(/Осталось 4 попытки/)).toBeOnTheScreen();
+
+  server.answers['POST /auth/verify'] = CUT;
+  await type('Код из SMS', '222222');
+  await tap('Войти');
+  expect(server.sent('POST /auth/verify')).toHaveLength(3);
+});
+
+test('a resend clears the old digits and the old error', async () => {
+  await askForCode();
+  server.answers['POST /auth/verify'] = refuse('code_wrong', {triesLeft: 4});
+  await type('Код из SMS', '111111');
+  await advanceClock(60_000);
+  await tap('Отправить код ещё раз');
+  expect(screen.getByLabelText('Код из SMS')).toHaveDisplayValue('');
+  expect(screen.queryByText(/Неверный код/)).toBeNull();
+});
+
+test('just after a sign-in, it does not say that a code was sent', async () => {
+  server.answers['POST /auth/code'] = refuse('code_just_used', {
+    retryAfterSec: 40,
+  });
+  await askForCode();
+  expect(
+    screen.getByText(/Прошлый код уже использован.*40 с/),
+  ).toBeOnTheScreen();
+  expect(screen.queryByText(/Мы отправили код/)).toBeNull();
+});
+
+test('when the gateway never answered, the code can still be entered or asked for again', async () => {
+  server.answers['POST /auth/code'] = refuse('sms_unanswered');
+  await askForCode();
+  expect(screen.getByText(/может задержаться/)).toBeOnTheScreen();
+  expect(screen.queryByText(/Мы отправили код/)).toBeNull();
+  expect(button('Отправить код ещё раз')).toBeEnabled();
+  await type('Код из SMS', '123456');
+  expect(button('Отметиться')).toBeEnabled();
 });

@@ -16,6 +16,7 @@ import {PhoneStep} from './PhoneStep';
 interface SentCode {
   phone: string;
   resendAt: number;
+  inDoubt: boolean;
 }
 
 export function SignInScreen({
@@ -29,8 +30,8 @@ export function SignInScreen({
   const sending = useSendSignInCode();
 
   function send(phone: string): void {
-    const awaitCode = (waitSec: number = 0): void => {
-      setSent({phone, resendAt: serverNow() + waitSec * SECOND});
+    const awaitCode = (waitSec: number = 0, inDoubt = false): void => {
+      setSent({phone, inDoubt, resendAt: serverNow() + waitSec * SECOND});
       onCodeSent();
     };
     sending.mutate(
@@ -38,10 +39,11 @@ export function SignInScreen({
       {
         onSuccess: reply => awaitCode(reply.retryAfterSec),
         onError: error => {
-          // A code is on its way already, perhaps from a try whose reply was lost.
+          // A code may be on its way all the same, perhaps from a try whose reply was lost.
           const refusal = refusalIn(error);
-          if (refusal?.reason === 'resend_too_soon') {
-            awaitCode(refusal.retryAfterSec);
+          const inDoubt = refusal?.reason === 'sms_unanswered';
+          if (inDoubt || refusal?.reason === 'resend_too_soon') {
+            awaitCode(refusal.retryAfterSec, inDoubt);
             sending.reset();
           }
         },
@@ -62,6 +64,8 @@ export function SignInScreen({
       </View>
       {sent ? (
         <CodeStep
+          // Each text starts with an empty field and no error.
+          key={sent.resendAt}
           {...sent}
           sending={sending}
           onResend={() => send(sent.phone)}
