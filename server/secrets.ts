@@ -1,5 +1,6 @@
 import {createHmac, hash, randomBytes, timingSafeEqual} from 'node:crypto';
 import {
+  chmodSync,
   existsSync,
   linkSync,
   mkdirSync,
@@ -24,15 +25,28 @@ export const sameSecret = (one: string, other: string): boolean =>
 
 /** A hash that only the holder of the server's key can make. */
 export type KeyedHash = (
-  purpose: 'phone' | 'code' | 'poster' | 'fingerprint',
+  purpose: 'phone' | 'address' | 'code' | 'poster' | 'fingerprint',
   ...parts: Array<string | number>
 ) => string;
+
+export const keyedWith =
+  (key: string): KeyedHash =>
+  (...parts) =>
+    createHmac('sha256', key).update(JSON.stringify(parts)).digest('base64url');
 
 export const keyFileIn = (dataDir: string): string =>
   join(dataDir, 'server.key');
 
+/** Null if there is no such file. */
+export function readKey(dataDir: string): string | null {
+  const file = keyFileIn(dataDir);
+  return existsSync(file) ? readFileSync(file, 'utf8').trim() : null;
+}
+
 /** Linked into place whole, so that processes which start together agree on one key. */
-function createKey(file: string): void {
+export function createKey(dataDir: string): string {
+  mkdirSync(dataDir, {recursive: true, mode: 0o700});
+  const file = keyFileIn(dataDir);
   const draft = `${file}.${newSecret()}`;
   writeFileSync(draft, randomBytes(32).toString('hex'), {
     mode: 0o600,
@@ -47,15 +61,17 @@ function createKey(file: string): void {
   } finally {
     rmSync(draft);
   }
+  return readFileSync(file, 'utf8');
 }
 
-export function loadKey(dataDir: string): KeyedHash {
-  mkdirSync(dataDir, {recursive: true, mode: 0o700});
-  const file = keyFileIn(dataDir);
-  if (!existsSync(file)) {
-    createKey(file);
+/** Leaves alone a file that is missing or another user's, such as a mounted secret. */
+export function makePrivate(file: string): void {
+  try {
+    chmodSync(file, 0o600);
+  } catch (error) {
+    const {code = ''} = error as NodeJS.ErrnoException;
+    if (!['ENOENT', 'EPERM', 'EROFS'].includes(code)) {
+      throw error;
+    }
   }
-  const key = readFileSync(file, 'utf8').trim();
-  return (...parts) =>
-    createHmac('sha256', key).update(JSON.stringify(parts)).digest('base64url');
 }

@@ -12,6 +12,8 @@ test('the defaults are private, and an empty setting is unset', () => {
     DATA_DIR: 'data',
     ADMIN_PHONE: '+77011234567',
     CODES_PER_ADDRESS_HOUR: 120,
+    NEW_NUMBER_CODES_PER_DAY: 1000,
+    TRUST_PROXY: ['loopback'],
     LOG_LEVEL: 'info',
   });
 });
@@ -20,6 +22,23 @@ test.each([
   [{PORT: 'eighty'}, 'PORT must be a whole number'],
   [{ADMIN_PHONE: '+79161234567'}, 'ADMIN_PHONE is wrong: a Kazakhstan number'],
   [{DATABASE_URL: 'mysql://club'}, 'DATABASE_URL must start with postgres://'],
+  [{REVIEW_PHONE: '+77000000042'}, 'REVIEW_CODE is needed'],
+  [
+    {REVIEW_PHONE: '+77000000042', REVIEW_CODE: '42'},
+    'REVIEW_CODE must be six digits',
+  ],
+  [
+    {
+      REVIEW_PHONE: '87000000042',
+      REVIEW_CODE: '424242',
+      ADMIN_PHONE: '+77000000042',
+    },
+    'REVIEW_PHONE must not be ADMIN_PHONE',
+  ],
+  [
+    {PRIVACY_URL: 'data:text/html,policy'},
+    'PRIVACY_URL must be an http or https address',
+  ],
   [{TRUST_PROXY: 'true'}, "TRUST_PROXY must be the proxy's addresses"],
   [
     {KASPI_URL: 'https://kaspi.example/r1/v01', KASPI_API_KEY: 'key'},
@@ -31,7 +50,11 @@ test.each([
 
 test.each([
   [{}, 'SMS_URL is needed'],
-  [{SMS_URL: 'https://sms.example/send?to={phone}'}, 'must hold {text}'],
+  [{SMS_URL}, 'SMS_SUCCESS is needed'],
+  [
+    {SMS_URL: 'https://sms.example/send?to={phone}', SMS_SUCCESS: 'OK'},
+    'must hold {text}',
+  ],
   [
     {SMS_URL: SMS_URL.replace('//', '//club:hunter2@')},
     'SMS_URL must be an http or https address',
@@ -41,7 +64,10 @@ test.each([
     'SMS_HEADERS must be a JSON object',
   ],
   [{SMS_URL, SMS_SUCCESS: '('}, 'SMS_SUCCESS must be a regular expression'],
-  [{SMS_URL, SMS_BODY: 'hunter2'}, 'SMS_BODY needs SMS_METHOD'],
+  [
+    {SMS_URL, SMS_SUCCESS: 'OK', SMS_BODY: 'hunter2'},
+    'SMS_BODY needs SMS_METHOD',
+  ],
 ])('%j is named without its value', (env, message) => {
   expect(() => readSettings(SmsSettings, env)).toThrow(message);
   expect(() => readSettings(SmsSettings, env)).not.toThrow('hunter2');

@@ -56,6 +56,7 @@ export const StorageSettings = z.object({
     .regex(/^postgres(ql)?:\/\//, 'must start with postgres://')
     .optional(),
 });
+export type StorageSettings = z.output<typeof StorageSettings>;
 
 export const KaspiSettings = z.object({
   KASPI_URL: webAddress,
@@ -63,11 +64,11 @@ export const KaspiSettings = z.object({
 });
 export type KaspiSettings = z.output<typeof KaspiSettings>;
 
-const KASPI_NAMES = [
-  'KASPI_URL',
-  'KASPI_API_KEY',
-  'KASPI_DEVICE_TOKEN',
-] as const;
+/** Each group is set whole, or not at all. */
+const GROUPS = {
+  KASPI_: ['KASPI_URL', 'KASPI_API_KEY', 'KASPI_DEVICE_TOKEN'],
+  REVIEW_: ['REVIEW_PHONE', 'REVIEW_CODE'],
+} as const;
 
 export const Settings = z
   .object({
@@ -78,10 +79,17 @@ export const Settings = z
     PORT: wholeNumber(65_535).default(3000),
     ADMIN_PHONE: phone.optional(),
     CODES_PER_ADDRESS_HOUR: wholeNumber(1_000_000_000).default(120),
+    NEW_NUMBER_CODES_PER_DAY: wholeNumber(1_000_000_000).default(1000),
+    REVIEW_PHONE: phone.optional(),
+    REVIEW_CODE: z
+      .string()
+      .regex(/^\d{6}$/, 'must be six digits')
+      .optional(),
+    // A proxy on this machine is the usual set-up, and nobody else can call from loopback.
     TRUST_PROXY: readAs(
       text => z.array(proxyAddress).parse(text.trim().split(/\s*,\s*/)),
       "the proxy's addresses or ranges with commas between them, or loopback",
-    ).optional(),
+    ).default(['loopback']),
     GOOGLE_MAPS_WEB_KEY: z.string().optional(),
     PRIVACY_URL: webAddress.optional(),
     LOG_LEVEL: z
@@ -92,14 +100,19 @@ export const Settings = z
       .default('info'),
   })
   .superRefine((settings, context) => {
-    const missing = KASPI_NAMES.filter(name => !settings[name]);
-    if (missing.length < KASPI_NAMES.length) {
-      for (const name of missing) {
-        const message = 'is needed with the other KASPI_ settings';
+    for (const [prefix, names] of Object.entries(GROUPS)) {
+      const missing = names.filter(name => !settings[name]);
+      for (const name of missing.length < names.length ? missing : []) {
+        const message = `is needed with the other ${prefix} settings`;
         context.addIssue({code: 'custom', path: [name], message});
       }
     }
-  });
+  })
+  .refine(
+    ({REVIEW_PHONE, ADMIN_PHONE}) =>
+      !REVIEW_PHONE || REVIEW_PHONE !== ADMIN_PHONE,
+    {path: ['REVIEW_PHONE'], error: 'must not be ADMIN_PHONE'},
+  );
 export type Settings = z.output<typeof Settings>;
 
 export const SmsSettings = z
@@ -116,8 +129,8 @@ export const SmsSettings = z
     SMS_BODY: z.string().optional(),
     SMS_SUCCESS: readAs(
       text => new RegExp(text),
-      'a regular expression',
-    ).optional(),
+      "a regular expression that matches the gateway's reply only when it has taken the text",
+    ),
   })
   .refine(({SMS_METHOD, SMS_BODY}) => SMS_METHOD !== 'GET' || !SMS_BODY, {
     path: ['SMS_BODY'],

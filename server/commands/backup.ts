@@ -1,6 +1,6 @@
-import Database from 'better-sqlite3';
-import {copyFileSync, existsSync, mkdirSync, renameSync, rmSync} from 'node:fs';
+import {existsSync} from 'node:fs';
 import {join} from 'node:path';
+import {copyDataFolder} from '../database/snapshot';
 import {sqliteFileIn} from '../database/sqlite';
 import {OperatorError} from '../errors/operator-error';
 import {keyFileIn} from '../secrets';
@@ -29,16 +29,6 @@ export function backUp(target?: string): void {
     );
   }
 
-  mkdirSync(folder, {recursive: true, mode: 0o700});
-  // Named only once it is whole, so that a backup cut short is never taken for one.
-  const draft = `${copy}.partial`;
-  rmSync(draft, {force: true});
-  const source = new Database(sqliteFileIn(DATA_DIR), {fileMustExist: true});
-  source.pragma('synchronous = FULL');
-  // One consistent snapshot. The page-by-page backup API restarts on each write, and may never end.
-  source.prepare('vacuum into ?').run(draft);
-  source.close();
-  copyFileSync(keyFileIn(DATA_DIR), keyFileIn(folder));
-  renameSync(draft, copy);
+  copyDataFolder(DATA_DIR, folder);
   console.log(`Backed up to ${folder}`);
 }

@@ -31,10 +31,12 @@ test('serve names all that is wrong with its settings, and does not start', asyn
   const storage = await newStorage();
   onTestFinished(storage.remove);
   const SMS_URL = 'http://127.0.0.1/?to={phone}&text={text}';
-  expect(await run(['serve'], {...storage.settings, SMS_URL})).toEqual(
-    failure(/set ADMIN_PHONE/),
+  expect(
+    await run(['serve'], {...storage.settings, SMS_URL, SMS_SUCCESS: 'OK'}),
+  ).toEqual(failure(/set ADMIN_PHONE/));
+  expect(await run(['start'])).toEqual(
+    failure(/unknown command[^]*serve[^]*sign-in-code/),
   );
-  expect(await run(['start'])).toEqual(failure(/boxing-club serve/));
 });
 
 test('a busy port is named, and ADMIN_PHONE counts only while the club has no admin', async () => {

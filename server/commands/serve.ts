@@ -4,6 +4,7 @@ import * as z from 'zod';
 import {buildServer, type ClubServer} from '../app';
 import {httpSmsSender} from '../providers/sms';
 import {Settings, SmsSettings, readSettings} from '../settings';
+import {dailyBackups} from '../sweep/daily-backups';
 import {keepSweeping} from '../sweep/sweep';
 
 /** Longer than any call to a provider, and shorter than a service manager's patience. */
@@ -19,7 +20,8 @@ export async function runUntilStopped(
   const stopAsked = Promise.race(
     ['SIGTERM', 'SIGINT'].map(signal => once(process, signal)),
   );
-  const stopSweeping = keepSweeping(club);
+  const backsUp = !club.demo && !club.settings.DATABASE_URL;
+  const stopSweeping = keepSweeping(club, backsUp ? [dailyBackups()] : []);
   try {
     await app.listen({host: club.settings.HOST, port: club.settings.PORT});
     onReady?.();

@@ -1,27 +1,24 @@
-import Database from 'better-sqlite3';
+import type Database from 'better-sqlite3';
 import {Kysely, SqliteDialect, type SqliteDatabase} from 'kysely';
-import {join} from 'node:path';
-import {setImmediate as nextTurn} from 'node:timers/promises';
-import type {Clock, Db, Store, Work} from './store';
+import {
+  setImmediate as nextTurn,
+  setTimeout as sleep,
+} from 'node:timers/promises';
+import {DatabaseBusy} from '../errors/database-busy';
+import {OPENING_WAIT_MS, openSqliteFile} from './sqlite-file';
+import {
+  LOCK_WAIT_MS,
+  type Db,
+  type Store,
+  type StoreOptions,
+  type Work,
+} from './store';
 import type {Tables} from './tables';
 
-const LOCK_WAIT_MS = 15_000;
+export {openSqliteFile, sqliteFileIn} from './sqlite-file';
+
 const KEPT_STATEMENTS = 500;
-
-export const sqliteFileIn = (dataDir: string): string =>
-  join(dataDir, 'club.sqlite');
-
-export function openSqliteFile(file: string): Database.Database {
-  const sqlite = new Database(file, {timeout: LOCK_WAIT_MS});
-  sqlite.pragma('journal_mode = WAL');
-  // A WAL file reopens at NORMAL, which does not fsync a commit.
-  sqlite.pragma('synchronous = FULL');
-  // Purged personal data must not linger in free pages.
-  sqlite.pragma('secure_delete = ON');
-  // A savepoint's journal would otherwise go through a temporary file.
-  sqlite.pragma('temp_store = MEMORY');
-  return sqlite;
-}
+const LOCK_RETRY_MS = 3;
 
 /** Kysely prepares each query anew; preparing costs more than most lookups. */
 function keepingStatements(sqlite: Database.Database): SqliteDatabase {
@@ -46,18 +43,38 @@ interface QueuedWrite {
   /** Does the work, and gives the function that reports its result. */
   run: Work<() => void>;
   reject: (error: unknown) => void;
+  givesUpAt: number;
 }
 
 /**
  * Writes that arrive in one turn of the event loop share a transaction and so
  * one fsync, with a savepoint each. None is answered before the commit.
  */
-export function openSqliteStore(file: string, clock: Clock): Store {
+export function openSqliteStore(
+  file: string,
+  {clock, patient}: StoreOptions,
+): Store {
   const sqlite = openSqliteFile(file);
   const database = keepingStatements(sqlite);
   const kysely = new Kysely<Tables>({dialect: new SqliteDialect({database})});
   const command = (text: string): unknown => database.prepare(text).run([]);
   let queue: QueuedWrite[] = [];
+
+  /** SQLite's own wait for the lock would stop the whole process, reads included. */
+  function tryToBegin(): boolean {
+    sqlite.exec('pragma busy_timeout = 0');
+    try {
+      command('begin immediate');
+      return true;
+    } catch (error) {
+      if ((error as {code?: string}).code?.startsWith('SQLITE_BUSY')) {
+        return false;
+      }
+      throw error;
+    } finally {
+      sqlite.exec(`pragma busy_timeout = ${OPENING_WAIT_MS}`);
+    }
+  }
 
   async function runAlone(db: Db, queued: QueuedWrite): Promise<() => void> {
     command('savepoint one');
@@ -73,11 +90,14 @@ export function openSqliteStore(file: string, clock: Clock): Store {
     return answer;
   }
 
-  async function commitQueue(db: Db): Promise<void> {
+  /** False if another process has the lock. */
+  async function commitQueue(db: Db): Promise<boolean> {
+    if (!tryToBegin()) {
+      return false;
+    }
     const batch = queue;
     queue = [];
     try {
-      command('begin immediate');
       const answers: Array<() => void> = [];
       for (const queued of batch) {
         answers.push(await runAlone(db, queued));
@@ -90,9 +110,27 @@ export function openSqliteStore(file: string, clock: Clock): Store {
         command('rollback');
       }
     }
+    return true;
   }
 
-  let lastCommit: Promise<void> = Promise.resolve();
+  let draining: Promise<void> | null = null;
+
+  async function drain(): Promise<void> {
+    do {
+      await nextTurn();
+      try {
+        if (!(await kysely.connection().execute(commitQueue))) {
+          while (queue[0] && queue[0].givesUpAt <= performance.now()) {
+            queue.shift()?.reject(new DatabaseBusy());
+          }
+          await sleep(LOCK_RETRY_MS);
+        }
+      } catch (error) {
+        queue.splice(0).forEach(queued => queued.reject(error));
+      }
+    } while (queue.length > 0);
+    draining = null;
+  }
 
   function write<Result>(work: Work<Result>): Promise<Result> {
     return new Promise((resolve, reject) => {
@@ -100,11 +138,9 @@ export function openSqliteStore(file: string, clock: Clock): Store {
         const result = await work(scope);
         return () => resolve(result);
       };
-      if (queue.push({run, reject}) === 1) {
-        lastCommit = nextTurn()
-          .then(() => kysely.connection().execute(commitQueue))
-          .catch(error => queue.splice(0).forEach(late => late.reject(error)));
-      }
+      const givesUpAt = patient ? Infinity : performance.now() + LOCK_WAIT_MS;
+      queue.push({run, reject, givesUpAt});
+      draining ??= drain();
     });
   }
 
@@ -112,6 +148,11 @@ export function openSqliteStore(file: string, clock: Clock): Store {
     read: () => ({db: kysely, now: clock()}),
     write,
     writeFor: (_userId, work) => write(work),
-    close: () => lastCommit.then(() => kysely.destroy()),
+    async close() {
+      await draining;
+      await kysely.destroy();
+      // Kysely closes only a connection that it has used.
+      sqlite.close();
+    },
   };
 }

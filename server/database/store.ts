@@ -12,11 +12,21 @@ export interface Scope {
   now: number;
 }
 
+/** A write gives up after this long, in time for the app's next resend. */
+export const LOCK_WAIT_MS = 2000;
+
+export interface StoreOptions {
+  clock: Clock;
+  /** For start-up, where a migration, perhaps another process's, may take minutes. */
+  patient?: boolean;
+}
+
 export type Work<Result> = (scope: Scope) => Promise<Result>;
 
 /**
  * A write is a transaction that settles once it is on disk, and is rolled back
- * if its work throws. The work must use its own scope and call no provider.
+ * if its work throws. The work must use its own scope and call no provider. One
+ * that cannot get its lock in time does nothing, and throws `DatabaseBusy`.
  */
 export interface Store {
   read(): Scope;

@@ -125,7 +125,7 @@ test("none of the demo is reachable under serve, and neither command opens the o
   expect(await owner.call('GET /branches')).toEqual([]);
   await expectOutcome(
     owner.attempt('POST /auth/code', {body: {phone: owner.phone}}),
-    'resend_too_soon',
+    'code_just_used',
   );
 
   for (const command of [

@@ -1,6 +1,7 @@
 import {problemIn} from '@boxing-club/contract/problems';
 import {REASONS} from '@boxing-club/contract/refusals';
 import type {FastifyError, FastifyReply, FastifyRequest} from 'fastify';
+import {DatabaseBusy} from '../errors/database-busy';
 import {Refusal, badField} from '../errors/refusal';
 
 function refusalFor(error: FastifyError | Refusal): Refusal | null {
@@ -30,6 +31,15 @@ export function answerError(
   request: FastifyRequest,
   reply: FastifyReply,
 ): void {
+  if (error instanceof DatabaseBusy) {
+    request.log.warn(error.message);
+    // With no `reason`, the app sends a scan again by itself.
+    reply
+      .code(503)
+      .header('retry-after', 1)
+      .send({message: 'The server is busy'});
+    return;
+  }
   const refusal = refusalFor(error);
   if (!refusal) {
     request.log.error({err: error}, 'a request failed');

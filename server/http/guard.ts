@@ -18,7 +18,7 @@ declare module 'fastify' {
 }
 
 /** Per member, not per address: a gym's members share one Wi-Fi. */
-const CALLS_PER_MINUTE = 1200;
+export const CALLS_PER_MINUTE = 1200;
 
 export const bearerToken = (request: FastifyRequest): string =>
   /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '';
@@ -66,7 +66,7 @@ export async function guardRoutes(
       throw new Refusal('forbidden');
     }
     if (access !== 'anyone') {
-      request.caller = await userOfToken(club.store, bearerToken(request));
+      request.caller = await userOfToken(club, bearerToken(request));
       await limitCalls(request);
     }
   });

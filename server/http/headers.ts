@@ -18,9 +18,11 @@ const GOOGLE_MAPS = [
 
 function contentPolicy(withMaps: boolean): Record<string, string[]> {
   const maps = withMaps ? GOOGLE_MAPS : [];
+  const mapScripts = withMaps ? ["'unsafe-eval'", 'blob:'] : [];
   return {
     defaultSrc: [SELF],
-    scriptSrc: [SELF, "'wasm-unsafe-eval'", ...maps],
+    scriptSrc: [SELF, "'wasm-unsafe-eval'", ...maps, ...mapScripts],
+    frameSrc: [SELF, ...(withMaps ? ['https://*.google.com'] : [])],
     styleSrc: [SELF, "'unsafe-inline'", ...maps],
     imgSrc: [SELF, 'data:', 'blob:', ...maps],
     connectSrc: [SELF, 'data:', 'blob:', ...maps],

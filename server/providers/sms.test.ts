@@ -29,7 +29,10 @@ const URL_BASE = `http://127.0.0.1:${(gateway.address() as AddressInfo).port}/?p
 const GET_URL = `${URL_BASE}&to={phone}&text={text}`;
 
 const send = (env: Record<string, string>) =>
-  httpSmsSender(readSettings(SmsSettings, env))(PHONE, TEXT);
+  httpSmsSender(readSettings(SmsSettings, {SMS_SUCCESS: 'money', ...env}))(
+    PHONE,
+    TEXT,
+  );
 const post = (SMS_BODY: string, headers: object) =>
   send({
     SMS_URL: URL_BASE,
@@ -69,7 +72,7 @@ test('values are escaped for a form, JSON and XML', async () => {
   );
 });
 
-test('an error inside a 200, a bad status, a redirect and silence all fail without naming the address', async () => {
+test('an error inside a 200, a bad status, a redirect and a refused connection all fail without naming the address', async () => {
   await expect(send({SMS_URL: GET_URL, SMS_SUCCESS: '^OK'})).rejects.toThrow(
     /^the reply does not match SMS_SUCCESS$/,
   );

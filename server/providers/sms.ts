@@ -50,7 +50,7 @@ export function httpSmsSender(settings: SmsSettings): SendSms {
     if (!answer.ok) {
       throw new Error(`HTTP ${answer.status}`);
     }
-    if (SMS_SUCCESS && !SMS_SUCCESS.test(answer.text)) {
+    if (!SMS_SUCCESS.test(answer.text)) {
       throw new Error('the reply does not match SMS_SUCCESS');
     }
   };

@@ -1,132 +1,130 @@
-import {
-  SIGN_IN_CODE_LENGTH,
-  type Language,
-} from '@boxing-club/contract/club-rules';
+// The codes that a number has been given. One that is dated in the future was
+// made while the clock was wrong, and is ignored.
+import {SIGN_IN_CODE_LENGTH} from '@boxing-club/contract/club-rules';
 import {DAY, MINUTE} from '@boxing-club/contract/club-time';
 import {randomInt} from 'node:crypto';
-import type {Club} from '../club';
+import {chore} from '../database/chore';
+import {newId} from '../database/ids';
 import type {Db, Scope} from '../database/store';
 import type {Tables} from '../database/tables';
-import {Refusal, waitUntil} from '../errors/refusal';
-import {sameSecret, type KeyedHash} from '../secrets';
-import {SIGN_IN_SMS} from '../texts/sign-in';
+import type {KeyedHash} from '../secrets';
 
-export const RESEND_WAIT = MINUTE;
-const CODE_LIFE = 5 * MINUTE;
-const WRONG_CODES_ALLOWED = 5;
-const LOCKOUT = 15 * MINUTE;
+export const CODE_LIFE = 5 * MINUTE;
+/** The newest and the one before it: texts come late. */
+const WORKING_AT_ONCE = 2;
 
-type CodeState = Tables['signIns'];
+export type CodeRecord = Tables['signInCodes'];
 
-const NOTHING_SENT = {
-  codeHash: null,
-  expiresAt: 0,
-  resendAt: 0,
-  wrongCodes: 0,
-  lockedUntil: 0,
-};
-
-async function unlockedSignIn(
+/** Those that are young enough to work, in any state, newest first. */
+export const recentCodes = (
   {db, now}: Scope,
   phoneKey: string,
-): Promise<CodeState> {
-  const signIn = await db
-    .selectFrom('signIns')
+): Promise<CodeRecord[]> =>
+  db
+    .selectFrom('signInCodes')
     .selectAll()
     .where('phoneKey', '=', phoneKey)
-    .executeTakeFirst();
-  if (signIn && signIn.lockedUntil > now) {
-    throw new Refusal('locked_out', waitUntil(signIn.lockedUntil, now));
-  }
-  return signIn ?? {phoneKey, ...NOTHING_SENT};
-}
-
-async function saveSignIn(db: Db, signIn: CodeState): Promise<void> {
-  await db
-    .insertInto('signIns')
-    .values(signIn)
-    .onConflict(conflict => conflict.column('phoneKey').doUpdateSet(signIn))
+    .where('sentAt', '>', now - CODE_LIFE)
+    .where('sentAt', '<=', now)
+    .orderBy('sentAt', 'desc')
+    .orderBy('id', 'desc')
     .execute();
+
+/** A text that may never have gone does not push an earlier one out. */
+export async function workingCodes(
+  scope: Scope,
+  phoneKey: string,
+): Promise<CodeRecord[]> {
+  const recent = await recentCodes(scope, phoneKey);
+  return recent.filter(
+    ({state}, index) =>
+      state === 'waiting' &&
+      recent.slice(0, index).filter(later => !later.inDoubt).length <
+        WORKING_AT_ONCE,
+  );
 }
 
-/** The code is stored before it is sent, so two requests at once send one SMS. */
-export async function sendCode(
-  {store, keyed, sendSms, log}: Club,
+export async function issueCode(
+  {db, now}: Scope,
+  keyed: KeyedHash,
   phone: string,
-  language: Language,
-): Promise<void> {
+  facts: Pick<CodeRecord, 'addressKey' | 'resendAt' | 'toNewNumber'>,
+): Promise<{id: string; code: string}> {
+  const id = newId();
   const code = String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(
     SIGN_IN_CODE_LENGTH,
     '0',
   );
-  const codeHash = keyed('code', phone, code);
-  const before = await store.write(async scope => {
-    const {db, now} = scope;
-    const signIn = await unlockedSignIn(scope, keyed('phone', phone));
-    if (signIn.resendAt > now) {
-      throw new Refusal('resend_too_soon', waitUntil(signIn.resendAt, now));
-    }
-    await saveSignIn(db, {
-      ...signIn,
-      codeHash,
-      expiresAt: now + CODE_LIFE,
-      resendAt: now + RESEND_WAIT,
-    });
-    return signIn;
-  });
-
-  try {
-    await sendSms(phone, SIGN_IN_SMS[language](code));
-  } catch (err) {
-    log.error({err}, 'the SMS gateway did not take a sign-in code');
-    // An earlier code works again and the wait is lifted. Wrong tries still count.
-    await store.write(({db}) =>
-      db
-        .updateTable('signIns')
-        .set({codeHash: before.codeHash, resendAt: before.resendAt})
-        .$if(before.codeHash !== null, update =>
-          update.set({expiresAt: before.expiresAt}),
-        )
-        .where('phoneKey', '=', before.phoneKey)
-        .where('codeHash', '=', codeHash)
-        .execute(),
-    );
-    throw new Refusal('sms_down');
-  }
+  await db
+    .insertInto('signInCodes')
+    .values({
+      ...facts,
+      id,
+      phoneKey: keyed('phone', phone),
+      codeHash: keyed('code', phone, code),
+      sentAt: now,
+      inDoubt: 0,
+      state: 'waiting',
+    })
+    .execute();
+  return {id, code};
 }
 
-/** Spends a right code. A wrong one's refusal is returned, so that its count is kept. */
-export async function spendCode(
+/** None of the number's codes works after this. */
+export async function closeCodes(
+  db: Db,
+  phoneKey: string,
+  used?: CodeRecord,
+): Promise<void> {
+  const waiting = db
+    .updateTable('signInCodes')
+    .where('phoneKey', '=', phoneKey)
+    .where('state', '=', 'waiting');
+  if (used) {
+    await waiting.set({state: 'used'}).where('id', '=', used.id).execute();
+  }
+  await waiting.set({state: 'void'}).execute();
+}
+
+/**
+ * For the operator: lifts the number's locks and limits, and gives a code. No
+ * text can replace it while it lasts, so it works with the gateway down too.
+ */
+export async function issueCodeByHand(
   scope: Scope,
   keyed: KeyedHash,
-  {phone, code}: {phone: string; code: string},
-): Promise<Refusal | null> {
-  const {db, now} = scope;
-  const signIn = await unlockedSignIn(scope, keyed('phone', phone));
-  if (signIn.codeHash === null || signIn.expiresAt <= now) {
-    return new Refusal('code_expired');
+  phone: string,
+): Promise<string> {
+  for (const table of ['wrongGuesses', 'signInCodes'] as const) {
+    await scope.db
+      .deleteFrom(table)
+      .where('phoneKey', '=', keyed('phone', phone))
+      .execute();
   }
-  const spent = {...signIn, codeHash: null, wrongCodes: 0};
-  if (sameSecret(signIn.codeHash, keyed('code', phone, code))) {
-    await saveSignIn(db, spent);
-    return null;
-  }
-  const wrongCodes = signIn.wrongCodes + 1;
-  const triesLeft = WRONG_CODES_ALLOWED - wrongCodes;
-  if (triesLeft > 0) {
-    await saveSignIn(db, {...signIn, wrongCodes});
-    return new Refusal('code_wrong', {triesLeft});
-  }
-  await saveSignIn(db, {...spent, lockedUntil: now + LOCKOUT});
-  return new Refusal('code_wrong', {
-    triesLeft,
-    ...waitUntil(now + LOCKOUT, now),
+  const {code} = await issueCode(scope, keyed, phone, {
+    addressKey: null,
+    resendAt: scope.now + CODE_LIFE,
+    toNewNumber: 0,
   });
+  return code;
 }
 
-export async function forgetOldCodes({db, now}: Scope): Promise<void> {
-  await db
-    .deleteFrom('signIns')
-    .where('expiresAt', '<', now - DAY)
-    .execute();
+export async function forgetCode(
+  {db}: Scope,
+  {id}: Pick<CodeRecord, 'id'>,
+): Promise<void> {
+  await db.deleteFrom('signInCodes').where('id', '=', id).execute();
 }
+
+export const forgetOldCodes = chore({
+  name: 'forgetting old codes',
+  erases: true,
+  due: ({db, now}, limit) =>
+    db
+      .selectFrom('signInCodes')
+      .select('id')
+      .where('sentAt', '<=', now - DAY)
+      .limit(limit)
+      .execute(),
+  settle: forgetCode,
+});

@@ -2,39 +2,38 @@ import {SECOND} from '@boxing-club/contract/club-time';
 import {setTimeout as sleep} from 'node:timers/promises';
 import {settleAllBookings} from '../bookings/outcomes';
 import type {Club} from '../club';
+import {forgetOldAttempts} from '../database/attempts';
 import type {Chore} from '../database/chore';
-import type {Work} from '../database/store';
 import {forgetOldRefusals} from '../door/door-log';
 import {askAboutDueLinks} from '../orders/links';
 import {expireOrders} from '../orders/orders';
 import {purgeDeletedAccounts} from '../rules/account-deletion';
+import {reviveBookings} from '../rules/booking-revival';
 import {forgetOldCodes} from '../sign-in/codes';
+import {forgetOldGuesses} from '../sign-in/guesses';
 import {forgetOldTokens} from '../sign-in/tokens';
 import {doChores, type Round} from './chores';
 import {steadyClock} from './steady-clock';
 
 const SWEEP_EVERY = 5 * SECOND;
 
-const CHORES: Array<Chore | Work<unknown>> = [
+const CHORES: Chore[] = [
+  reviveBookings,
   settleAllBookings,
   expireOrders,
   purgeDeletedAccounts,
   forgetOldRefusals,
   forgetOldCodes,
+  forgetOldGuesses,
   forgetOldTokens,
+  forgetOldAttempts,
 ];
 
-/** Does what time alone changes. */
-export async function sweep(
+/** Does what time alone changes. Unless told otherwise, it trusts the clock. */
+export const sweep = (
   club: Club,
   round: Round = {steadyNow: club.clock()},
-): Promise<void> {
-  for (const chore of CHORES) {
-    await (typeof chore === 'function'
-      ? club.store.write(chore).catch(err => club.log.error({err}))
-      : doChores(club, [chore], round));
-  }
-}
+): Promise<void> => doChores(club, CHORES, round);
 
 export type Duty = (club: Club, round: Round) => Promise<unknown>;
 

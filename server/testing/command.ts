@@ -21,14 +21,17 @@ export interface ServerProcess extends Command {
   url: string;
 }
 
-/** It gets `env` alone, so that a developer's own settings never reach a test. */
+/**
+ * It gets `env` alone, so that a developer's own settings never reach a test.
+ * `DIST` names another build's folder.
+ */
 export function runCommand(words: string[], env: Env): Command {
   const clock = env.CLOCK_SHIFT_FILE
     ? ['--import', new URL('shifted-clock.mjs', import.meta.url).href]
     : [];
   const child = spawn(
     process.execPath,
-    [...clock, `${DIST}/cli.js`, ...words],
+    [...clock, `${env.DIST ?? DIST}/cli.js`, ...words],
     {env},
   );
   let output = '';

@@ -8,7 +8,12 @@ import {
 import {acceptBodies} from '../http/bodies';
 
 export interface Providers {
-  sms: {sent: Array<{phone: string; text: string}>; down: boolean};
+  sms: {
+    sent: Array<{phone: string; text: string}>;
+    down: boolean;
+    /** It sends the text, and then drops the connection or says nothing. */
+    fault?: 'cut' | 'silent';
+  };
   kaspi: KaspiStandIn;
   /** What a server needs to reach them. */
   settings: Record<string, string>;
@@ -28,7 +33,12 @@ export async function startProviders(): Promise<Providers> {
       if (!sms.down) {
         sms.sent.push({phone: query.to, text: query.text});
       }
-      return reply.code(sms.down ? 503 : 200).send();
+      if (sms.fault === 'cut') {
+        reply.raw.destroy();
+      }
+      return sms.fault
+        ? reply.hijack()
+        : reply.code(sms.down ? 503 : 200).send('accepted');
     },
   );
   const origin = await app.listen({host: '127.0.0.1', port: 0});
@@ -37,6 +47,7 @@ export async function startProviders(): Promise<Providers> {
     kaspi,
     settings: {
       SMS_URL: `${origin}/sms?password=${SMS_PASSWORD}&to={phone}&text={text}`,
+      SMS_SUCCESS: '^accepted$',
       ...standInSettings(origin),
     },
     close: () => app.close(),

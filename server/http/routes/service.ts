@@ -14,7 +14,10 @@ export const serviceRoutes: Routes = (route, club, app) => {
     demo: club.demo,
   }));
 
-  app.get('/openapi.json', outsideContract('anyone'), async () =>
-    app.swagger(),
-  );
+  // Made once: anyone may ask, and making it costs as much as twenty scans.
+  let description: Buffer | undefined;
+  app.get('/openapi.json', outsideContract('anyone'), (_request, reply) => {
+    description ??= Buffer.from(JSON.stringify(app.swagger()));
+    return reply.type('application/json; charset=utf-8').send(description);
+  });
 };

@@ -1,0 +1,47 @@
+// What anyone may ask for costs little, however often they ask.
+import {expect, onTestFinished, test, vi} from 'vitest';
+import {signInSteps} from '../testing/sign-in-steps';
+import {openTestClub, tally} from '../testing/test-club';
+
+async function newClub(options?: Parameters<typeof openTestClub>[0]) {
+  const club = await openTestClub(options);
+  onTestFinished(club.close);
+  return club;
+}
+
+test('the OpenAPI document is made once', async () => {
+  let made;
+  const club = await newClub({
+    beforeListening: ({app}) => (made = vi.spyOn(app, 'swagger')),
+  });
+  const first = await club.stranger.fetch('/openapi.json');
+  expect((await club.stranger.fetch('/openapi.json')).body).toEqual(first.body);
+  expect([first.body.openapi, made.mock.calls.length]).toEqual(['3.1.0', 1]);
+});
+
+test('an address gets 1,200 tries at signing in a minute', async () => {
+  const club = await newClub({settings: {CODES_PER_ADDRESS_HOUR: ''}});
+  const {ask, guess} = signInSteps(club);
+  for (let batch = 0; batch < 24; batch++) {
+    const guesses = Array.from({length: 50}, () => guess(club.newPhone()));
+    expect(await tally(guesses)).toEqual({code_expired: 50});
+  }
+  const asked = [ask(club.newPhone()), ask(club.newPhone(), '192.0.2.1')];
+  expect((await Promise.all(asked)).map(({status}) => status)).toEqual([
+    429, 200,
+  ]);
+});
+
+test.each([
+  [{}, "script-src 'self' 'wasm-unsafe-eval';frame-src 'self';", null],
+  [
+    {GOOGLE_MAPS_WEB_KEY: 'key', PRIVACY_URL: 'https://club.example/privacy'},
+    "'unsafe-eval' blob:;frame-src 'self' https://*.google.com;",
+    'https://club.example/privacy',
+  ],
+])('with %j the page policy has %s', async (settings, policy, privacyUrl) => {
+  const club = await newClub({settings});
+  const {headers, body} = await club.stranger.attempt('GET /club');
+  expect(headers.get('content-security-policy')).toContain(policy);
+  expect(body.privacyUrl).toBe(privacyUrl);
+});

@@ -1,0 +1,4 @@
+import {drawPoster} from '../door-codes/poster';
+import {beThread} from '../threads';
+
+await beThread(drawPoster);

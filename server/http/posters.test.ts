@@ -1,0 +1,27 @@
+import {expect, test} from 'vitest';
+import {DIST} from '../testing/command';
+import {posterOf} from './posters';
+
+const code = (target: string, secret = 'secret') => ({
+  target,
+  payload: `chk1|${target}|${secret}`,
+  branchName: 'Алатау',
+});
+
+test('a poster is drawn once, and again when its code changes or its drawing failed', async () => {
+  await expect(posterOf(code('one'), 'no-such-folder')).rejects.toThrow();
+  const first = await posterOf(code('one'), DIST);
+  expect(first.toString('latin1', 0, 5)).toBe('%PDF-');
+  expect(await posterOf(code('one'), DIST)).toBe(first);
+  expect(await posterOf(code('one', 'rotated'), DIST)).not.toBe(first);
+});
+
+test('a thirteenth poster in line is refused before any is drawn', async () => {
+  const asked = Array.from({length: 13}, (_, index) =>
+    posterOf(code(`gym${index}`), DIST),
+  );
+  await expect(Promise.race(asked)).rejects.toMatchObject({
+    reason: 'rate_limited',
+  });
+  await Promise.all(asked.slice(0, 12));
+});

@@ -1,0 +1,4 @@
+import {copyDataFolder} from '../database/snapshot';
+import {beThread} from '../threads';
+
+await beThread(copyDataFolder);
