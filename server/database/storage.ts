@@ -21,10 +21,10 @@ export const openStore = (
 export async function withPatientStore<Result>(
   settings: StorageSettings,
   clock: StoreOptions['clock'],
-  use: (store: Store) => Promise<Result>,
+  work: (store: Store) => Promise<Result>,
 ): Promise<Result> {
   const store = openStore(settings, {clock, patient: true});
-  return use(store).finally(() => store.close());
+  return work(store).finally(() => store.close());
 }
 
 /** Makes nothing. Opening a missing SQLite file would, and would discard a WAL that lies beside it. */
