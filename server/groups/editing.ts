@@ -146,6 +146,3 @@ export async function stopGroupsOf(
     await editGroup(scope, id, {active: false});
   }
 }
-
-export const createGroup = (db: Db, input: GroupInput): Promise<string> =>
-  addGroup({db, now: Date.now() - 14 * 86_400_000}, input);

@@ -6,7 +6,7 @@ import type {
 import {withinHours} from '@boxing-club/contract/weekly-times';
 import {allBranches, type BranchRecord} from '../branches/branches';
 import {findCoach, slotsOf} from '../coaches/coaches';
-import type {Db, Scope} from '../database/store';
+import type {Scope} from '../database/store';
 import {found} from '../errors/refusal';
 import {meetsDuring} from '../groups/clashes';
 import {groupsWhere, stillMeets, type GroupRecord} from '../groups/groups';
@@ -54,10 +54,3 @@ export async function coachWeek(
     ),
   };
 }
-
-export const coachDetail = (
-  db: Db,
-  coachId: string,
-  id: string,
-): Promise<CoachDetail> =>
-  coachWeek({db, now: Date.now()}, coachId, {id, coachId, clubAdmin: false});

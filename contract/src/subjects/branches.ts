@@ -47,7 +47,7 @@ const dateListField = z
   .max(MAX_CLOSED_DATES, failsWith('too_many'));
 
 /** An empty text clears the value, as null does. */
-const blankOr = (
+export const blankOr = (
   field: z.ZodType<string, string>,
 ): z.ZodType<string | null, string | null> =>
   z

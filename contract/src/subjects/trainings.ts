@@ -1,4 +1,6 @@
 import * as z from 'zod';
+import {COVER_LEAD} from '../club-rules';
+import {clubDate, endOf, type TimeSpan} from '../club-time';
 import {
   attemptIdField,
   dateField,
@@ -60,6 +62,11 @@ export const Training = z.object({
   status: IndividualBooking.shape.status.nullable(),
 });
 export type Training = z.infer<typeof Training>;
+
+/** Whether a coach can check a member in from this training's list: until the end of its last day. */
+export const listTakesCheckIns = (training: TimeSpan, now: number): boolean =>
+  now >= training.startsAt - COVER_LEAD &&
+  clubDate(now) <= clubDate(endOf(training) - 1);
 
 export const CoachDetail = Coach.extend({
   groups: z.array(Group),

@@ -21,12 +21,38 @@ function Seat({group}: {group: GroupDetail}): ReactNode {
   const joining = useJoinGroup();
   const leaving = useLeaveGroup();
   const offerReminders = useOfferReminders();
-  const {id, branchId, joined, joinRefusal, active} = group;
-
-  if (joined) {
-    return (
-      <>
+  const {id, branchId, joined, joinRefusal, meets} = group;
+  const refusal = meets ? joinRefusal : 'group_closed';
+  const needsPass = refusal === 'membership_required';
+  const seated = joined && joinRefusal === null;
+  return (
+    <>
+      {seated && (
         <IconNote tone="good" icon={TickCircle} text={t('group.joined')} />
+      )}
+      {refusal ? (
+        <IconNote
+          tone="caution"
+          text={t(
+            joined && needsPass ? 'group.seatLapsed' : `reason.${refusal}`,
+          )}
+        />
+      ) : (
+        <FailureNote error={seated ? null : joining.error} />
+      )}
+      {!seated && (
+        <ServerButton
+          label={t(needsPass ? 'group.buyToJoin' : 'group.join')}
+          disabled={refusal !== null && !needsPass}
+          busy={joining.isPending}
+          onPress={() =>
+            needsPass
+              ? navigation.navigate('Buy', {branchId, groupId: id})
+              : joining.mutate({id}, {onSuccess: offerReminders})
+          }
+        />
+      )}
+      {joined && (
         <ConfirmButton
           look="outline"
           label={t('group.leave')}
@@ -37,28 +63,7 @@ function Seat({group}: {group: GroupDetail}): ReactNode {
             onConfirm: () => leaving.mutateAsync({id}),
           }}
         />
-      </>
-    );
-  }
-  const refusal = active ? joinRefusal : 'group_closed';
-  const needsPass = refusal === 'membership_required';
-  return (
-    <>
-      {refusal ? (
-        <IconNote tone="caution" text={t(`reason.${refusal}`)} />
-      ) : (
-        <FailureNote error={joining.error} />
       )}
-      <ServerButton
-        label={t(needsPass ? 'group.buyToJoin' : 'group.join')}
-        disabled={refusal !== null && !needsPass}
-        busy={joining.isPending}
-        onPress={() =>
-          needsPass
-            ? navigation.navigate('Buy', {branchId})
-            : joining.mutate({id}, {onSuccess: offerReminders})
-        }
-      />
     </>
   );
 }

@@ -1,19 +1,19 @@
-import {useState, type ReactNode} from 'react';
+import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ClubText} from '../../components/ClubText';
 import {Section} from '../../components/Section';
 import {TabPage} from '../../components/TabPage';
 import {TrainingCard} from '../../components/TrainingCard';
 import {Loaded} from '../../components/states';
+import {useChosenDay} from '../../hooks/chosenDay';
 import {useCalendarMonth} from '../../hooks/trainings';
-import {serverToday} from '../../store/serverClock';
 import {dateOf, dayInWords} from '../../text/dates';
 import {capitalised} from '../../text/phrases';
 import {MonthView} from './MonthView';
 
 export function CalendarScreen(): ReactNode {
   const {t} = useTranslation();
-  const [day, setDay] = useState(serverToday);
+  const [day, setDay] = useChosenDay();
   const read = useCalendarMonth(day.slice(0, 7));
   return (
     <TabPage>

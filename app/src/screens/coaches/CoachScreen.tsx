@@ -28,7 +28,9 @@ function WeekAtBranch({
   const navigation = useNavigation();
   const nameOf = useBranchNames();
   const groups = coach.groups.filter(group => group.branchId === branchId);
-  const slots = coach.slots.filter(slot => slot.branchId === branchId);
+  const slots = coach.slots.filter(
+    slot => slot.branchId === branchId && !slot.hindrance,
+  );
   return (
     <Section title={nameOf(branchId)}>
       {groups.length + slots.length === 0 && (

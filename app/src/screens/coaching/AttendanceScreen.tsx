@@ -1,6 +1,7 @@
-import type {
-  Attendee,
-  TrainingKey,
+import {
+  listTakesCheckIns,
+  type Attendee,
+  type TrainingKey,
 } from '@boxing-club/contract/subjects/trainings';
 import {useNavigation} from '@react-navigation/native';
 import Clock from 'iconsax-react-native/dist/esm/Clock';
@@ -11,7 +12,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AddButton} from '../../components/AddButton';
-import {Card} from '../../components/Card';
+import {Card, FactRow} from '../../components/Card';
 import {ClubText} from '../../components/ClubText';
 import {FailureNote} from '../../components/ErrorNote';
 import {IconNote} from '../../components/IconNote';
@@ -20,7 +21,7 @@ import {ServerButton} from '../../components/ServerButton';
 import {Empty, Loaded} from '../../components/states';
 import {useAttendance, useMarkAbsence} from '../../hooks/trainings';
 import type {OpenedWith} from '../../navigation/screenParams';
-import {serverToday} from '../../store/serverClock';
+import {serverNow} from '../../store/serverClock';
 import {dayAndTime, timeOf} from '../../text/dates';
 import {
   capitalised,
@@ -28,14 +29,21 @@ import {
   nameInWords,
   trainingName,
 } from '../../text/phrases';
+import {BookingAnswer} from './BookingAnswer';
 
 interface RowProps {
   attendee: Attendee;
-  session: TrainingKey;
+  training: TrainingKey;
+  begun: boolean;
   onCheckIn: (() => void) | undefined;
 }
 
-function AttendeeRow({attendee, session, onCheckIn}: RowProps): ReactNode {
+function AttendeeRow({
+  attendee,
+  training,
+  begun,
+  onCheckIn,
+}: RowProps): ReactNode {
   const {t} = useTranslation();
   const marking = useMarkAbsence();
   const {userId, checkedInAt, absent} = attendee;
@@ -55,20 +63,26 @@ function AttendeeRow({attendee, session, onCheckIn}: RowProps): ReactNode {
       {!checkedInAt && !absent && (
         <IconNote icon={Clock} text={t('coaching.notYet')} />
       )}
-      <View className="flex-row flex-wrap gap-2">
-        {!checkedInAt && onCheckIn && (
-          <ServerButton small label={t('desk.checkIn')} onPress={onCheckIn} />
-        )}
-        <ServerButton
-          small
-          look="outline"
-          label={t(absent ? 'coaching.unmarkAbsent' : 'coaching.markAbsent')}
-          busy={marking.isPending}
-          onPress={() =>
-            marking.mutate({body: {...session, userId, absent: !absent}})
-          }
-        />
-      </View>
+      {!checkedInAt && (begun || onCheckIn) && (
+        <View className="flex-row flex-wrap gap-2">
+          {onCheckIn && (
+            <ServerButton small label={t('desk.checkIn')} onPress={onCheckIn} />
+          )}
+          {begun && (
+            <ServerButton
+              small
+              look="outline"
+              label={t(
+                absent ? 'coaching.unmarkAbsent' : 'coaching.markAbsent',
+              )}
+              busy={marking.isPending}
+              onPress={() =>
+                marking.mutate({body: {...training, userId, absent: !absent}})
+              }
+            />
+          )}
+        </View>
+      )}
       <FailureNote error={marking.error} />
     </Card>
   );
@@ -77,44 +91,71 @@ function AttendeeRow({attendee, session, onCheckIn}: RowProps): ReactNode {
 export function AttendanceScreen({route}: OpenedWith<'Attendance'>): ReactNode {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const session = route.params;
-  const read = useAttendance(session);
-  // A check-in happens now, so it belongs on today's lists alone.
-  const isToday = session.date === serverToday();
+  const key = route.params;
+  const read = useAttendance(key);
+  const now = serverNow();
   return (
     <InnerPage
       title={read.data && trainingName(read.data.training)}
       refreshable>
       <Loaded read={read}>
-        {({training: {startsAt, branchId, branchName}, attendees}) => (
-          <>
-            <ClubText tone="muted" centred>
-              {factLine(capitalised(dayAndTime(startsAt)), branchName)}
-            </ClubText>
-            {attendees.length === 0 && (
-              <Empty icon={People} title={t('settings.rosterEmpty')} />
-            )}
-            {attendees.map(person => (
-              <AttendeeRow
-                key={person.userId}
-                attendee={person}
-                session={session}
-                onCheckIn={
-                  isToday
-                    ? () =>
-                        navigation.navigate('ManualCheckIn', {branchId, person})
-                    : undefined
-                }
-              />
-            ))}
-            {isToday && (
-              <AddButton
-                label={t('coaching.checkInOther')}
-                onPress={() => navigation.navigate('MemberSearch', {branchId})}
-              />
-            )}
-          </>
-        )}
+        {({training, attendees}) => {
+          const {id, startsAt, branchId, branchName, memberName, status} =
+            training;
+          const span = {...training, startsAt: Date.parse(startsAt)};
+          const open = listTakesCheckIns(span, now);
+          const begun = now >= span.startsAt;
+          const from = {branchId, training: key};
+          return (
+            <>
+              <ClubText tone="muted" centred>
+                {factLine(capitalised(dayAndTime(startsAt)), branchName)}
+              </ClubText>
+              {status && (
+                <Card>
+                  <BookingAnswer
+                    booking={{id, memberName: memberName ?? ''}}
+                    status={status}
+                    onDeclined={() => navigation.goBack()}
+                  />
+                  <FactRow
+                    label={t('fact.status')}
+                    value={t(`booking.status.${status}`)}
+                  />
+                </Card>
+              )}
+              {attendees.length === 0 && (
+                <Empty icon={People} title={t('settings.rosterEmpty')} />
+              )}
+              {attendees.map(person => (
+                <AttendeeRow
+                  key={person.userId}
+                  attendee={person}
+                  training={key}
+                  begun={begun}
+                  onCheckIn={
+                    open
+                      ? () =>
+                          navigation.navigate('ManualCheckIn', {
+                            ...from,
+                            person,
+                          })
+                      : undefined
+                  }
+                />
+              ))}
+              {!open && !begun && (
+                <IconNote text={t('coaching.checkInLater')} />
+              )}
+              {open && key.kind === 'group' && (
+                <AddButton
+                  label={t('coaching.checkInOther')}
+                  onPress={() => navigation.navigate('MemberSearch', from)}
+                />
+              )}
+            </>
+          );
+        }}
       </Loaded>
     </InnerPage>
   );

@@ -4,7 +4,7 @@ import ArrowLeft2 from 'iconsax-react-native/dist/esm/ArrowLeft2';
 import ArrowRight2 from 'iconsax-react-native/dist/esm/ArrowRight2';
 import Calendar from 'iconsax-react-native/dist/esm/Calendar';
 import Clock from 'iconsax-react-native/dist/esm/Clock';
-import {useState, type ReactNode} from 'react';
+import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {LinkCard} from '../../components/Card';
@@ -15,8 +15,8 @@ import {TrainingBadge} from '../../components/TrainingCard';
 import {Empty, Loaded} from '../../components/states';
 import {useMe} from '../../hooks/account';
 import {useCoachBookings} from '../../hooks/bookings';
+import {useChosenDay} from '../../hooks/chosenDay';
 import {useCoachTrainings} from '../../hooks/trainings';
-import {serverToday} from '../../store/serverClock';
 import {dayInWords, timeOf} from '../../text/dates';
 import {capitalised, factLine, trainingName} from '../../text/phrases';
 
@@ -24,8 +24,7 @@ export function CoachDayScreen(): ReactNode {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {coachId} = useMe();
-  const [daysAhead, setDaysAhead] = useState(0);
-  const date = shiftDate(serverToday(), daysAhead);
+  const [date, setDate] = useChosenDay();
   const read = useCoachTrainings(date);
   const requests =
     useCoachBookings().data?.filter(({status}) => status === 'requested')
@@ -45,7 +44,7 @@ export function CoachDayScreen(): ReactNode {
           look="outline"
           icon={ArrowLeft2}
           label={t('coaching.earlier')}
-          onPress={() => setDaysAhead(daysAhead - 1)}
+          onPress={() => setDate(shiftDate(date, -1))}
         />
         <ClubText kind="heading" role="heading" centred className="flex-1">
           {capitalised(dayInWords(date))}
@@ -54,7 +53,7 @@ export function CoachDayScreen(): ReactNode {
           look="outline"
           icon={ArrowRight2}
           label={t('coaching.later')}
-          onPress={() => setDaysAhead(daysAhead + 1)}
+          onPress={() => setDate(shiftDate(date, 1))}
         />
       </View>
       <Loaded read={read}>

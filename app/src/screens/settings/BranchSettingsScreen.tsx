@@ -42,7 +42,7 @@ function BranchSettings({branchId}: {branchId: string}): ReactNode {
           <LinkCard
             icon={Clock}
             title={t('hours.title')}
-            onPress={() => navigation.navigate('HoursEditor', {branch})}
+            onPress={() => navigation.navigate('HoursEditor', {branchId})}
           />
           <LinkCard
             icon={Gallery}
@@ -52,7 +52,7 @@ function BranchSettings({branchId}: {branchId: string}): ReactNode {
           <LinkCard
             icon={Location}
             title={t('settings.nameAndPlace')}
-            onPress={() => navigation.navigate('BranchEditor', {branch})}
+            onPress={() => navigation.navigate('BranchEditor', {branchId})}
           />
           <Loaded read={catalog}>
             {({products, groups}) => (
@@ -83,7 +83,10 @@ function BranchSettings({branchId}: {branchId: string}): ReactNode {
                       key={group.id}
                       group={group}
                       onPress={() =>
-                        navigation.navigate('GroupEditor', {branchId, group})
+                        navigation.navigate('GroupEditor', {
+                          branchId,
+                          groupId: group.id,
+                        })
                       }
                     />
                   ))}

@@ -1,4 +1,8 @@
-import {Audience, GroupInput} from '@boxing-club/contract/subjects/groups';
+import {
+  Audience,
+  GroupInput,
+  type GroupDetail,
+} from '@boxing-club/contract/subjects/groups';
 import {spacedPhone} from '@boxing-club/contract/typed-input';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -7,6 +11,7 @@ import {ClubText} from '../../components/ClubText';
 import {ConfirmButton} from '../../components/ConfirmButton';
 import {FormChips, FormText, FormToggle} from '../../components/form/fields';
 import {FormPage} from '../../components/form/FormPage';
+import {FreshRecord} from '../../components/form/FreshRecord';
 import {useClubForm} from '../../components/form/useClubForm';
 import {WeeklyTimeFields} from '../../components/form/WeeklyTimeFields';
 import {IconNote} from '../../components/IconNote';
@@ -16,11 +21,13 @@ import {useBranch} from '../../hooks/branches';
 import {
   useAddGroup,
   useEditGroup,
+  useGroup,
   useGroupMembers,
   useRemoveFromGroup,
 } from '../../hooks/groups';
 import type {OpenedWith} from '../../navigation/screenParams';
 import {nameInWords} from '../../text/phrases';
+import {GroupInTheWayNote} from './GroupInTheWayNote';
 
 function Roster({id}: {id: string}): ReactNode {
   const {t} = useTranslation();
@@ -39,6 +46,7 @@ function Roster({id}: {id: string}): ReactNode {
                 label={nameInWords(person)}
                 value={spacedPhone(person.phone)}
               />
+              {person.lapsed && <IconNote text={t('settings.seatLapsed')} />}
               <ConfirmButton
                 small
                 look="danger"
@@ -59,12 +67,14 @@ function Roster({id}: {id: string}): ReactNode {
   );
 }
 
-export function GroupEditorScreen({
-  route,
-}: OpenedWith<'GroupEditor'>): ReactNode {
+interface FormProps {
+  branchId: string;
+  group?: GroupDetail;
+}
+
+function GroupForm({branchId, group}: FormProps): ReactNode {
   const {t} = useTranslation();
-  const {branchId, group} = route.params;
-  const coaches = useBranch(branchId).data?.coaches ?? [];
+  const coaches = useBranch(branchId).data?.coaches;
   const adding = useAddGroup();
   const editing = useEditGroup();
   const form = useClubForm(
@@ -85,19 +95,22 @@ export function GroupEditorScreen({
         group ? `group.audience.${group.audience}` : 'settings.newGroup',
       )}
       form={form}
-      save={body =>
+      save={(clean, {attemptId, changes}) =>
         group
-          ? editing.mutateAsync({id: group.id, body})
-          : adding.mutateAsync({body})
+          ? editing.mutateAsync({id: group.id, body: changes})
+          : adding.mutateAsync({body: {...clean, attemptId}})
       }
       actions={group && <Roster id={group.id} />}>
-      {coaches.length === 0 && (
+      {coaches?.length === 0 && (
         <IconNote tone="caution" text={t('settings.noCoaches')} />
+      )}
+      {group?.active && !group.meets && (
+        <IconNote tone="caution" text={t('settings.groupShutOut')} />
       )}
       <FormChips
         name="coachId"
         label={t('fact.coach')}
-        options={coaches.map(coach => ({
+        options={(coaches ?? []).map(coach => ({
           value: coach.id,
           label: coach.displayName,
         }))}
@@ -117,6 +130,29 @@ export function GroupEditorScreen({
         inputMode="numeric"
       />
       {group && <FormToggle name="active" label={t('settings.groupMeets')} />}
+      <GroupInTheWayNote
+        error={adding.error ?? editing.error}
+        reason="coach_busy"
+      />
     </FormPage>
+  );
+}
+
+function SavedGroupForm({groupId}: {groupId: string}): ReactNode {
+  return (
+    <FreshRecord read={useGroup(groupId)} pick={group => group}>
+      {group => <GroupForm branchId={group.branchId} group={group} />}
+    </FreshRecord>
+  );
+}
+
+export function GroupEditorScreen({
+  route,
+}: OpenedWith<'GroupEditor'>): ReactNode {
+  const {branchId, groupId} = route.params;
+  return groupId ? (
+    <SavedGroupForm groupId={groupId} />
+  ) : (
+    <GroupForm branchId={branchId} />
   );
 }

@@ -1,6 +1,6 @@
 import {WEEKDAYS, type Weekday} from '@boxing-club/contract/club-time';
 import type {DayHours, WeekHours} from '@boxing-club/contract/hours';
-import type {ReactNode} from 'react';
+import {useEffect, useRef, type ReactNode} from 'react';
 import {useFormContext, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -24,13 +24,22 @@ function DayFields({weekday}: {weekday: Weekday}): ReactNode {
   const form = useFormContext();
   const name = `hours.${weekday}`;
   const day: DayHours = useWatch({name});
+  // What the day comes back with, after it was switched off.
+  const lastOpen = useRef(USUAL_DAY);
+  useEffect(() => {
+    if (day !== 'closed') {
+      lastOpen.current = {...day};
+    }
+  }, [day]);
   return (
     <Card>
       <ToggleRow
         label={weekdayName(weekday)}
         on={day !== 'closed'}
         onChange={open =>
-          form.setValue(name, open ? USUAL_DAY : 'closed', {shouldDirty: true})
+          form.setValue(name, open ? lastOpen.current : 'closed', {
+            shouldDirty: true,
+          })
         }
       />
       {day === 'closed' ? (
