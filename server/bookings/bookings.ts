@@ -16,8 +16,6 @@ export type BookingRecord = Tables['bookings'] &
     passSessions: number | null;
   };
 
-export {COVER_LEAD};
-
 export const isOpen = ({status}: BookingRecord): boolean =>
   OPEN_STATUSES.includes(status);
 

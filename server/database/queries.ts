@@ -14,8 +14,6 @@ export const everyBranchId = (
 ): SelectQueryBuilder<Tables, 'branches', {id: string}> =>
   db.selectFrom('branches').select('branches.id');
 
-export {compareNames} from '@boxing-club/contract/names';
-
 /** For an update: SQLite scans every table that points to a key which is set, even to itself. */
 export const withoutId = <Row extends {id: string}>(
   row: Row,
