@@ -6,10 +6,10 @@ import {
   rotateCode,
   type PostedCode,
 } from '../../door-codes/door-codes';
-import {drawPoster} from '../../door-codes/poster';
 import {Refusal} from '../../errors/refusal';
 import {ownOrClubAdminOf, pathId} from '../access';
 import {DEAD_LINK_PAGE, codeOfLink, posterLink} from '../poster-links';
+import {posterOf} from '../posters';
 import {outsideContract, type Routes} from '../route';
 
 export const doorCodeRoutes: Routes = (route, club, app) => {
@@ -31,7 +31,7 @@ export const doorCodeRoutes: Routes = (route, club, app) => {
     code: PostedCode,
   ): Promise<Buffer> => {
     // The address by which the admin reached the club is the one that members use.
-    const pdf = await drawPoster(code, reply.request.host, assetsDir);
+    const pdf = await posterOf(code, reply.request.host, assetsDir);
     reply
       .type('application/pdf')
       .header(
