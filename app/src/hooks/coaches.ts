@@ -1,4 +1,3 @@
-import {readKey} from '../store/readCache';
 import {useRead, useWrite, type Read, type Write} from './calls';
 
 export const useCoaches = (): Read<'GET /coaches'> =>
@@ -25,8 +24,3 @@ export const useEditCoach = (): Write<'PATCH /coaches/:id'> =>
 
 export const useSetCoachPhoto = (): Write<'POST /coaches/:id/photo'> =>
   useWrite('POST /coaches/:id/photo');
-
-export const useSaveSlots = (): Write<'PUT /coaches/:id/slots'> =>
-  useWrite('PUT /coaches/:id/slots', ({id}) =>
-    readKey('GET /coaches/:id', {id}),
-  );

@@ -2,7 +2,7 @@ import {CLUB_WIDE} from '@boxing-club/contract/door-code';
 import {spacedPhone} from '@boxing-club/contract/typed-input';
 import {useNavigation} from '@react-navigation/native';
 import Buildings from 'iconsax-react-native/dist/esm/Buildings';
-import Moneys from 'iconsax-react-native/dist/esm/Moneys';
+import Receipt21 from 'iconsax-react-native/dist/esm/Receipt21';
 import Profile from 'iconsax-react-native/dist/esm/Profile';
 import ScanBarcode from 'iconsax-react-native/dist/esm/ScanBarcode';
 import Simcard1 from 'iconsax-react-native/dist/esm/Simcard1';
@@ -37,7 +37,7 @@ export function ClubScreen(): ReactNode {
       />
       {firstBranch && (
         <LinkCard
-          icon={Moneys}
+          icon={Receipt21}
           title={t('takings.title')}
           onPress={() =>
             navigation.navigate('Takings', {branchId: firstBranch.id})
