@@ -33,5 +33,8 @@ export function useDeskBranchId(): string | undefined {
 export const useIsSwitchedOff = (branchId: string | undefined): boolean =>
   useBranches().data?.find(({id}) => id === branchId)?.active === false;
 
+export const useMoveNumber = (): Write<'PUT /members/:id/phone'> =>
+  useWrite('PUT /members/:id/phone');
+
 export const useUndoCheckIn = (): Write<'POST /checkins/:id/undo'> =>
   useWrite('POST /checkins/:id/undo');

@@ -4,6 +4,7 @@ import {DeskMemberScreen} from '../screens/desk/DeskMemberScreen';
 import {DoorCodeScreen} from '../screens/desk/DoorCodeScreen';
 import {ManualCheckInScreen} from '../screens/desk/ManualCheckInScreen';
 import {MemberSearchScreen} from '../screens/desk/MemberSearchScreen';
+import {MoveNumberScreen} from '../screens/desk/MoveNumberScreen';
 import {StatementScreen} from '../screens/desk/StatementScreen';
 import {Stack} from './navigators';
 
@@ -16,5 +17,6 @@ export const deskScreens = (
     <Stack.Screen name="Statement" component={StatementScreen} />
     <Stack.Screen name="CorrectPass" component={CorrectPassScreen} />
     <Stack.Screen name="CancelPass" component={CancelPassScreen} />
+    <Stack.Screen name="MoveNumber" component={MoveNumberScreen} />
   </>
 );

@@ -68,4 +68,6 @@ export const USER_CALLS = {
     reply: User,
   },
   'DELETE /me': {reply: Nothing},
+  /** Moves an account to a new number, and ends its sign-ins. */
+  'PUT /members/:id/phone': {body: NumberMove, reply: UserContact},
 } as const satisfies Record<string, EndpointShape>;

@@ -1,14 +1,16 @@
 import {dismissRefusal} from '../../door/door-log';
 import {findForCoach, findForDesk, memberCard} from '../../rules/desk-search';
+import {moveToNumber} from '../../rules/number-move';
 import {
   administers,
+  clubAdmin,
   doorStaffOf,
   ownOrClubAdminOf,
   pathBranch,
 } from '../access';
 import type {Routes} from '../route';
 
-export const deskRoutes: Routes = (route, {store}) => {
+export const deskRoutes: Routes = (route, {store, keyed}) => {
   const itsAdmin = ownOrClubAdminOf(pathBranch);
 
   route(
@@ -33,5 +35,15 @@ export const deskRoutes: Routes = (route, {store}) => {
 
   route('GET /branches/:id/members/:userId', itsAdmin, ({params}) =>
     memberCard(store.read(), params.id, params.userId),
+  );
+
+  route('PUT /members/:id/phone', clubAdmin, ({caller, params, body}) =>
+    store.write(scope =>
+      moveToNumber(scope, keyed, {
+        ...body,
+        userId: params.id,
+        byUserId: caller.id,
+      }),
+    ),
   );
 };

@@ -9,6 +9,7 @@ import {InnerPage} from '../../components/InnerPage';
 import {Section} from '../../components/Section';
 import {ServerButton} from '../../components/ServerButton';
 import {Loaded} from '../../components/states';
+import {useMe} from '../../hooks/account';
 import {useIsSwitchedOff, useMemberCard} from '../../hooks/desk';
 import type {OpenedWith} from '../../navigation/screenParams';
 import {dateAndTime} from '../../text/dates';
@@ -64,6 +65,7 @@ function Records({card}: {card: MemberCard}): ReactNode {
 export function DeskMemberScreen({route}: OpenedWith<'DeskMember'>): ReactNode {
   const {t} = useTranslation();
   const {navigate} = useNavigation();
+  const {roles} = useMe();
   const {branchId} = route.params;
   const read = useMemberCard(branchId, route.params.person.userId);
   const {userId, memberName, phone} = read.data ?? route.params.person;
@@ -91,6 +93,14 @@ export function DeskMemberScreen({route}: OpenedWith<'DeskMember'>): ReactNode {
         />
       )}
       <Loaded read={read}>{card => <Records card={card} />}</Loaded>
+      {roles.includes('club_admin') && (
+        <ServerButton
+          small
+          look="quiet"
+          label={t('desk.moveNumber')}
+          onPress={() => navigate('MoveNumber', {oldPhone: phone})}
+        />
+      )}
     </InnerPage>
   );
 }
