@@ -1,3 +1,4 @@
+import {sql} from 'kysely';
 import {setImmediate as nextTurn} from 'node:timers/promises';
 import type {Db} from '../database/store';
 import {matchingUserIds, type Lookup} from './search-index';
@@ -23,7 +24,8 @@ async function thoseOfBranch(
               .selectFrom(`${table as 'passes'} as tie`)
               .select('tie.id')
               .whereRef('tie.userId', '=', 'users.id')
-              .where('tie.branchId', '=', branchId),
+              // As an expression, so that the member's index is taken and not the branch's.
+              .where(sql`${sql.ref('tie.branchId')} || ''`, '=', branchId),
           ),
         ),
       ]),

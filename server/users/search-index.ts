@@ -116,6 +116,8 @@ export async function* matchingUserIds(
       .where(({eb, refTuple, tuple}) =>
         eb(refTuple('suffix', 'userId'), '>', tuple(suffix, userId)),
       )
+      // PostgreSQL judges a range's size from its plain bounds alone.
+      .where('suffix', '>=', suffix)
       .where('suffix', '<=', first.to)
       .where(eb => eb.and(others.map(each => eb('userId', 'in', within(each)))))
       .orderBy('suffix')
