@@ -3,6 +3,7 @@
 import {MIN_SEARCH_DIGITS} from '@boxing-club/contract/club-rules';
 import {nameSuffixes, searchWords} from '@boxing-club/contract/name-search';
 import {digitsIn} from '@boxing-club/contract/typed-input';
+import {sql} from 'kysely';
 import type {Db} from '../database/store';
 import type {Tables} from '../database/tables';
 
@@ -101,12 +102,13 @@ export async function* matchingUserIds(
   db: Db,
   {index, ranges: [first, ...others]}: Lookup,
 ): AsyncGenerator<string[]> {
-  const within = ({from, to}: Range) =>
-    db
+  // With `is true` PostgreSQL reads the range once, where a join would for each row.
+  const alsoWithin = ({from, to}: Range) =>
+    sql<boolean>`("userId" in ${db
       .selectFrom(index)
       .select('userId')
       .where('suffix', '>=', from)
-      .where('suffix', '<=', to);
+      .where('suffix', '<=', to)}) is true`;
   let after = first && {suffix: first.from, userId: ''};
   while (first && after) {
     const {suffix, userId} = after;
@@ -116,10 +118,8 @@ export async function* matchingUserIds(
       .where(({eb, refTuple, tuple}) =>
         eb(refTuple('suffix', 'userId'), '>', tuple(suffix, userId)),
       )
-      // PostgreSQL judges a range's size from its plain bounds alone.
-      .where('suffix', '>=', suffix)
       .where('suffix', '<=', first.to)
-      .where(eb => eb.and(others.map(each => eb('userId', 'in', within(each)))))
+      .where(eb => eb.and(others.map(alsoWithin)))
       .orderBy('suffix')
       .orderBy('userId')
       .limit(BATCH_SIZE)

@@ -1,4 +1,4 @@
-import {noteField, unlessBlank} from '@boxing-club/contract/fields';
+import {noteField} from '@boxing-club/contract/fields';
 import {
   NumberMove,
   type UserContact,
@@ -21,6 +21,7 @@ import type {AtBranch} from '../../navigation/params/atBranch';
 import type {OpenedWith} from '../../navigation/screenParams';
 import {problemInWords} from '../../text/failures';
 import {nameInWords} from '../../text/phrases';
+import {unlessBlank} from './mayBeBlank';
 
 const Move = NumberMove.extend({note: unlessBlank(noteField)});
 
