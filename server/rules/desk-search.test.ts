@@ -1,12 +1,6 @@
 import {HOUR} from '@boxing-club/contract/club-time';
-import {copyFileSync} from 'node:fs';
 import {expect, onTestFinished, test} from 'vitest';
-import {sqliteFileIn} from '../database/sqlite';
-import {
-  FIXTURE_MEMBER,
-  dataDirWithFixtureKey,
-  fixtureFile,
-} from '../testing/fixture';
+import {FIXTURE_MEMBER, readFixture, restoreFixture} from '../testing/fixture';
 import {
   about,
   clubForThisFile,
@@ -165,12 +159,11 @@ test('a name that staff typed fills an empty one, and replaces none', async () =
 });
 
 test("the first release's members are found by name after the upgrade", async () => {
-  const {dataDir, remove} = await dataDirWithFixtureKey();
+  const {settings, remove} = await restoreFixture(
+    readFixture('format-1.sqlite'),
+  );
   onTestFinished(remove);
-  copyFileSync(fixtureFile('format-1.sqlite'), sqliteFileIn(dataDir));
-  const upgraded = await openTestClub({
-    settings: {DATABASE_URL: '', DATA_DIR: dataDir},
-  });
+  const upgraded = await openTestClub({settings});
   onTestFinished(upgraded.close);
   upgraded.travel(2, '17:00');
   const me = await (await upgraded.signIn(FIXTURE_MEMBER)).call('GET /me');
