@@ -24,6 +24,7 @@ export async function tellOfGroup(
   const facts = {
     subject: '',
     branch: group.branchName,
+    weekdays: group.weekdays,
     moment: next?.startsAt ?? clubMoment(today, group.startTime),
   };
   for (const userId of userIds) {

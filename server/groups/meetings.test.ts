@@ -39,6 +39,9 @@ test('a move, new days and a new coach leave the past with its time, its coach a
     'У группы новое расписание',
     'У группы новый тренер',
   ]);
+  expect((await member.call('GET /me/notifications')).items[1]?.body).toContain(
+    'вт, чт, сб в 08:00',
+  );
 });
 
 test('a training that has begun stays, and is not held twice that day', async () => {

@@ -5,78 +5,78 @@ export const GROUP_MESSAGES = {
     type: 'info',
     ru: {
       title: 'У группы новое расписание',
-      body: ({branch, date, time}) =>
-        `${branch}. Ближайшее занятие: ${date}, ${time}.`,
+      body: ({branch, weekdays, date, time}) =>
+        `${branch}: ${weekdays} в ${time}. Ближайшее занятие — ${date}.`,
     },
     kk: {
       title: 'Топтың кестесі өзгерді',
-      body: ({branch, date, time}) =>
-        `${branch}. Келесі сабақ: ${date}, ${time}.`,
+      body: ({branch, weekdays, date, time}) =>
+        `${branch}: ${weekdays}, сағат ${time}. Келесі сабақ: ${date}.`,
     },
   },
   group_new_coach: {
     type: 'info',
     ru: {
       title: 'У группы новый тренер',
-      body: ({branch, date, time}) =>
-        `${branch}. Ближайшее занятие: ${date}, ${time}.`,
+      body: ({branch, weekdays, date, time}) =>
+        `${branch}: ${weekdays} в ${time}. Ближайшее занятие — ${date}.`,
     },
     kk: {
       title: 'Топтың бапкері ауысты',
-      body: ({branch, date, time}) =>
-        `${branch}. Келесі сабақ: ${date}, ${time}.`,
+      body: ({branch, weekdays, date, time}) =>
+        `${branch}: ${weekdays}, сағат ${time}. Келесі сабақ: ${date}.`,
     },
   },
   group_resumed: {
     type: 'info',
     ru: {
       title: 'Группа снова занимается',
-      body: ({branch, date, time}) =>
-        `${branch}. Ближайшее занятие: ${date}, ${time}.`,
+      body: ({branch, weekdays, date, time}) =>
+        `${branch}: ${weekdays} в ${time}. Ближайшее занятие — ${date}.`,
     },
     kk: {
       title: 'Топ сабақтары қайта басталды',
-      body: ({branch, date, time}) =>
-        `${branch}. Келесі сабақ: ${date}, ${time}.`,
+      body: ({branch, weekdays, date, time}) =>
+        `${branch}: ${weekdays}, сағат ${time}. Келесі сабақ: ${date}.`,
     },
   },
   group_stopped: {
     type: 'info',
     ru: {
       title: 'Группа больше не занимается',
-      body: ({branch, time}) =>
-        `${branch}, группа в ${time}. Другую можно выбрать на странице зала.`,
+      body: ({branch, weekdays, time}) =>
+        `${branch}: ${weekdays} в ${time}. Другую можно выбрать на странице зала.`,
     },
     kk: {
       title: 'Топ сабақтары тоқтатылды',
-      body: ({branch, time}) =>
-        `${branch}, сағат ${time} тобы. Басқа топты зал бетінен таңдауға болады.`,
+      body: ({branch, weekdays, time}) =>
+        `${branch}: ${weekdays}, сағат ${time}. Басқа топты зал бетінен таңдауға болады.`,
     },
   },
   group_removed: {
     type: 'info',
     ru: {
       title: 'Вы больше не в группе',
-      body: ({branch, time}) =>
-        `${branch}, группа в ${time}. Администратор убрал вас из списка. Абонемент не изменился.`,
+      body: ({branch, weekdays, time}) =>
+        `${branch}: ${weekdays} в ${time}. Администратор убрал вас из списка. Абонемент не изменился.`,
     },
     kk: {
       title: 'Сіз топтан шығарылдыңыз',
-      body: ({branch, time}) =>
-        `${branch}, сағат ${time} тобы. Әкімші сізді тізімнен шығарды. Абонемент өзгерген жоқ.`,
+      body: ({branch, weekdays, time}) =>
+        `${branch}: ${weekdays}, сағат ${time}. Әкімші сізді тізімнен шығарды. Абонемент өзгерген жоқ.`,
     },
   },
   seat_lapsed: {
     type: 'info',
     ru: {
       title: 'Вы больше не в группе',
-      body: ({branch, time}) =>
-        `${branch}, группа в ${time}. Абонемент закончился больше 14 дней назад, и место освободилось.`,
+      body: ({branch, weekdays, time}) =>
+        `${branch}: ${weekdays} в ${time}. Абонемент закончился больше 14 дней назад, и место освободилось.`,
     },
     kk: {
       title: 'Топтағы орныңыз босатылды',
-      body: ({branch, time}) =>
-        `${branch}, сағат ${time} тобы. Абонементіңіздің біткеніне 14 күннен асты.`,
+      body: ({branch, weekdays, time}) =>
+        `${branch}: ${weekdays}, сағат ${time}. Абонементіңіздің біткеніне 14 күннен асты.`,
     },
   },
   branch_switched_off: {
