@@ -30,10 +30,11 @@ export async function seatsOf(
       .leftJoin('passes', join =>
         join
           .onRef('passes.userId', '=', 'seat.userId')
-          .onRef('passes.branchId', '=', 'groups.branchId')
           .on('passes.kind', '=', 'membership'),
       )
       .selectAll('seat')
+      // Compared below: given the branch, SQLite would walk all its passes for each seat.
+      .select(['groups.branchId', 'passes.branchId as passBranchId'])
       .select(['passes.startsAt', 'passes.endsAt', 'passes.cancelledAt'])
       .where(eb =>
         'groupId' in whose
@@ -50,7 +51,14 @@ export async function seatsOf(
   }
 
   const seats = new Map<string, Seat>();
-  for (const {groupId, userId, joinedAt, leftAt = null, ...pass} of rows) {
+  for (const {
+    groupId,
+    userId,
+    joinedAt,
+    leftAt = null,
+    branchId,
+    ...pass
+  } of rows) {
     const key = [groupId, userId, joinedAt, leftAt].join();
     const seat = seats.get(key) ?? {
       groupId,
@@ -60,7 +68,7 @@ export async function seatsOf(
       held: [],
     };
     seats.set(key, seat);
-    if (pass.startsAt && pass.endsAt) {
+    if (pass.passBranchId === branchId && pass.startsAt && pass.endsAt) {
       const cancelledOn = pass.cancelledAt && clubDate(pass.cancelledAt);
       const lastDay =
         cancelledOn && cancelledOn < pass.endsAt ? cancelledOn : pass.endsAt;

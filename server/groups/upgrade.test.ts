@@ -1,11 +1,8 @@
 import {clubMoment} from '@boxing-club/contract/club-time';
-import {sql} from 'kysely';
-import {mkdirSync} from 'node:fs';
+import Database from 'better-sqlite3';
 import {afterAll, expect, test} from 'vitest';
 import {FIRST_RELEASE} from '../database/migrations/001-first-release';
-import {openPostgresStore} from '../database/postgres';
-import {openSqliteStore, sqliteFileIn} from '../database/sqlite';
-import {newStorage} from '../testing/storage';
+import {restoreFixture} from '../testing/fixture';
 import {
   about,
   everyDay,
@@ -39,17 +36,9 @@ const FORMAT_1 = [
   `insert into absences values ('group', 'evening', '2031-05-28', 'm')`,
 ];
 
-const {settings, remove} = await newStorage();
-mkdirSync(settings.DATA_DIR);
-const store = settings.DATABASE_URL
-  ? openPostgresStore(settings.DATABASE_URL, Date.now, () => {})
-  : openSqliteStore(sqliteFileIn(settings.DATA_DIR), Date.now);
-await store.write(async ({db}) => {
-  for (const statement of FORMAT_1) {
-    await sql.raw(statement).execute(db);
-  }
-});
-await store.close();
+const {settings, remove} = await restoreFixture(
+  new Database().exec(FORMAT_1.join(';')),
+);
 const club = await openTestClub({settings});
 afterAll(() => club.close().then(remove));
 
