@@ -90,7 +90,6 @@ export function MemberSearchScreen({
         label={t('desk.searchBy')}
         autoFocus
         autoCorrect={false}
-        inputMode="search"
         maxLength={LONGEST_SEARCH}
         value={typed}
         onChangeText={setTyped}
