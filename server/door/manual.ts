@@ -1,5 +1,4 @@
 // A check-in made by staff: the same ladder, at the time that it belongs to.
-import {COVER_LEAD} from '@boxing-club/contract/club-rules';
 import {
   clubDate,
   clubMoment,
@@ -8,9 +7,10 @@ import {
 } from '@boxing-club/contract/club-time';
 import type {ParsedOf} from '@boxing-club/contract/endpoints';
 import type {Admission} from '@boxing-club/contract/subjects/door';
-import type {
-  Training,
-  TrainingKey,
+import {
+  listTakesCheckIns,
+  type Training,
+  type TrainingKey,
 } from '@boxing-club/contract/subjects/trainings';
 import type {Scope} from '../database/store';
 import {Refusal, badField, found} from '../errors/refusal';
@@ -42,14 +42,10 @@ async function listedTraining(
 /** After the training's end, that day, it is entered as of the start. */
 function timeOnList(training: Training, now: number): number | undefined {
   const span = timeSpanOf(training);
-  const ended = now >= endOf(span);
-  if (
-    now < span.startsAt - COVER_LEAD ||
-    (ended && clubDate(now) > clubDate(endOf(span) - 1))
-  ) {
+  if (!listTakesCheckIns(span, now)) {
     throw new Refusal('training_not_now');
   }
-  return ended ? span.startsAt : undefined;
+  return now >= endOf(span) ? span.startsAt : undefined;
 }
 
 function earlierTime(text: string, now: number): number {

@@ -109,6 +109,12 @@ test('every statement adds up, a visit costs one session, and a payment is one p
 
   async function live(steps): Promise<void> {
     await club.newWeek(5);
+    // Staff who are never used would be signed out as the weeks pass.
+    await Promise.all(
+      places
+        .flatMap(({branch, coach}) => [branch.admin, coach])
+        .map(staff => staff.call('GET /me')),
+    );
     const world = await moneyWorld(club, places);
     const sales = new Set<string>();
     for (const step of steps) {
@@ -151,7 +157,7 @@ test('every statement adds up, a visit costs one session, and a payment is one p
   await fc.assert(
     fc.asyncProperty(fc.array(moneyStep, {minLength: 35, maxLength: 35}), live),
     {
-      seed: Number(process.env.SEED ?? 7701),
+      seed: 7701,
       numRuns: 25,
       endOnFailure: true,
     },
@@ -177,7 +183,7 @@ test('every statement adds up, a visit costs one session, and a payment is one p
         'check_in_covered',
         'mobile paid',
         'cash paid',
-        'tryAgain payment_pending',
+        'link payment_pending',
         'refund due',
         'link payment_down',
       ],

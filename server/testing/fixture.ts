@@ -38,7 +38,11 @@ export function rowsByTable(sqlite: Database.Database): Record<string, any[]> {
 
 async function copyToPostgres(tables: Record<string, any[]>, url: string) {
   const format = tables.clubValues!.find(({name}) => name === 'formatVersion');
-  const store = openPostgresStore(url, Date.now, () => {});
+  const store = openPostgresStore(
+    url,
+    {clock: Date.now, patient: true},
+    () => {},
+  );
   await migrate(store, MIGRATIONS.slice(0, Number(format.value)));
   await store.close();
   const client = new pg.Client(url);
