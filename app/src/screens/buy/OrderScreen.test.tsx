@@ -1,9 +1,15 @@
+import {PULSE_INTERVAL} from '@boxing-club/contract/pulse';
 import {screen} from '@testing-library/react-native';
 import {Linking} from 'react-native';
 import {order} from '../../../testing/records/orders';
 import {pass} from '../../../testing/records/passes';
 import {refuse, server} from '../../../testing/standIn';
-import {advanceClock, launchSignedIn, tap} from '../../../testing/wholeApp';
+import {
+  advanceClock,
+  launchSignedIn,
+  moveApp,
+  tap,
+} from '../../../testing/wholeApp';
 
 const PRODUCT = {
   id: 'eight',
@@ -27,7 +33,7 @@ const mobileOrder = (fields = {}) =>
 beforeEach(() => {
   Linking.openURL.mockResolvedValue(true);
   Object.assign(server.answers, {
-    'GET /me/pass': {pass: null, passes: []},
+    'GET /me/pass': {pass: null, passes: [], bookings: []},
     'GET /branches/:id/products': [PRODUCT],
     'POST /orders': mobileOrder(),
     'GET /orders/:id': mobileOrder(),
@@ -49,10 +55,14 @@ function markPaid() {
     passId: 'pass',
   });
   server.answers['GET /me/orders'] = [];
-  server.answers['GET /me/pass'] = {pass: pass(), passes: [pass()]};
+  server.answers['GET /me/pass'] = {
+    pass: pass(),
+    passes: [pass()],
+    bookings: [],
+  };
 }
 
-test('opens the link, asks every three seconds, and stops once paid', async () => {
+test('opens the link, and asks every three seconds until the pass is there', async () => {
   await payByMobile();
   expect(Linking.openURL).toHaveBeenCalledWith('https://pay.invalid/1');
   const polls = () => server.sent('GET /orders/:id').length;
@@ -64,9 +74,80 @@ test('opens the link, asks every three seconds, and stops once paid', async () =
   await advanceClock(3000);
   expect(screen.getByText('Абонемент активен')).toBeOnTheScreen();
   expect(screen.getByText('8 занятий')).toBeOnTheScreen();
-  const settled = polls();
+});
+
+test('the return from the Kaspi app shows the pass at once, and nothing is asked while away', async () => {
+  await payByMobile();
+  await moveApp('background');
+  const asked = server.calls.length;
+  markPaid();
   await advanceClock(60_000);
-  expect(polls()).toBe(settled);
+  expect(server.calls).toHaveLength(asked);
+  await moveApp('active');
+  expect(screen.getByText('Абонемент активен')).toBeOnTheScreen();
+  expect(screen.getByText('8 занятий')).toBeOnTheScreen();
+  expect(server.sent('POST /orders')).toHaveLength(1);
+});
+
+test('a return without paying, or a phone that opens nothing, is offered the same link', async () => {
+  Linking.openURL.mockRejectedValueOnce(new Error('No Activity found'));
+  await payByMobile();
+  await moveApp('background');
+  await moveApp('active');
+  await tap('Открыть оплату');
+  expect(Linking.openURL.mock.calls).toEqual(
+    Array(2).fill(['https://pay.invalid/1']),
+  );
+  expect(server.sent('POST /orders')).toHaveLength(1);
+});
+
+test("an expired order's screen does not deny the payment, and shows the pass that comes late", async () => {
+  await payByMobile();
+  server.answers['GET /orders/:id'] = mobileOrder({
+    status: 'expired',
+    paymentUrl: null,
+  });
+  await advanceClock(3000);
+  expect(
+    screen.getByText(/Если деньги списаны, не платите снова/),
+  ).toBeOnTheScreen();
+  markPaid();
+  await advanceClock(3000);
+  expect(screen.getByText('8 занятий')).toBeOnTheScreen();
+});
+
+test('an order that was paid another way offers no second try', async () => {
+  await payByMobile();
+  server.answers['GET /orders/:id'] = mobileOrder({
+    status: 'cancelled',
+    paymentUrl: null,
+    supersededBy: 'cash',
+  });
+  await advanceClock(3000);
+  expect(screen.getByText('Покупка уже оплачена')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', {name: 'Попробовать снова'})).toBeNull();
+});
+
+test.each([
+  ['20 дней', {endsAt: '2030-03-23'}],
+  ['1 день', {endsAt: '2030-03-04'}],
+  ['30 дней', {endsAt: '2030-12-31'}],
+  [undefined, {branchId: 'turksib'}],
+  [undefined, {sessionsLeft: 0, status: 'used_up'}],
+])('Buy states an overlap of %s with the pass %j', async (days, held) => {
+  server.answers['GET /me/pass'] = {
+    pass: null,
+    passes: [pass(held)],
+    bookings: [],
+  };
+  await launchSignedIn();
+  await tap(/^Купить/);
+  await tap(/Восемь тренировок.*24/);
+  expect(
+    screen
+      .queryByText(/идти одновременно/)
+      ?.props.children.match(/\d+ д\S+/)[0],
+  ).toBe(days);
 });
 
 test('after a restart Home goes on following the order', async () => {
@@ -74,7 +155,7 @@ test('after a restart Home goes on following the order', async () => {
   await launchSignedIn();
   expect(screen.getByText('Ждём оплату через Kaspi')).toBeOnTheScreen();
   markPaid();
-  await advanceClock(3000);
+  await advanceClock(PULSE_INTERVAL);
   expect(screen.getByText('8')).toBeOnTheScreen();
   expect(screen.queryByText('Ждём оплату через Kaspi')).toBeNull();
 });
@@ -91,11 +172,12 @@ test('a dead link is not offered again: Try again makes a new order', async () =
   });
   await tap('Попробовать снова');
   expect(Linking.openURL).toHaveBeenLastCalledWith('https://pay.invalid/2');
+  expect(server.sent('POST /orders').at(-1).body.retryOf).toBe('order');
 });
 
 test('a provider that is down gives a clear error, not Offline', async () => {
   server.answers['POST /orders'] = refuse('payment_down');
   await payByMobile();
   expect(screen.getByText(/Kaspi сейчас не отвечает/)).toBeOnTheScreen();
-  expect(screen.queryByText(/Нет связи/)).toBeNull();
+  expect(screen.queryByText(/Нет связи|не списаны/)).toBeNull();
 });
