@@ -163,5 +163,5 @@ test('the till says when its gym is switched off', async ({
   await (
     await club.owner()
   ).call('PATCH /branches/:id', {...about(branch), body: {active: false}});
-  await desk.sees(/Зал отключён/);
+  await desk.sees(/Этот зал отключён/);
 });

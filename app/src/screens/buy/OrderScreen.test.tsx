@@ -65,6 +65,7 @@ function markPaid() {
 test('opens the link, and asks every three seconds until the pass is there', async () => {
   await payByMobile();
   expect(Linking.openURL).toHaveBeenCalledWith('https://pay.invalid/1');
+  await advanceClock(PULSE_INTERVAL);
   const polls = () => server.sent('GET /orders/:id').length;
   const before = polls();
   await advanceClock(9000);
@@ -142,7 +143,7 @@ test.each([
   };
   await launchSignedIn();
   await tap(/^Купить/);
-  await tap(/Восемь тренировок.*24/);
+  await tap(/8 занятий · 30 дней/);
   expect(
     screen
       .queryByText(/идти одновременно/)
