@@ -45,6 +45,8 @@ export const Order = z.object({
   expiresAt: momentText,
   paidAt: momentText.nullable(),
   confirmedBy: z.string().nullable(),
+  /** Of the confirmation that took the cash: by it a till whose reply was lost knows its own. */
+  attemptId: z.string().nullish(),
   passId: z.string().nullable(),
   /** Money arrived that can give no pass, and has not been returned yet. */
   refundDue: z.boolean(),

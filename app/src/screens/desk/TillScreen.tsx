@@ -30,13 +30,6 @@ function Till({branchId}: {branchId: string}): ReactNode {
   const refunds = useRefundsDue(branchId).data ?? [];
   return (
     <>
-      <LabelledInput
-        label={t('order.deskCode')}
-        inputMode="numeric"
-        maxLength={20}
-        value={typed}
-        onChangeText={setTyped}
-      />
       <View className="flex-row flex-wrap gap-2">
         {SHORTCUTS.map(({screen, icon, label}) => (
           <PillButton
@@ -58,6 +51,13 @@ function Till({branchId}: {branchId: string}): ReactNode {
           ))}
         </Section>
       )}
+      <LabelledInput
+        label={t('order.deskCode')}
+        inputMode="numeric"
+        maxLength={20}
+        value={typed}
+        onChangeText={setTyped}
+      />
       <Loaded read={read}>
         {orders =>
           orders.length === 0 ? (

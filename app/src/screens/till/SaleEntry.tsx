@@ -22,15 +22,13 @@ function PaperFields({product}: {product?: Product}): ReactNode {
   const {t} = useTranslation();
   return (
     <>
-      {product?.sessions !== null && (
-        <FormText
-          name="sessionsLeft"
-          label={t('sell.sessionsLeft')}
-          inputMode="numeric"
-          placeholder={product && String(product.sessions)}
-          submits
-        />
-      )}
+      <FormText
+        name="sessionsLeft"
+        label={t('sell.sessionsLeft')}
+        inputMode="numeric"
+        placeholder={product && String(product.sessions ?? t('pass.unlimited'))}
+        submits
+      />
       <FormText
         name="endsAt"
         label={t('sell.endsAt')}
@@ -94,18 +92,8 @@ export function SaleEntry({
       saveLabel={
         amount ? t('sell.take', {amount: tenge(amount)}) : t('sell.issue')
       }
-      save={(
-        {named: _named, paper: _paper, sessionsLeft, ...sale},
-        {attemptId},
-      ) =>
-        selling.mutateAsync({
-          id: branchId,
-          body: {
-            ...sale,
-            attemptId,
-            sessionsLeft: product?.sessions === null ? undefined : sessionsLeft,
-          },
-        })
+      save={({named: _named, paper: _paper, ...sale}, {attemptId}) =>
+        selling.mutateAsync({id: branchId, body: {...sale, attemptId}})
       }
       onSaved={sale => onSold(sale, form.getValues())}>
       {children}

@@ -12,11 +12,9 @@ import {FailureNote} from '../../components/ErrorNote';
 import {InnerPage} from '../../components/InnerPage';
 import {LargeFigure, ResultCard} from '../../components/ResultCard';
 import {ServerButton} from '../../components/ServerButton';
-import {useMe} from '../../hooks/account';
 import {isPaidFor, isWaiting, useFollowedOrder} from '../../hooks/orders';
 import {useConfirmCash} from '../../hooks/till';
 import type {OpenedWith} from '../../navigation/screenParams';
-import {refusalIn} from '../../services/api';
 import {dateAndTime} from '../../text/dates';
 import {tenge} from '../../text/phrases';
 import {CancelOrderButton} from '../buy/CancelOrderButton';
@@ -31,9 +29,9 @@ const LOOKS = {
   expired: {mood: 'bad', icon: CloseCircle, title: 'order.status.expired'},
 } as const;
 
-function stageOf(order: Order, takenHere: boolean): keyof typeof LOOKS {
+function stageOf(order: Order, attemptId: string): keyof typeof LOOKS {
   if (isPaidFor(order)) {
-    return takenHere ? 'taken' : 'paid_already';
+    return order.attemptId === attemptId ? 'taken' : 'paid_already';
   }
   if (isWaiting(order)) {
     return 'due';
@@ -47,17 +45,11 @@ function stageOf(order: Order, takenHere: boolean): keyof typeof LOOKS {
  */
 export function TakeCashScreen({route}: OpenedWith<'TakeCash'>): ReactNode {
   const {t} = useTranslation();
-  const me = useMe();
   const opened = route.params.order;
   const order = {...opened, ...useFollowedOrder(opened.id, opened).data};
   const confirming = useConfirmCash();
   const [attemptId] = useState(nanoid);
-  // True after a lost reply too, once the order shows that the confirmation arrived.
-  const takenHere =
-    order.confirmedBy === me.id &&
-    !confirming.isIdle &&
-    !refusalIn(confirming.error);
-  const stage = stageOf(order, takenHere);
+  const stage = stageOf(order, attemptId);
   return (
     <InnerPage
       title={t('till.cash.action')}
