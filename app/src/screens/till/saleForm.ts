@@ -6,16 +6,9 @@ import {
 } from '@boxing-club/contract/fields';
 import {SaleInput} from '@boxing-club/contract/subjects/orders';
 import * as z from 'zod';
+import {unlessBlank} from '../desk/mayBeBlank';
 
-/** A field left blank keeps the product's own value. */
-const unlessBlank = <Clean>(
-  field: z.ZodType<Clean, string | number>,
-): z.ZodType<Clean | undefined, string> =>
-  z
-    .string()
-    .transform((text): string | number | undefined => text.trim() || undefined)
-    .pipe(field.optional());
-
+/** A term left blank keeps the product's own value. */
 export const SaleFields = SaleInput.extend({
   /** The number has a name already, so none is asked for. */
   named: z.boolean(),

@@ -9,7 +9,8 @@ export const ORDER_STEPS: Step[] = [
     status = case method when 'cash' then 'awaiting_cash' else 'awaiting_mobile' end
     where status = 'expired'`,
   'create index orders_to_expire on orders ("expiryToldAt", status, "expiresAt")',
-  'create index orders_by_payment on orders ("branchId", "paidAt")',
+  // Partial, or SQLite would walk a branch's whole history by it for other questions.
+  'create index orders_by_payment on orders ("branchId", "paidAt") where "paidAt" is not null',
   'create index orders_by_refund on orders ("branchId", "refundedAt") where "refundedAt" is not null',
 
   `alter table "paymentLinks" add stage text not null default 'open'`,
