@@ -26,7 +26,6 @@ export function BuyerFields({branchId}: {branchId: string}): ReactNode {
         inputMode="tel"
         autoComplete="off"
         autoFocus
-        submits
       />
       {name ? (
         <IconNote tone="good" icon={UserTick} text={name} />
@@ -37,14 +36,12 @@ export function BuyerFields({branchId}: {branchId: string}): ReactNode {
             label={t('sell.firstName')}
             autoCapitalize="words"
             autoComplete="off"
-            submits
           />
           <FormText
             name="lastName"
             label={t('sell.lastName')}
             autoCapitalize="words"
             autoComplete="off"
-            submits
           />
         </>
       )}

@@ -18,6 +18,7 @@ import {factLine, nameInWords, tenge} from '../../text/phrases';
 import {BuyerFields} from './BuyerFields';
 import {SaleFields, termsFor, type KeptChoices} from './saleForm';
 
+/** Enter saves only from the last day on, so that closing a keypad earlier issues no pass. */
 function PaperFields({product}: {product?: Product}): ReactNode {
   const {t} = useTranslation();
   return (
@@ -27,7 +28,6 @@ function PaperFields({product}: {product?: Product}): ReactNode {
         label={t('sell.sessionsLeft')}
         inputMode="numeric"
         placeholder={product && String(product.sessions ?? t('pass.unlimited'))}
-        submits
       />
       <FormText
         name="endsAt"
