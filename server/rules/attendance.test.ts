@@ -1,5 +1,5 @@
 import {expect, test} from 'vitest';
-import {clubForThisFile, expectOutcome} from '../testing/test-club';
+import {clubForThisFile, everyDay, expectOutcome} from '../testing/test-club';
 import {join, timetableOf} from '../testing/timetable';
 
 const club = await clubForThisFile();
@@ -56,4 +56,20 @@ test('an absence can be marked from the start on, and arriving clears it', async
   });
   expect(await dayOf(coach, 1)).toEqual(['17:00 1/1']);
   await expectOutcome(mark(1), 'attendee_arrived');
+});
+
+test("a check-in after midnight, from a late training's list, stays off the next day's", async () => {
+  const {branch, coach} = await branchWithCoach({
+    hours: everyDay('00:00', '24:00'),
+  });
+  const group = await club.group(coach, {weekdays: [1, 2], startTime: '23:30'});
+  const {id: userId} = await club.holder(branch);
+  club.travel(2, '00:10');
+  await coach.call('POST /checkins/manual', {
+    body: {userId, branchId: branch.id, training: keyOf(group)},
+  });
+  expect([await dayOf(coach, 1), await dayOf(coach, 2)]).toEqual([
+    ['23:30 1/1'],
+    ['23:30 0/0'],
+  ]);
 });

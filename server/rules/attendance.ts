@@ -47,10 +47,11 @@ function isOnList(
   const span = timeSpanOf(training);
   const inTime =
     checkIn.at >= span.startsAt - COVER_LEAD && checkIn.at < endOf(span);
-  // By the date too: the group may have been moved to another hour since the check-in.
+  // Not by the hour alone: the group may have been moved since the check-in.
   const thatDay = clubDate(checkIn.at) === clubDate(span.startsAt);
+  const nearest = Math.abs(checkIn.at - span.startsAt) < DAY / 2;
   if (checkIn.trainingId !== null) {
-    return checkIn.trainingId === training.id && (inTime || thatDay);
+    return checkIn.trainingId === training.id && nearest;
   }
   return (
     checkIn.id === booking?.checkInId ||
