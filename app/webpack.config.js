@@ -24,7 +24,26 @@ const compressed = (algorithm, ending) =>
     minRatio: Infinity,
   });
 
+/** A page that also loads the named chunk, side by side with the first script. */
+const page = (filename, chunk) =>
+  new HtmlWebpackPlugin({
+    filename,
+    template: here('web/index.html'),
+    favicon: here('src/assets/logo.svg'),
+    templateParameters: ({namedChunkGroups}) => ({
+      ...palette,
+      scripts: chunk
+        ? namedChunkGroups
+            .get(chunk)
+            .getFiles()
+            .filter(file => file.endsWith('.js'))
+        : [],
+    }),
+  });
+
 const forRelease = () => [
+  // The service worker opens this one, since only signed-in people install it.
+  page('installed.html', 'account'),
   new InjectManifest({
     swSrc: here('web/service-worker.ts'),
     swDest: 'service-worker.js',
@@ -91,11 +110,7 @@ module.exports = {
   },
   plugins: [
     new DefinePlugin({__DEV__: dev, 'process.env.JEST_WORKER_ID': undefined}),
-    new HtmlWebpackPlugin({
-      template: here('web/index.html'),
-      favicon: here('src/assets/logo.svg'),
-      templateParameters: palette,
-    }),
+    page('index.html'),
     manifestPlugin,
     ...(dev ? [new RefreshPlugin({overlay: false})] : forRelease()),
   ],

@@ -13,6 +13,9 @@
     <link rel="manifest" href="/app/manifest.webmanifest" />
     <link rel="apple-touch-icon" href="/app/icon-192.png" />
     <title>Бокс-клуб</title>
+    <% for (const script of scripts) { %>
+    <script defer src="/app/<%= script %>"></script>
+    <% } %>
   </head>
   <body>
     <div id="root"></div>

@@ -51,10 +51,10 @@ self.addEventListener('message', event =>
   event.waitUntil(dropEarlierBuilds(event)),
 );
 
-registerRoute(new PrecacheRoute(build));
 registerRoute(
-  new NavigationRoute(build.createHandlerBoundToURL(`${scope}index.html`)),
+  new NavigationRoute(build.createHandlerBoundToURL(`${scope}installed.html`)),
 );
+registerRoute(new PrecacheRoute(build));
 registerRoute(
   ({url}) => url.href.startsWith(scope),
   async ({request}) => (await caches.match(request)) ?? fetch(request),

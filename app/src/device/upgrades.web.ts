@@ -4,6 +4,7 @@ import {MINUTE, SECOND} from '@boxing-club/contract/club-time';
 import {useArea} from '../store/area';
 import {useSignIn} from '../store/signIn';
 
+const FIRST_CHECK = SECOND / 2;
 const CHECK_INTERVAL = 10 * MINUTE;
 const LEFT_ALONE = 30 * SECOND;
 const CHOICES_KEY = 'tab:choices';
@@ -82,11 +83,15 @@ export function keepFilesOnDevice({withMaps}: {withMaps: boolean}): () => void {
     {signal},
   );
   const timer = setInterval(lookForNewBuild, CHECK_INTERVAL);
-  lookForNewBuild();
-  void compareBuilds();
+  // Not before the screen is drawn: this costs a cheap phone several frames.
+  const soon = setTimeout(() => {
+    lookForNewBuild();
+    void compareBuilds();
+  }, FIRST_CHECK);
   return () => {
     watching.abort();
     clearInterval(timer);
+    clearTimeout(soon);
   };
 }
 

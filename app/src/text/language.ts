@@ -2,8 +2,8 @@ import {LANGUAGES, type Language} from '@boxing-club/contract/club-rules';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import i18next from 'i18next';
 import {initReactI18next} from 'react-i18next';
-import {kk} from '../../translations/kk';
-import {ru} from '../../translations/ru';
+import type {ru} from '../../translations/ru';
+import {FIRST_TEXTS} from './firstTexts';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -16,7 +16,10 @@ const STORAGE_KEY = 'device:language';
 void i18next.use(initReactI18next).init({
   lng: 'ru',
   fallbackLng: false,
-  resources: {ru: {translation: ru}, kk: {translation: kk}},
+  resources: {
+    ru: {translation: FIRST_TEXTS.ru},
+    kk: {translation: FIRST_TEXTS.kk},
+  },
   initAsync: false,
   // React shows every string as text, so escaping would show as `&quot;`.
   interpolation: {escapeValue: false},
