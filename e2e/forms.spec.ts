@@ -175,6 +175,33 @@ test("two admins edit one person's roles, and both edits hold", async ({
   });
 });
 
+test('two admins each give a coach a gym, and the coach has both', async ({
+  club,
+  open,
+}) => {
+  const branches = [
+    await club.branch(),
+    await club.branch(),
+    await club.branch(),
+  ];
+  await club.coach(branches[0]);
+  const owner = await club.owner();
+  const apps = [await open(owner), await open(owner)];
+  for (const [index, app] of apps.entries()) {
+    await app
+      .button(/Ерлан Тренеров/)
+      .first()
+      .click();
+    await app.tick(branches[index + 1].name);
+  }
+  for (const app of apps) {
+    await save(app);
+  }
+  expect(await owner.call('GET /coaches')).toMatchObject([
+    {branchIds: branches.map(({id}) => id)},
+  ]);
+});
+
 test("a coach's mistyped number is seen and corrected, and the coach's open app follows", async ({
   club,
   open,
@@ -225,6 +252,13 @@ test('a profile edited on two devices keeps both edits, and names what is wrong 
     lastName: 'Серікова',
     birthDate: '1999-02-28',
   });
+});
+
+test('the Club tab leads to the takings', async ({club, open}) => {
+  await club.holder(await club.branch(), {priceKzt: 24_000});
+  const owner = await open(await club.owner());
+  await owner.tap('Выручка');
+  await owner.sees(/24.000.₸/);
 });
 
 test('the deletion warning counts the sessions that bookings hold', async ({

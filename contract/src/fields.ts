@@ -6,7 +6,6 @@ import {DAY, WEEKDAYS, clubDate} from './club-time';
 import type {Problem} from './problems';
 import {
   digitsIn,
-  readCoordinates,
   readDate,
   readDecimal,
   readPhone,
@@ -24,9 +23,9 @@ export const failsWith = (problem: Problem): {error: Problem} => ({
 
 const anyText = z.string(failsWith('required'));
 
-function typed<Value>(
-  read: (text: string) => Reading<Value>,
-): z.ZodType<Value, string> {
+function typed(
+  read: (text: string) => Reading<string>,
+): z.ZodType<string, string> {
   return anyText
     .trim()
     .min(1, failsWith('required'))
@@ -119,7 +118,6 @@ export const durationField = wholeNumber(5, 720, 'duration_range');
 export const capacityField = wholeNumber(1, 1000, 'capacity_range');
 export const latitudeField = degrees(90, 'latitude_range');
 export const longitudeField = degrees(180, 'longitude_range');
-export const coordinatesField = typed(readCoordinates);
 
 export const idListField = z
   .array(idField)

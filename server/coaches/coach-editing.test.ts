@@ -59,3 +59,24 @@ test("another coach's number is refused, and members never see a number", async 
     one.phone,
   );
 });
+
+test('gyms are added and removed one by one, and the last one stays', async () => {
+  const [one, other] = [await club.branch(), await club.branch()];
+  const {coachId: id} = await club.coach(one);
+  const change = async branchChanges =>
+    (
+      await owner.attempt('PATCH /coaches/:id', {
+        params: {id},
+        body: {branchChanges},
+      })
+    ).body;
+  expect(await change({add: [other.id]})).toMatchObject({
+    branchIds: [one.id, other.id],
+  });
+  expect(await change({remove: [one.id]})).toMatchObject({
+    branchIds: [other.id],
+  });
+  expect(await change({remove: [other.id]})).toMatchObject({
+    problem: 'branches_empty',
+  });
+});

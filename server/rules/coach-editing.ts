@@ -1,4 +1,5 @@
 import type {ParsedOf} from '@boxing-club/contract/endpoints';
+import {withListChanges} from '@boxing-club/contract/list-changes';
 import type {Coach} from '@boxing-club/contract/subjects/coaches';
 import {declineBookingsThat} from '../bookings/outcomes';
 import {requireBranches} from '../branches/branches';
@@ -6,7 +7,7 @@ import {findCoach, worksAt} from '../coaches/coaches';
 import {newId} from '../database/ids';
 import type {Db, Scope} from '../database/store';
 import {flag} from '../database/tables/columns';
-import {Refusal, found} from '../errors/refusal';
+import {Refusal, badField, found} from '../errors/refusal';
 import {stopGroupsOf} from '../groups/editing';
 import {groupsWhere} from '../groups/groups';
 import {setCoachPhoto} from '../photos/photos';
@@ -57,11 +58,16 @@ export async function createCoach(
 export async function editCoach(
   scope: Scope,
   id: string,
-  {phone, ...edits}: ParsedOf<'PATCH /coaches/:id', 'body'>,
+  {phone, branchChanges, ...edits}: ParsedOf<'PATCH /coaches/:id', 'body'>,
 ): Promise<Coach> {
   const {db} = scope;
-  const coach = {...found(await findCoach(db, id)), ...edits};
-  const {displayName, bio, branchIds, active} = coach;
+  const edited = {...found(await findCoach(db, id)), ...edits};
+  const branchIds = withListChanges(edited.branchIds, branchChanges);
+  const coach = {...edited, branchIds};
+  const {displayName, bio, active} = coach;
+  if (branchIds.length === 0) {
+    throw badField('branchIds', 'branches_empty');
+  }
   found(await findUser(db, coach.userId));
   await requireBranches(db, branchIds, 'branchIds');
   const groups = await groupsWhere(db, {coachId: id, active: 1});

@@ -104,7 +104,7 @@ test('an edit changes only the roles that it names', async () => {
     owner.attempt('PATCH /staff/:id', {...about(user), body});
   await expectOutcome(edit(owner, {clubAdmin: false}), 'last_club_admin');
   await edit(one.admin, {clubAdmin: true});
-  await edit(one.admin, {staffBranchIds: [other.id]});
+  await edit(one.admin, {branchChanges: {add: [other.id], remove: [one.id]}});
   expect(await rolesOf(one.admin.phone)).toMatchObject({
     roles: ['member', 'branch_admin', 'club_admin'],
     staffBranchIds: [other.id],

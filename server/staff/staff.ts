@@ -1,4 +1,5 @@
 import type {ParsedOf} from '@boxing-club/contract/endpoints';
+import {withListChanges} from '@boxing-club/contract/list-changes';
 import {compareNames} from '@boxing-club/contract/names';
 import {
   rightsOf,
@@ -73,41 +74,43 @@ export async function ensureClubAdmin(
   await setStaffRoles(scope.db, userId, {clubAdmin: true, staffBranchIds: []});
 }
 
-/** Changes the rights that `change` names, given those held now. */
+async function giveRights(
+  db: Db,
+  userId: string,
+  rights: AdminRights,
+): Promise<StaffMember> {
+  await requireBranches(db, rights.staffBranchIds, 'staffBranchIds');
+  await setStaffRoles(db, userId, rights);
+  return staffView(db, found(await findUser(db, userId)));
+}
+
 export async function editStaff(
   db: Db,
   userId: string,
-  change: (held: AdminRights) => Partial<AdminRights>,
+  {clubAdmin, branchChanges}: ParsedOf<'PATCH /staff/:id', 'body'>,
 ): Promise<StaffMember> {
-  const user = found(await findUser(db, userId));
-  const edited = {...user, ...change(user)};
-  await requireBranches(db, edited.staffBranchIds, 'staffBranchIds');
-  await setStaffRoles(db, userId, edited);
-  return staffView(db, edited);
+  const held = found(await findUser(db, userId));
+  return giveRights(db, userId, {
+    clubAdmin: clubAdmin ?? held.clubAdmin,
+    staffBranchIds: withListChanges(held.staffBranchIds, branchChanges),
+  });
 }
-
-type Appointment = ParsedOf<'PUT /staff', 'body'>;
 
 export const appointStaff = async (
   scope: Scope,
-  appointment: Appointment,
+  {phone, ...roles}: ParsedOf<'PUT /staff', 'body'>,
 ): Promise<StaffMember> =>
-  editStaff(scope.db, await ensureUser(scope, appointment.phone), () =>
-    rightsOf(appointment),
-  );
+  giveRights(scope.db, await ensureUser(scope, phone), rightsOf(roles));
 
 export async function addStaff(
   scope: Scope,
-  appointment: Appointment,
+  {phone, ...roles}: ParsedOf<'POST /staff', 'body'>,
 ): Promise<StaffMember> {
-  const added = rightsOf(appointment);
-  const userId = await ensureUser(scope, appointment.phone);
-  return editStaff(scope.db, userId, held => ({
-    clubAdmin: held.clubAdmin || added.clubAdmin,
-    staffBranchIds: [
-      ...new Set([...held.staffBranchIds, ...added.staffBranchIds]),
-    ],
-  }));
+  const {clubAdmin, staffBranchIds} = rightsOf(roles);
+  return editStaff(scope.db, await ensureUser(scope, phone), {
+    ...(clubAdmin && {clubAdmin}),
+    branchChanges: {add: staffBranchIds},
+  });
 }
 
 export async function listStaff(db: Db): Promise<StaffMember[]> {

@@ -8,6 +8,7 @@ import {
   phoneField,
   textField,
 } from '../fields';
+import {ListChanges} from '../list-changes';
 import type {EndpointShape} from '../shapes';
 
 export const Coach = z.object({
@@ -50,6 +51,9 @@ export const COACH_CALLS = {
     reply: Coach,
   },
   /** A new `phone` hands the coach's work to that number; no account moves. */
-  'PATCH /coaches/:id': {body: CoachInput.partial(), reply: Coach},
+  'PATCH /coaches/:id': {
+    body: CoachInput.extend({branchChanges: ListChanges}).partial(),
+    reply: Coach,
+  },
   'POST /coaches/:id/photo': {upload: true, reply: Coach},
 } as const satisfies Record<string, EndpointShape>;

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import {failsWith, idListField, phoneField} from '../fields';
+import {ListChanges} from '../list-changes';
 import type {EndpointShape} from '../shapes';
 import {Role, UserContact} from './users';
 
@@ -31,12 +32,11 @@ export const NewStaffInput = StaffInput.refine(
 );
 
 /** The roles as two facts, so that one can change without the other. */
-const AdminRights = z.object({
-  clubAdmin: z.boolean(),
+export interface AdminRights {
+  clubAdmin: boolean;
   /** Empty for someone who is no branch admin. */
-  staffBranchIds: idListField,
-});
-export type AdminRights = z.infer<typeof AdminRights>;
+  staffBranchIds: string[];
+}
 
 export const rightsOf = ({
   roles,
@@ -57,5 +57,10 @@ export const STAFF_CALLS = {
   /** Replaces the number's roles. */
   'PUT /staff': {body: StaffInput, reply: StaffMember},
   /** `:id` is the user's. */
-  'PATCH /staff/:id': {body: AdminRights.partial(), reply: StaffMember},
+  'PATCH /staff/:id': {
+    body: z
+      .object({clubAdmin: z.boolean(), branchChanges: ListChanges})
+      .partial(),
+    reply: StaffMember,
+  },
 } as const satisfies Record<string, EndpointShape>;

@@ -10,7 +10,7 @@ export const staffRoutes: Routes = (route, {store}) => {
   );
 
   route('PATCH /staff/:id', clubAdmin, ({params, body}) =>
-    store.write(({db}) => editStaff(db, params.id, () => body)),
+    store.write(({db}) => editStaff(db, params.id, body)),
   );
 
   route('PUT /staff', clubAdmin, ({body}) =>

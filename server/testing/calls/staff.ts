@@ -12,6 +12,6 @@ export const STAFF_RECIPES = {
   'PUT /staff': appointment,
   'PATCH /staff/:id': ({owner, branch}, member) => [
     owner,
-    {...about(member), body: {staffBranchIds: [branch.id]}},
+    {...about(member), body: {branchChanges: {add: [branch.id]}}},
   ],
 } satisfies Recipes;

@@ -2,9 +2,8 @@ import type {UseQueryResult} from '@tanstack/react-query';
 import InfoCircle from 'iconsax-react-native/dist/esm/InfoCircle';
 import {useEffect, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {failureInWords} from '../../text/failures';
 import {InnerPage} from '../InnerPage';
-import {Empty, LoadFailed, Waiting} from '../states';
+import {Empty, Loaded} from '../states';
 
 interface Props<Reply, Found> {
   /** A read that starts with this screen. */
@@ -24,32 +23,30 @@ export function FreshRecord<Reply, Found>({
   children,
 }: Props<Reply, Found>): ReactNode {
   const {t} = useTranslation();
-  const {refetch, isFetchedAfterMount, isFetching, error} = read;
+  const {refetch, isFetchedAfterMount, isSuccess} = read;
   const [record, setRecord] = useState<Found>();
   useEffect(() => void refetch(), [refetch]);
 
   if (record !== undefined) {
     return children(record);
   }
-  const answered = isFetchedAfterMount && !isFetching;
-  const fresh = answered && read.isSuccess ? pick(read.data) : undefined;
+  const reply = isFetchedAfterMount && isSuccess ? read.data : undefined;
+  const fresh = reply === undefined ? undefined : pick(reply);
   if (fresh !== undefined) {
     setRecord(fresh);
     return null;
   }
   return (
     <InnerPage>
-      {!answered ? (
-        <Waiting />
-      ) : error ? (
-        <LoadFailed hint={failureInWords(error)} onRetry={refetch} />
-      ) : (
-        <Empty
-          icon={InfoCircle}
-          title={t('form.gone')}
-          hint={t('form.goneHint')}
-        />
-      )}
+      <Loaded read={{...read, data: reply, isFetched: isFetchedAfterMount}}>
+        {() => (
+          <Empty
+            icon={InfoCircle}
+            title={t('form.gone')}
+            hint={t('form.goneHint')}
+          />
+        )}
+      </Loaded>
     </InnerPage>
   );
 }

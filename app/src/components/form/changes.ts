@@ -1,3 +1,5 @@
+import type {ListChanges} from '@boxing-club/contract/list-changes';
+
 // Both sides of each comparison come out of one schema, so their keys are in one order.
 const same = (one: unknown, other: unknown): boolean =>
   JSON.stringify(one) === JSON.stringify(other);
@@ -15,3 +17,12 @@ export const changesSince = <Values extends object>(
       earlier.some(state => !same(state[name as keyof Values], value)),
     ),
   ) as Partial<Values>;
+
+/** The same for a list of ids: what must be put in and taken out. */
+export const listChangesSince = (
+  earlier: string[][],
+  now: string[],
+): ListChanges => ({
+  add: now.filter(id => earlier.some(ids => !ids.includes(id))),
+  remove: [...new Set(earlier.flat())].filter(id => !now.includes(id)),
+});

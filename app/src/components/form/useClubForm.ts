@@ -1,3 +1,4 @@
+import type {ListChanges} from '@boxing-club/contract/list-changes';
 import {zodResolver} from '@hookform/resolvers/zod';
 import {nanoid} from 'nanoid/non-secure';
 import {useState} from 'react';
@@ -9,7 +10,7 @@ import {
 } from 'react-hook-form';
 import type {ZodType} from 'zod';
 import {refusalIn} from '../../services/api';
-import {changesSince} from './changes';
+import {changesSince, listChangesSince} from './changes';
 
 /** What a save needs beside the form's clean values. */
 export interface Submission<Clean> {
@@ -19,6 +20,8 @@ export interface Submission<Clean> {
   changes: Partial<Clean>;
   /** The same within a field that has parts, such as the days of `hours`. */
   changesIn: <Name extends keyof Clean>(name: Name) => Partial<Clean[Name]>;
+  /** The same within a list of ids. */
+  changesInList: (listOf: (values: Clean) => string[]) => ListChanges;
 }
 
 export type Save<Clean, Saved> = (
@@ -61,6 +64,8 @@ export function useClubForm<
             states.map(state => state[name]),
             clean[name],
           ),
+        changesInList: listOf =>
+          listChangesSince(states.map(listOf), listOf(clean)),
       });
     } catch (error) {
       if (!refusalIn(error)) {

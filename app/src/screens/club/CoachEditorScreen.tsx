@@ -75,7 +75,16 @@ function CoachForm({coach, photoUrl}: FormProps): ReactNode {
     <FormPage
       title={coach.displayName}
       form={form}
-      save={(_, {changes}) => editing.mutateAsync({id, body: changes})}>
+      save={(_, {changes, changesInList}) =>
+        editing.mutateAsync({
+          id,
+          body: {
+            ...changes,
+            branchIds: undefined,
+            branchChanges: changesInList(each => each.branchIds),
+          },
+        })
+      }>
       <View className="items-center gap-3">
         <Portrait url={photoUrl} size={128} />
         <PhotoButton

@@ -67,8 +67,14 @@ function RolesForm({user}: {user: StaffMember}): ReactNode {
     <FormPage
       title={nameInWords(user)}
       form={form}
-      save={(_, {changes}) =>
-        editing.mutateAsync({id: user.userId, body: changes})
+      save={(_, {changes, changesInList}) =>
+        editing.mutateAsync({
+          id: user.userId,
+          body: {
+            clubAdmin: changes.clubAdmin,
+            branchChanges: changesInList(each => each.staffBranchIds),
+          },
+        })
       }>
       <FactRow label={t('signIn.phone')} value={spacedPhone(user.phone)} />
       <RoleFields />
