@@ -1,3 +1,4 @@
+import {clubDate} from '@boxing-club/contract/club-time';
 import {expect, test} from './testing/fixtures';
 
 const catalogOf = async branch =>
@@ -244,7 +245,7 @@ test('a profile edited on two devices keeps both edits, and names what is wrong 
   await laptop.fill({'Дата рождения': '31.02.1999'});
   await laptop.tap('Сохранить');
   await laptop.sees(/Такой даты нет/);
-  await laptop.fill({'Дата рождения': club.date(1)});
+  await laptop.fill({'Дата рождения': clubDate(Date.now())});
   await laptop.sees(/Проверьте год рождения/);
   await laptop.fill({'Дата рождения': '28.02.1999'});
   await save(laptop);

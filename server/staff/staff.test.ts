@@ -98,6 +98,20 @@ test('adding a number that is already staff adds to its roles', async () => {
   expect(body).toMatchObject({field: 'roles', problem: 'roles_empty'});
 });
 
+test('saving again with the number mended appoints no second person', async () => {
+  const {id} = await club.branch();
+  const [mistyped, meant] = [club.newPhone(), club.newPhone()];
+  const add = (phone, staffBranchIds = [id]) =>
+    owner.attempt('POST /staff', {
+      body: {phone, roles: ['branch_admin'], staffBranchIds, attemptId: 'one'},
+    });
+  expect((await add(mistyped, [])).body.problem).toBe('branches_empty');
+  await expectOutcome(add(mistyped), 'ok');
+  await expectOutcome(add(mistyped), 'ok');
+  expect((await add(meant)).body.problem).toBe('already_saved');
+  expect(await rolesOf(meant)).toBeUndefined();
+});
+
 test('an edit changes only the roles that it names', async () => {
   const [one, other] = [await club.branch(), await club.branch()];
   const edit = (user, body) =>

@@ -36,6 +36,11 @@ async function staffView(db: Db, user: UserRecord): Promise<StaffMember> {
   };
 }
 
+export const staffMember = async (
+  db: Db,
+  userId: string,
+): Promise<StaffMember> => staffView(db, found(await findUser(db, userId)));
+
 const clubAdmins = (db: Db): Promise<Array<{userId: string}>> =>
   db.selectFrom('staff').select('userId').where('clubAdmin', '=', 1).execute();
 
@@ -81,7 +86,7 @@ async function giveRights(
 ): Promise<StaffMember> {
   await requireBranches(db, rights.staffBranchIds, 'staffBranchIds');
   await setStaffRoles(db, userId, rights);
-  return staffView(db, found(await findUser(db, userId)));
+  return staffMember(db, userId);
 }
 
 export async function editStaff(

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import {failsWith, idListField, phoneField} from '../fields';
+import {attemptIdField, failsWith, idListField, phoneField} from '../fields';
 import {ListChanges} from '../list-changes';
 import type {EndpointShape} from '../shapes';
 import {Role, UserContact} from './users';
@@ -26,10 +26,12 @@ export const StaffInput = z
 
 export const ADMIN_ROLES = ['branch_admin', 'club_admin'] as const;
 
-export const NewStaffInput = StaffInput.refine(
-  ({roles}) => ADMIN_ROLES.some(role => roles.includes(role)),
-  {...failsWith('roles_empty'), path: ['roles']},
-);
+export const NewStaffInput = StaffInput.safeExtend({
+  attemptId: attemptIdField,
+}).refine(({roles}) => ADMIN_ROLES.some(role => roles.includes(role)), {
+  ...failsWith('roles_empty'),
+  path: ['roles'],
+});
 
 /** The roles as two facts, so that one can change without the other. */
 export interface AdminRights {
@@ -52,7 +54,7 @@ export const STAFF_REASONS = {
 
 export const STAFF_CALLS = {
   'GET /staff': {reply: z.array(StaffMember)},
-  /** Adds to the roles that the number has, so a repeat changes nothing. */
+  /** Adds to the roles that the number has. */
   'POST /staff': {body: NewStaffInput, reply: StaffMember},
   /** Replaces the number's roles. */
   'PUT /staff': {body: StaffInput, reply: StaffMember},

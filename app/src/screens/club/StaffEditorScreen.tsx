@@ -51,7 +51,9 @@ function NewStaff(): ReactNode {
     <FormPage
       title={t('club.newStaff')}
       form={form}
-      save={body => adding.mutateAsync({body})}>
+      save={(clean, {attemptId}) =>
+        adding.mutateAsync({body: {...clean, attemptId}})
+      }>
       <FormText name="phone" label={t('signIn.phone')} inputMode="tel" />
       <RoleFields />
       <IconNote text={t('club.rolesHint')} />
