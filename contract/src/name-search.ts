@@ -1,9 +1,8 @@
 // How a name is matched at the desk. The server's index holds these spellings,
 // so a change here needs a migration that fills `nameSuffixes` anew.
+import {MIN_SEARCH_LETTERS} from './subjects/desk';
 import {tidy} from './typed-input';
 
-/** Surnames such as Ли are this short. */
-export const MIN_SEARCH_LETTERS = 2;
 const LONGEST_MATCH = 24;
 
 /** What is typed for a Kazakh letter on a keyboard without it. Latin `i` and `ə` stand in too. */

@@ -1,10 +1,11 @@
 // What the desk sees of its door. Whether a refusal is still open is worked out
 // when it is read, so that an admission has nothing to write here.
-import {RESCAN_GRACE} from '@boxing-club/contract/club-rules';
+import {REPEAT_WINDOW, RESCAN_GRACE} from '@boxing-club/contract/club-rules';
 import {DAY, clubDate, clubMoment} from '@boxing-club/contract/club-time';
 import type {ReplyOf} from '@boxing-club/contract/endpoints';
 import type {DoorRefusalRow} from '@boxing-club/contract/subjects/desk';
 import type {DoorRefusal} from '@boxing-club/contract/subjects/door';
+import {sql} from 'kysely';
 import {checkInView, selectDoorCheckIns} from '../check-ins/check-ins';
 import {chore} from '../database/chore';
 import {newId} from '../database/ids';
@@ -24,30 +25,24 @@ type RefusalRow = Tables['doorRefusals'];
 
 const midnightBefore = (now: number): number => clubMoment(clubDate(now));
 
+/**
+ * A check-in made after the refusal, or entered after it for the same visit. It
+ * may be at any branch: with the club-wide code a member can just choose again.
+ * Within one millisecond, ids tell which came first.
+ */
+const admittedAfter = (now: number) => sql<string | null>`(
+  select "checkIns".id from "checkIns"
+  where "checkIns"."userId" = refusal."userId" and "undoneAt" is null
+    and "checkIns".at > refusal.at - ${REPEAT_WINDOW} and "checkIns".at <= ${now}
+    and (coalesce("enteredAt", "checkIns".at), "checkIns".id) > (refusal.at, refusal.id)
+  limit 1)`;
+
 /** A branch's rows of today and yesterday, newest first. */
 const selectRecentRefusals = ({db, now}: Scope, branchId: string) =>
   db
     .selectFrom('doorRefusals as refusal')
     .selectAll('refusal')
-    .select(({selectFrom}) =>
-      // At any branch: with the club-wide code a member may just choose again.
-      selectFrom('checkIns')
-        .select('checkIns.id')
-        .whereRef('checkIns.userId', '=', 'refusal.userId')
-        .whereRef('checkIns.at', '>=', 'refusal.at')
-        .where('checkIns.at', '<=', now)
-        .where('checkIns.undoneAt', 'is', null)
-        // Within one millisecond, ids tell which came first.
-        .where(eb =>
-          eb('checkIns.at', '>', eb.ref('refusal.at')).or(
-            'checkIns.id',
-            '>',
-            eb.ref('refusal.id'),
-          ),
-        )
-        .limit(1)
-        .as('admittedBy'),
-    )
+    .select(admittedAfter(now).as('admittedBy'))
     .where('refusal.branchId', '=', branchId)
     .where('refusal.at', '>=', midnightBefore(now) - DAY)
     .where('refusal.at', '<=', now)

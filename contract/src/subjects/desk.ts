@@ -1,6 +1,5 @@
 import * as z from 'zod';
 import {failsWith, phonePartField, textField} from '../fields';
-import {MIN_SEARCH_LETTERS} from '../name-search';
 import {Nothing, momentText, type EndpointShape} from '../shapes';
 import {IndividualBooking} from './bookings';
 import {CheckIn, DoorReason, NoPassDetail} from './door';
@@ -8,6 +7,8 @@ import {DeskOrder} from './orders';
 import {Pass} from './passes';
 import {UserContact} from './users';
 
+/** Surnames such as Ли are this short. */
+export const MIN_SEARCH_LETTERS = 2;
 export const MOST_FOUND = 20;
 
 /** What a member has at one branch: all passes, newest first, and the orders that wait. */

@@ -1,3 +1,4 @@
+import {unlessBlank} from '@boxing-club/contract/blank-field';
 import {amountField} from '@boxing-club/contract/fields';
 import {CancellationInput} from '@boxing-club/contract/subjects/passes';
 import type {ReactNode} from 'react';
@@ -11,7 +12,6 @@ import {Loaded} from '../../components/states';
 import {useCancelPass, useStatement} from '../../hooks/statements';
 import type {OpenedWith} from '../../navigation/screenParams';
 import {nameInWords} from '../../text/phrases';
-import {unlessBlank} from './mayBeBlank';
 import {PassFacts} from './PassFacts';
 
 const Cancellation = CancellationInput.extend({

@@ -25,8 +25,11 @@ const LONGEST_SEARCH = 100;
 
 type Search = ScreenParams['MemberSearch'];
 
+const hasLetters = (text: string): boolean =>
+  text.toLowerCase() !== text.toUpperCase();
+
 const queryIn = (typed: string): MemberQuery | undefined =>
-  MemberQuery.safeParse(/\p{L}/u.test(typed) ? {name: typed} : {phone: typed})
+  MemberQuery.safeParse(hasLetters(typed) ? {name: typed} : {phone: typed})
     .data;
 
 function MatchRow({

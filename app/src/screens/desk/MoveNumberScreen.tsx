@@ -1,3 +1,4 @@
+import {unlessBlank} from '@boxing-club/contract/blank-field';
 import {noteField} from '@boxing-club/contract/fields';
 import {
   NumberMove,
@@ -21,7 +22,6 @@ import type {AtBranch} from '../../navigation/params/atBranch';
 import type {OpenedWith} from '../../navigation/screenParams';
 import {problemInWords} from '../../text/failures';
 import {nameInWords} from '../../text/phrases';
-import {unlessBlank} from './mayBeBlank';
 
 const Move = NumberMove.extend({note: unlessBlank(noteField)});
 

@@ -116,7 +116,7 @@ export function OpenRefusalCard({refusal, branchId}: Props): ReactNode {
         ))}
         <ServerButton
           small
-          look="quiet"
+          look="outline"
           label={t('desk.dismiss')}
           busy={dismissing.isPending}
           onPress={() =>
