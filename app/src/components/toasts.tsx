@@ -1,7 +1,8 @@
-import type {ReactNode} from 'react';
+import {useEffect, type ReactNode} from 'react';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast, {type ToastConfig} from 'react-native-toast-message';
+import {create} from 'zustand';
 import {announce} from '../device/announce';
 import {ClubText} from './ClubText';
 
@@ -16,8 +17,21 @@ const LOOK: ToastConfig = {
     ),
 };
 
+const useHidden = create(() => false);
+
+/** For a screen that nothing may cover, for as long as it is open. */
+export function useNoToasts(): void {
+  useEffect(() => {
+    useHidden.setState(true);
+    return () => useHidden.setState(false);
+  }, []);
+}
+
 export function ToastHost(): ReactNode {
   const {top} = useSafeAreaInsets();
+  if (useHidden()) {
+    return null;
+  }
   // Toasts only inform, so taps go through to the header under them.
   return (
     <View pointerEvents="none" className="absolute inset-x-0 top-0">

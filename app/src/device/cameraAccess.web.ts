@@ -21,7 +21,7 @@ let lastingGrant = false;
 
 /**
  * A grant that the last check found. A browser's check takes as long as the
- * camera's start, so the scanner goes ahead on this while it checks again.
+ * camera's start, so the scanner goes ahead on this.
  */
 export const knownCameraAccess = (): CameraAccess | null =>
   lastingGrant ? 'granted' : null;

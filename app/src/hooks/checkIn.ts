@@ -1,6 +1,7 @@
 // Sending an attempt. These are not mutations of the query cache, which would
 // keep the scanned secret.
 import type {SentOf} from '@boxing-club/contract/endpoints';
+import type {Admission} from '@boxing-club/contract/subjects/door';
 import {useQueryClient} from '@tanstack/react-query';
 import {callClub} from '../services/api';
 import {answerOf, isAdmission, type DoorAnswer} from '../services/door';
@@ -16,42 +17,51 @@ type Asked<Call extends CheckInCall> = Omit<SentOf<Call, 'body'>, 'attemptId'>;
 
 export type ManualCheckIn = Asked<'POST /checkins/manual'>;
 
-async function answerOrOffline(
-  call: (signal: AbortSignal) => Parameters<typeof answerOf>[0],
+/** Time enough for a cheap phone to draw the verdict. */
+const DRAWING_TIME = 200;
+
+/** Gives the answer first: reading everything again would hold up its drawing. */
+function deliver(
+  call: (signal: AbortSignal) => Promise<Admission>,
   limits: ResendLimits,
 ): Promise<DoorAnswer | null> {
-  const answer = await firstAnswer(signal => answerOf(call(signal)), limits);
-  if (!answer && !limits.leaving.aborted) {
-    setOffline(true);
-  }
-  return answer;
+  return new Promise(resolve =>
+    aheadOfReads(async () => {
+      const answer = await firstAnswer(
+        signal => answerOf(call(signal)),
+        limits,
+      );
+      if (!answer && !limits.leaving.aborted) {
+        setOffline(true);
+      }
+      resolve(answer);
+      await new Promise<void>(drawn => setTimeout(drawn, DRAWING_TIME));
+    }),
+  );
 }
 
 export function useScanDelivery(): (scan: Asked<'POST /checkins'>) => Deliver {
   const queries = useQueryClient();
-  return scan => (attempt, limits) =>
-    aheadOfReads(async () => {
-      const body = {...scan, attemptId: attempt.attemptId};
-      rememberAttempt(attempt);
-      const answer = await answerOrOffline(
-        signal => callClub('POST /checkins', {body}, signal),
-        limits,
-      );
-      if (answer && isAdmission(answer)) {
-        showAdmission(queries, answer);
-      }
-      return answer;
-    });
+  return scan => async (attempt, limits) => {
+    const body = {...scan, attemptId: attempt.attemptId};
+    rememberAttempt(attempt);
+    const answer = await deliver(
+      signal => callClub('POST /checkins', {body}, signal),
+      limits,
+    );
+    if (answer && isAdmission(answer)) {
+      showAdmission(queries, answer);
+    }
+    return answer;
+  };
 }
 
 export const manualDelivery =
   (checkIn: ManualCheckIn): Deliver =>
   ({attemptId}, limits) => {
     const body = {...checkIn, attemptId};
-    return aheadOfReads(() =>
-      answerOrOffline(
-        signal => callClub('POST /checkins/manual', {body}, signal),
-        limits,
-      ),
+    return deliver(
+      signal => callClub('POST /checkins/manual', {body}, signal),
+      limits,
     );
   };

@@ -1,6 +1,7 @@
 import {useEffect, useState, type ReactNode} from 'react';
 import {Vibration} from 'react-native';
 import {useStore} from 'zustand';
+import {useNoToasts} from '../../components/toasts';
 import {useScanDelivery} from '../../hooks/checkIn';
 import {usePosition} from '../../hooks/nearness';
 import {BranchChoiceSheet} from './BranchChoiceSheet';
@@ -16,6 +17,7 @@ export function DoorScreen(): ReactNode {
   const door = useStore(flow.steps);
   // Found while the member aims, so that the branch list has it from the start.
   const {position} = usePosition();
+  useNoToasts();
   useEffect(() => flow.leave, [flow]);
 
   if (door.step === 'verdict') {

@@ -1,4 +1,4 @@
-import {useEffect, useState} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import {
   checkCamera,
   knownCameraAccess,
@@ -22,12 +22,16 @@ export function useCameraState(): CameraControl {
     () => knownCameraAccess() ?? 'checking',
   );
   const [fault, setFault] = useState<CameraFault | null>(null);
+  const goesAhead = useRef(state === 'granted');
   const inForeground = useInForeground();
   const fail = (): void => setFault('failed');
 
   useEffect(() => {
     let current = inForeground;
-    if (inForeground) {
+    // A check would hold up the camera, which itself reports a grant that is gone.
+    if (goesAhead.current) {
+      goesAhead.current = false;
+    } else if (inForeground) {
       setFault(null);
       checkCamera().then(access => {
         // The permission dialog itself takes the app out of the foreground, and

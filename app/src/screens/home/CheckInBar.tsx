@@ -41,14 +41,14 @@ export function CheckInBar(): ReactNode {
     <>
       <Fade />
       {offline && <IconNote tone="caution" text={t('home.checkInOffline')} />}
-      <ServerButton
-        icon={Scan}
-        label={t('scanner.title')}
-        onPress={() => {
-          giveCameraHeadStart();
-          navigation.navigate('Door');
-        }}
-      />
+      {/* A finger stays down about as long as a camera takes to start. */}
+      <View onPointerDown={offline ? undefined : giveCameraHeadStart}>
+        <ServerButton
+          icon={Scan}
+          label={t('scanner.title')}
+          onPress={() => navigation.navigate('Door')}
+        />
+      </View>
     </>
   );
 }
