@@ -1,2 +1,2 @@
 /** A phone's camera session belongs to its view, and cannot begin before it. */
-export function giveCameraHeadStart(): void {}
+export async function giveCameraHeadStart(): Promise<void> {}

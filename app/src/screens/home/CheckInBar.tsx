@@ -41,12 +41,13 @@ export function CheckInBar(): ReactNode {
     <>
       <Fade />
       {offline && <IconNote tone="caution" text={t('home.checkInOffline')} />}
-      {/* A finger stays down about as long as a camera takes to start. */}
       <View onPointerDown={offline ? undefined : giveCameraHeadStart}>
         <ServerButton
           icon={Scan}
           label={t('scanner.title')}
-          onPress={() => navigation.navigate('Door')}
+          onPress={() =>
+            giveCameraHeadStart().then(() => navigation.navigate('Door'))
+          }
         />
       </View>
     </>
