@@ -67,3 +67,14 @@ test('the link dies with a rotation, and with the role', async () => {
   });
   await expectOutcome(club.stranger.fetch(posterUrl), 'forbidden');
 });
+
+test('a browser that opens a dead link is told what to do, in both languages', async () => {
+  const {status, headers, body} = await club.stranger.fetch('/posters/club', {
+    headers: {accept: 'text/html,*/*'},
+  });
+  expect([status, headers.get('content-type')]).toEqual([
+    403,
+    'text/html; charset=utf-8',
+  ]);
+  expect(body.toString()).toMatch(/Распечатать плакат.*Плакатты басып шығару/);
+});
