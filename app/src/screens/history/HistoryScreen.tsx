@@ -15,22 +15,22 @@ export function HistoryScreen(): ReactNode {
     <TabPage title={t('history.title')}>
       <Loaded read={read}>
         {({pages}) => {
-          const visits = pages.flatMap(page => page.items);
-          return visits.length === 0 ? (
+          const checkIns = pages.flatMap(page => page.items);
+          return checkIns.length === 0 ? (
             <Empty icon={Clock} title={t('history.empty')} />
           ) : (
-            visits.map(visit => (
-              <Card key={visit.id}>
-                <FactRow label={t('fact.branch')} value={visit.branchName} />
+            checkIns.map(checkIn => (
+              <Card key={checkIn.id}>
+                <FactRow label={t('fact.branch')} value={checkIn.branchName} />
                 <FactRow
                   label={t('fact.date')}
-                  value={dateInWords(dateOf(visit.at))}
+                  value={dateInWords(dateOf(checkIn.at))}
                 />
-                <FactRow label={t('fact.time')} value={timeOf(visit.at)} />
-                <FactRow label={t('fact.pass')} value={visit.passTitle} />
+                <FactRow label={t('fact.time')} value={timeOf(checkIn.at)} />
+                <FactRow label={t('fact.pass')} value={checkIn.passTitle} />
                 <FactRow
                   label={t('fact.source')}
-                  value={t(`history.source.${visit.source}`)}
+                  value={t(`history.source.${checkIn.source}`)}
                 />
               </Card>
             ))

@@ -64,7 +64,6 @@ function useBranchToBookAt(
   homeBranchId: string,
   passes: Pass[] = [],
 ): string | undefined {
-  // Read now also so that the club-wide code's list opens at once.
   const branches = useBranches().data;
   const paidAt = livePasses(passes).map(pass => pass.branchId);
   return [
@@ -143,6 +142,8 @@ export function MemberHomeScreen(): ReactNode {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {homeBranchId} = useMe();
+  // Read now, so that the club-wide code's list opens at once.
+  useBranches();
   return (
     <TabPage pinned={<CheckInBar />}>
       <LeftAttemptCard />
