@@ -196,7 +196,9 @@ test("the desk checks a member in by name, and enters yesterday's from the paper
   const desk = await open(branch.admin);
   async function askName() {
     await desk.tap('Найти участника');
-    await desk.field(/часть номера/).fill(member.phone.slice(-4));
+    await desk.page
+      .getByLabel('Имя или часть номера')
+      .fill(member.phone.slice(-4));
     await desk.tap(/Дана Тестова/);
     await desk.tap('Отметить вход');
     await desk.sees(/Спросите имя и фамилию/);

@@ -17,8 +17,8 @@ type Asked<Call extends CheckInCall> = Omit<SentOf<Call, 'body'>, 'attemptId'>;
 
 export type ManualCheckIn = Asked<'POST /checkins/manual'>;
 
-/** Time enough for a cheap phone to draw the verdict. */
-const DRAWING_TIME = 200;
+const nextFrameDrawn = (): Promise<void> =>
+  new Promise(resolve => requestAnimationFrame(() => setTimeout(resolve)));
 
 /** Gives the answer first: reading everything again would hold up its drawing. */
 function deliver(
@@ -35,7 +35,9 @@ function deliver(
         setOffline(true);
       }
       resolve(answer);
-      await new Promise<void>(drawn => setTimeout(drawn, DRAWING_TIME));
+      if (answer) {
+        await nextFrameDrawn();
+      }
     }),
   );
 }
