@@ -7,7 +7,7 @@ import {keyFileIn} from '../secrets';
 import {StorageSettings, readSettings} from '../settings';
 
 /** A backup is a whole data folder: restoring it is pointing `DATA_DIR` at a copy. */
-export function backUp(target?: string): void {
+export async function backUp(target?: string): Promise<void> {
   const {DATA_DIR, DATABASE_URL} = readSettings(StorageSettings, process.env);
   if (DATABASE_URL) {
     throw new OperatorError(
@@ -29,6 +29,6 @@ export function backUp(target?: string): void {
     );
   }
 
-  copyDataFolder(DATA_DIR, folder);
+  await copyDataFolder(DATA_DIR, folder);
   console.log(`Backed up to ${folder}`);
 }

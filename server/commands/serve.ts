@@ -4,6 +4,7 @@ import * as z from 'zod';
 import {buildServer, type ClubServer} from '../app';
 import {httpSmsSender} from '../providers/sms';
 import {Settings, SmsSettings, readSettings} from '../settings';
+import {keepCheckpointing} from '../sweep/checkpointing';
 import {dailyBackups} from '../sweep/daily-backups';
 import {keepSweeping} from '../sweep/sweep';
 
@@ -20,8 +21,11 @@ export async function runUntilStopped(
   const stopAsked = Promise.race(
     ['SIGTERM', 'SIGINT'].map(signal => once(process, signal)),
   );
-  const backsUp = !club.demo && !club.settings.DATABASE_URL;
-  const stopSweeping = keepSweeping(club, backsUp ? [dailyBackups()] : []);
+  const keepsOwnFile = !club.demo && !club.settings.DATABASE_URL;
+  const stopSweeping = keepSweeping(
+    club,
+    keepsOwnFile ? [dailyBackups(), keepCheckpointing] : [],
+  );
   try {
     await app.listen({host: club.settings.HOST, port: club.settings.PORT});
     onReady?.();

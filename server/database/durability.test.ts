@@ -1,7 +1,8 @@
-import {expect, onTestFinished, test} from 'vitest';
+import {readFileSync} from 'node:fs';
+import {expect, onTestFinished, test, vi} from 'vitest';
 import {startClub} from '../testing/running-club';
 import {newStorage} from '../testing/storage';
-import {openSqliteFile} from './sqlite';
+import {openSqliteFile, sqliteFileIn} from './sqlite';
 
 test('after kill -9 under load, each acknowledged check-in is there, with its deduction', async () => {
   const club = await startClub();
@@ -48,4 +49,15 @@ test('a reopened SQLite file still fsyncs each commit', async () => {
   const FULL = 2;
   expect(reopened.pragma('synchronous', {simple: true})).toBe(FULL);
   reopened.close();
+});
+
+test('a change reaches the main SQLite file with no commit having to move it', async () => {
+  const club = await startClub({DATABASE_URL: ''});
+  onTestFinished(club.close);
+  await club.member({lastName: 'Checkpointova'});
+  const file = sqliteFileIn(club.settings.DATA_DIR!);
+  await vi.waitUntil(() => readFileSync(file).includes('Checkpointova'), {
+    timeout: 20_000,
+  });
+  expect(await club.server.stop('SIGTERM')).toBe(0);
 });

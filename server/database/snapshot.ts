@@ -1,5 +1,8 @@
 import Database from 'better-sqlite3';
 import {
+  closeSync,
+  fdatasyncSync,
+  openSync,
   readFileSync,
   renameSync,
   rmSync,
@@ -14,8 +17,39 @@ import {createPrivateFile, sqliteFileIn} from './sqlite-file';
 /** A backup must never be what fills the disk under the club. */
 const ROOM_TO_SPARE = 200 * 1024 * 1024;
 
+const PAGES_AT_A_TIME = 64;
+const REST_MS = 1;
+
+/** Flushed a little at a time: one large flush at the end would hold up every scan's own. */
+async function copyDatabase(
+  source: Database.Database,
+  draft: string,
+): Promise<void> {
+  const descriptor = openSync(draft, 'r+');
+  const neverRaised = new Int32Array(
+    new SharedArrayBuffer(Int32Array.BYTES_PER_ELEMENT),
+  );
+  // One snapshot throughout. Without it the copy restarts at each write, and may never end.
+  source.exec('begin; select count(*) from sqlite_schema');
+  try {
+    await source.backup(draft, {
+      progress() {
+        fdatasyncSync(descriptor);
+        Atomics.wait(neverRaised, 0, 0, REST_MS);
+        return PAGES_AT_A_TIME;
+      },
+    });
+    fdatasyncSync(descriptor);
+  } finally {
+    closeSync(descriptor);
+  }
+}
+
 /** Makes `folder` a whole data folder, also while the club is served. It blocks its thread. */
-export function copyDataFolder(dataDir: string, folder: string): void {
+export async function copyDataFolder(
+  dataDir: string,
+  folder: string,
+): Promise<void> {
   const file = sqliteFileIn(dataDir);
   // Named only once it is whole, so that a backup cut short is never taken for one.
   const draft = `${sqliteFileIn(folder)}.partial`;
@@ -29,9 +63,7 @@ export function copyDataFolder(dataDir: string, folder: string): void {
         `The disk has no room for a backup in ${folder}.`,
       );
     }
-    source.pragma('synchronous = FULL');
-    // One consistent snapshot. The page-by-page backup API restarts on each write, and may never end.
-    source.prepare('vacuum into ?').run(draft);
+    await copyDatabase(source, draft);
     writeFileSync(keyFileIn(folder), readFileSync(keyFileIn(dataDir)), {
       mode: 0o600,
       flush: true,

@@ -5,7 +5,8 @@ import {makePrivate} from '../secrets';
 
 /** For the rare moments when even a read must wait, such as the recovery after a crash. */
 export const OPENING_WAIT_MS = 15_000;
-const WAL_PAGES = 8000;
+/** A commit that finds the WAL this long checkpoints it, and so lets it start again. */
+export const WAL_PAGES = 8000;
 const PAGE_BYTES = 4096;
 
 export const sqliteFileIn = (dataDir: string): string =>
@@ -31,7 +32,7 @@ export function openSqliteFile(file: string): Database.Database {
   sqlite.pragma('secure_delete = ON');
   // A savepoint's journal would otherwise go through a temporary file.
   sqlite.pragma('temp_store = MEMORY');
-  // Check-ins change scattered pages, which go to the main file far cheaper in few large rounds.
+  // Seldom, since a server checkpoints in a thread: a commit then finds little left to move.
   sqlite.pragma(`wal_autocheckpoint = ${WAL_PAGES}`);
   // The WAL outgrows that while a backup is read, and would keep the room.
   sqlite.pragma(`journal_size_limit = ${2 * WAL_PAGES * PAGE_BYTES}`);

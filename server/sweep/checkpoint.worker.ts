@@ -1,0 +1,4 @@
+import {checkpointUntil} from '../database/checkpoints';
+import {beThread} from '../threads';
+
+await beThread(checkpointUntil);
