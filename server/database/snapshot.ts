@@ -29,6 +29,8 @@ async function copyDatabase(
   const neverRaised = new Int32Array(
     new SharedArrayBuffer(Int32Array.BYTES_PER_ELEMENT),
   );
+  // Each page is read once.
+  source.pragma('cache_size = 16');
   // One snapshot throughout. Without it the copy restarts at each write, and may never end.
   source.exec('begin; select count(*) from sqlite_schema');
   try {
