@@ -24,7 +24,7 @@ export const ownTallies = compiledOnce((db, {userId, since}: Given) =>
         union all select id || coalesce("undoneAt", 0)
           from "checkIns" where "userId" = ${userId} and at >= ${since}
         union all select 'notices ' || count(*) || ' ' || count("readAt")
-          from notices where "userId" = ${userId}
+          from notices where "userId" = ${userId} and "sentAt" >= ${since}
         union all select "groupId"
           from seats where "userId" = ${userId}
       )`.as('own'),

@@ -10,7 +10,7 @@ import {ownTallies} from './own-tallies';
 /** The club's part is the same for everyone, and is read once in this time. */
 const CLUB_MARKS_KEPT = SECOND;
 
-/** Older check-ins and bookings no longer change. */
+/** What is older than this no longer changes, or seldom. */
 const LOOK_BACK = 3 * DAY;
 
 interface ClubMarks {

@@ -49,6 +49,17 @@ test.each(LOSSES)('%s on one read never shuts the door', async (_, loss) => {
   expect(button('Отметиться')).toBeEnabled();
 });
 
+test.each(LOSSES)(
+  '%s on an idle app’s pulse is not Offline',
+  async (_, loss) => {
+    await launchSignedIn();
+    server.answers['GET /me/pulse'] = loss;
+    const spells = countOfflineSpells();
+    await advanceClock(40_000);
+    expect(spells()).toBe(0);
+  },
+);
+
 test('the one read that fails says so steadily, and recovers by itself', async () => {
   server.answers['GET /me/pass'] = bareError(502);
   await launchSignedIn();

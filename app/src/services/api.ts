@@ -85,6 +85,19 @@ useSignIn.subscribe(() => (changedAt = 0));
 export const lastOwnChangeAt = (): number => changedAt;
 
 /**
+ * Asks whether the server is there; the call itself records the answer. As a
+ * query it is asked once for calls that fail together, and a check-in cancels it.
+ */
+export function probeServer(): void {
+  void useSignIn.getState().queries.prefetchQuery({
+    queryKey: readKey('GET /health', {second: Math.floor(Date.now() / SECOND)}),
+    queryFn: ({signal}) => callClub('GET /health', {}, signal),
+    staleTime: 0,
+    gcTime: 0,
+  });
+}
+
+/**
  * One lost call is not Offline while the server answers others, so `/health`
  * decides, unless the server has been silent for a whole timeout already. A
  * check-in is sent several times over, and its losses count for nothing.
@@ -96,13 +109,7 @@ function weighLoss(conclusive: boolean): void {
   if (conclusive) {
     setOffline(true);
   } else if (!useConnection.getState().offline) {
-    // As a query, it is asked once for all the calls that fail together.
-    void useSignIn.getState().queries.prefetchQuery({
-      queryKey: readKey('GET /health'),
-      queryFn: ({signal}) => callClub('GET /health', {}, signal),
-      staleTime: 0,
-      gcTime: Infinity,
-    });
+    probeServer();
   }
 }
 

@@ -4,7 +4,7 @@ import {AppState} from 'react-native';
 import {onNetworkChange} from '../device/network';
 import {isLineBusy, setOffline, useConnection} from '../store/connection';
 import {useSignIn} from '../store/signIn';
-import {callClub} from './api';
+import {probeServer} from './api';
 
 const PROBE_INTERVAL = 3 * SECOND;
 
@@ -14,9 +14,12 @@ const PROBE_INTERVAL = 3 * SECOND;
  */
 export function watchConnection(): () => void {
   const probe = (): void => {
-    if (useConnection.getState().offline && focusManager.isFocused()) {
-      // The call itself records whether it was answered.
-      callClub('GET /health', {}).catch(() => {});
+    if (
+      useConnection.getState().offline &&
+      focusManager.isFocused() &&
+      !isLineBusy()
+    ) {
+      probeServer();
     }
   };
   const timer = setInterval(probe, PROBE_INTERVAL);

@@ -17,7 +17,7 @@ import {
 import {isLineBusy, useConnection} from '../store/connection';
 import {endpointOf, readKey} from '../store/readCache';
 import {serverNow, turnClockFace} from '../store/serverClock';
-import {callClub} from './api';
+import {callClub, probeServer} from './api';
 import {isFollowed, rereadAll} from './reads';
 
 const BEAT = 3 * SECOND;
@@ -88,7 +88,10 @@ export function followServer(queries: QueryClient): () => void {
     // A slow reply is left to arrive, or a weak signal would never bring one.
     void queries.refetchQueries({predicate: isDue}, {cancelRefetch: false});
     beats += 1;
-    if (beats % (PULSE_INTERVAL / BEAT) === 0) {
+    if (queries.isFetching({queryKey: PULSE_KEY})) {
+      // Were nothing else heard, one lost pulse would time out as Offline.
+      probeServer();
+    } else if (beats % (PULSE_INTERVAL / BEAT) === 0) {
       takePulse(queries).catch(() => {});
     }
   }, BEAT);
