@@ -71,7 +71,10 @@ export async function remindersOf(
   const trainings = await comingTrainings(scope, userId);
   const passes = await livePassesOf(db, userId, clubDate(now));
   return trainings
-    .filter(training => Date.parse(training.startsAt) > now)
+    .filter(
+      training =>
+        Date.parse(training.startsAt) > now && training.status !== 'done',
+    )
     .map(trainingReminder)
     .concat(passes.flatMap(passReminders))
     .sort((one, other) => one.sentAt - other.sentAt)

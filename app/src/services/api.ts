@@ -49,6 +49,8 @@ export const onServer = (path: string): string => SERVER_URL + path;
 export const httpClient = axios.create({
   baseURL: SERVER_URL,
   validateStatus: null,
+  // We use no cookies, and the look for one holds up every call in a browser.
+  withXSRFToken: false,
   transitional: {clarifyTimeoutError: true},
 });
 
