@@ -1,3 +1,4 @@
+import {unlessBlank} from '@boxing-club/contract/blank-field';
 import {
   amountField,
   dateField,
@@ -6,7 +7,6 @@ import {
 } from '@boxing-club/contract/fields';
 import {SaleInput} from '@boxing-club/contract/subjects/orders';
 import * as z from 'zod';
-import {unlessBlank} from '../desk/mayBeBlank';
 
 /** A term left blank keeps the product's own value. */
 export const SaleFields = SaleInput.extend({
