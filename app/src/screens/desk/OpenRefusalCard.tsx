@@ -85,7 +85,7 @@ export function OpenRefusalCard({refusal, branchId}: Props): ReactNode {
       role="group"
       aria-label={name}
       className={`gap-3 rounded-card border-2 bg-panel p-4 ${isRescan ? 'border-warning' : 'border-error'}`}>
-      <View className="flex-row items-center gap-2">
+      <View className="flex-row flex-wrap items-center gap-2">
         <WrappingColumn>
           <ClubText kind="label">{factLine(when(refusal.at), name)}</ClubText>
           <IconNote

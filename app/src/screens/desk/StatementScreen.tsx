@@ -6,6 +6,7 @@ import {Card} from '../../components/Card';
 import {ClubText} from '../../components/ClubText';
 import {InnerPage} from '../../components/InnerPage';
 import {Loaded} from '../../components/states';
+import {WrappingColumn} from '../../components/WrappingColumn';
 import {useStatement} from '../../hooks/statements';
 import type {OpenedWith} from '../../navigation/screenParams';
 import {dateAndTime, dateInWords} from '../../text/dates';
@@ -42,8 +43,8 @@ function EntryCard({entry}: {entry: Entry}): ReactNode {
   ].filter(Boolean);
   return (
     <Card>
-      <View accessible className="flex-row gap-3">
-        <View className="flex-1 gap-0.5">
+      <View accessible className="flex-row flex-wrap justify-end gap-3">
+        <WrappingColumn>
           <ClubText kind="label">{t(`statement.kind.${kind}`)}</ClubText>
           {facts.map((fact, index) => (
             <ClubText key={index} kind="small" tone="muted">
@@ -51,7 +52,7 @@ function EntryCard({entry}: {entry: Entry}): ReactNode {
             </ClubText>
           ))}
           {entry.note && <ClubText kind="small">{entry.note}</ClubText>}
-        </View>
+        </WrappingColumn>
         {change !== 0 && (
           <View className="items-end">
             <ClubText kind="heading" tone={change > 0 ? 'good' : 'ink'}>

@@ -1,1 +1,0 @@
-export {unlessBlank} from '@boxing-club/contract/blank-field';
