@@ -7,6 +7,7 @@ import {App} from '../App';
 import {saveToken} from '../src/device/tokenVault';
 import {setOffline} from '../src/store/connection';
 import {endSignIn, useSignIn} from '../src/store/signIn';
+import './loadAhead';
 import {phone, resetPhone} from './native/phone';
 import {usualAnswers} from './records/answers';
 import {NOW} from './records/now';
