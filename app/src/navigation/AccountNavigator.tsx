@@ -2,7 +2,7 @@ import type {Notice} from '@boxing-club/contract/subjects/notices';
 import type {User} from '@boxing-club/contract/subjects/users';
 import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import {useQueryClient} from '@tanstack/react-query';
-import {useEffect, useState, type ReactNode} from 'react';
+import {useEffect, useMemo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {lazyPart} from '../components/lazyPart';
 import {Page} from '../components/Page';
@@ -25,12 +25,23 @@ const NAVIGATORS = {
 
 const toastNotice = ({title}: Notice): void => flashNotice(title);
 
+function NoticeToasts(): ReactNode {
+  useNoticeSync(toastNotice);
+  return <ToastHost />;
+}
+
 function Areas({user}: {user: User}): ReactNode {
   const {t} = useTranslation();
   const {page} = usePalette();
   const staffChoice = useArea(choices => choices.area);
-  const [atDoor, setAtDoor] = useState(false);
-  useNoticeSync(toastNotice);
+  // A new theme would draw every navigator again.
+  const theme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      colors: {...DefaultTheme.colors, background: page},
+    }),
+    [page],
+  );
 
   // Staff need no home branch: a new club's owner has none to choose from.
   const unfinished = !user.consentAt || (!user.homeBranchId && !isStaff(user));
@@ -41,18 +52,11 @@ function Areas({user}: {user: User}): ReactNode {
       <NavigationContainer
         key={area}
         linking={browserHistory}
-        onStateChange={state =>
-          setAtDoor(state?.routes[state.index]?.name === 'Door')
-        }
         documentTitle={{formatter: () => t('appName')}}
-        theme={{
-          ...DefaultTheme,
-          colors: {...DefaultTheme.colors, background: page},
-        }}>
+        theme={theme}>
         <Navigator />
       </NavigationContainer>
-      {/* Nothing may cover the scanner or the verdict. */}
-      {!atDoor && <ToastHost />}
+      <NoticeToasts />
     </>
   );
 }
