@@ -4,22 +4,35 @@ import type {Metadata} from 'sharp';
 import {Refusal, badField} from '../errors/refusal';
 
 const LONGEST_SIDE = 1280;
-const FORMATS = ['jpeg', 'png', 'webp', 'gif', 'heif'];
-/** A camera's plain JPEG is shrunk as it is read. Any other picture may be held whole. */
-const MOST_PIXELS = {plainJpeg: 110_000_000, other: 25_000_000};
+/** The formats that are taken. A picture may be held whole, and an AVIF at up to 50 bytes a pixel. */
+const MOST_MEGAPIXELS: Partial<Record<Metadata['format'], number>> = {
+  jpeg: 25,
+  png: 25,
+  webp: 25,
+  gif: 25,
+  heif: 6,
+};
+/** A camera's plain JPEG is shrunk as it is read. */
+const MOST_PLAIN_JPEG_MEGAPIXELS = 110;
 const MOST_ON_A_SIDE = 20_000;
 
-function hasTooManyPixels({
+function requireDecodable({
   format,
+  compression,
   isProgressive,
   width,
   height,
-}: Metadata): boolean {
-  const kind = format === 'jpeg' && !isProgressive ? 'plainJpeg' : 'other';
-  return (
-    width * height > MOST_PIXELS[kind] ||
-    Math.max(width, height) > MOST_ON_A_SIDE
-  );
+}: Metadata): void {
+  const most =
+    format === 'jpeg' && !isProgressive
+      ? MOST_PLAIN_JPEG_MEGAPIXELS
+      : MOST_MEGAPIXELS[format];
+  if (!most || compression === 'hevc') {
+    throw new Error(`${format} is not taken`);
+  }
+  if (width * height > most * 1e6 || Math.max(width, height) > MOST_ON_A_SIDE) {
+    throw badField('photo', 'photo_pixels');
+  }
 }
 
 /** An iPhone's own format. Its codec is under patents, so sharp comes without it. */
@@ -36,13 +49,7 @@ export async function preparePhoto(file: string): Promise<Buffer> {
   try {
     // Some phones write JPEGs that decode with a warning.
     const picture = sharp(file, {failOn: 'error', limitInputPixels: false});
-    const facts = await picture.metadata();
-    if (!FORMATS.includes(facts.format)) {
-      throw badField('photo', 'not_a_picture');
-    }
-    if (hasTooManyPixels(facts)) {
-      throw badField('photo', 'photo_pixels');
-    }
+    requireDecodable(await picture.metadata());
     return await picture
       .rotate()
       .resize(LONGEST_SIDE, LONGEST_SIDE, {
