@@ -87,8 +87,14 @@ for (const language of ['ru', 'kk']) {
       await (await club.holder(branch)).scan(branch);
       const desk = await open(branch.admin, look);
       await inspect(desk, 'desk', t.desk.undo);
-      await desk.tap(/Айгерім/);
+      await desk.tap(t.desk.memberCard);
       await inspect(desk, 'desk-member', t.desk.passesHere);
+      await desk.tap(t.statement.title);
+      await inspect(desk, 'statement', t.statement.kind.issued);
+      await desk.tap(t.common.back);
+      await desk.tap(t.desk.correct);
+      await inspect(desk, 'correction', t.statement.noteHint);
+      await desk.tap(t.common.back);
       await desk.tap(t.desk.checkIn);
       await desk.tap(t.desk.nameMatches);
       await inspect(desk, 'desk-verdict', t.verdict.no_valid_pass);
