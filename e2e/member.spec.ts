@@ -107,7 +107,7 @@ test('a form keeps what was typed through a bad date, a lost connection and Back
   await app.tap('Изменить данные');
   await app.fill({Имя: 'Дана', 'Дата рождения': '31.02.1995'});
   await app.tap('Сохранить');
-  await app.sees(/Введите дату с полным годом/);
+  await app.sees(/Такой даты нет/);
   await app.tap('Назад');
   await app.sees('Выйти без сохранения?');
   await app.tap('Не сейчас');

@@ -2,11 +2,11 @@
 import {everyDay} from '../server/testing/running-club';
 import sharp from 'sharp';
 import {test} from './testing/fixtures';
+import {untilStill} from './testing/still';
 
 async function save(screen, name, words) {
   await screen.sees(words);
-  // Lets a sheet finish sliding, and a toast go.
-  await screen.page.waitForTimeout(name === 'home' ? 4000 : 600);
+  await untilStill(screen.page);
   await sharp(await screen.page.screenshot())
     .png({palette: true, dither: 0.6})
     .toFile(`docs/pictures/${name}.png`);
@@ -47,14 +47,15 @@ test('the refusals', async ({club, open, scan}) => {
     await save(app, name, words);
     await app.tap('На главную');
   }
-  await refusal('not-club-code', 'hello', 'Это не код клуба');
+  await scan(app, 'hello');
+  await save(app, 'not-club-code', /Это не код клуба/);
+  await app.tap('Назад');
   await refusal('code-invalid', `${home.payload}x`, /больше не действует/);
   await refusal('wrong-branch', other.payload, /для зала «Медеу»/);
   await refusal('branch-closed', home.payload, 'Зал закрыт');
-  await app.page.route(`${club.url}/checkins`, route => route.abort(), {
-    times: 1,
-  });
+  await app.page.route(/checkins$|attempts/, route => route.abort());
   await refusal('unknown', home.payload, 'Результат неизвестен');
+  await app.page.unrouteAll();
   club.travel(4, '19:00');
   await club.order(member, await club.product(home));
   await refusal('no-valid-pass', home.payload, 'Код заказа');
