@@ -42,7 +42,7 @@ function Tab({label, icon, active, onPress}: TabProps): ReactNode {
       aria-label={label}
       aria-selected={active}
       onPress={onPress}
-      className={`h-11 min-w-11 flex-row items-center justify-center gap-2 rounded-full active:opacity-70 ${active ? 'shrink bg-ink' : 'bg-transparent'} ${active && roomy ? 'px-4' : 'px-2'}`}>
+      className={`h-11 min-w-11 flex-row items-center justify-center gap-2 rounded-full active:opacity-70 ${active ? 'shrink bg-ink' : 'bg-transparent'} ${active && roomy ? 'px-4' : 'px-1.5'}`}>
       {icon && (roomy || !active) && (
         <Glyph icon={icon} filled color={active ? 'inverse' : 'muted'} />
       )}
@@ -74,7 +74,7 @@ export function FloatingTabs({
   return (
     <View
       role="tablist"
-      className="absolute left-[18px] right-[18px] flex-row items-center justify-around rounded-full border border-edge bg-panel px-2"
+      className="absolute left-[18px] right-[18px] flex-row items-center justify-around rounded-full border border-edge bg-panel px-1.5"
       style={[styles.bar, {bottom: insets.bottom + BOTTOM_GAP}]}>
       {state.routes.map(({key, name}, index) => (
         <Tab
