@@ -70,7 +70,7 @@ test('after one use it opens with no signal, on Home with Check in disabled', as
   await emptyHttpCache(app);
   await club.server.stop();
 
-  // The address that opens the demo, that of the manifest, and a screen's.
+  // The manifest's address, and the one that a reload of a screen asks for.
   for (const path of ['/app/', '/app/?screen=History']) {
     await app.page.goto(club.url + path);
     await app.sees('Нет связи. Показаны сохранённые данные');

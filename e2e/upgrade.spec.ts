@@ -91,7 +91,8 @@ test('an upgrade waits for a scan and its verdict, then takes over once the tab 
   await expect(app.passCard).toContainText('7');
   expect(await buildOn(app)).toBe(oldBuild);
 
-  await Promise.all([app.page.waitForEvent('load'), hide(app)]);
+  // The reload may end the script that hid the page before it answers.
+  await Promise.all([app.page.waitForEvent('load'), hide(app).catch(() => {})]);
   await expect(app.passCard).toContainText('7');
   expect(await buildOn(app)).not.toBe(oldBuild);
   expect(await member.balance()).toBe(7);
