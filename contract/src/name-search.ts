@@ -1,9 +1,12 @@
-// How a name is matched at the desk. The server's index holds these spellings,
-// so a change here needs a migration that fills `nameSuffixes` anew.
+// How a name or a number is matched at the desk. The server's index holds these spellings,
+// so a change here needs a migration that fills `searchSuffixes` anew.
+import {MIN_SEARCH_DIGITS} from './club-rules';
 import {MIN_SEARCH_LETTERS} from './subjects/desk';
-import {tidy} from './typed-input';
+import {digitsIn, tidy} from './typed-input';
 
 const LONGEST_MATCH = 24;
+/** No word of a name starts with it, so a search by name finds no number. */
+const NUMBER_MARK = '+';
 
 /** What is typed for a Kazakh letter on a keyboard without it. Latin `i` and `ə` stand in too. */
 const PLAIN_LETTERS: Record<string, string> = {
@@ -39,4 +42,32 @@ export function nameSuffixes(name: string): string[] {
     [...word].map((_, start, letters) => letters.slice(start).join('')),
   );
   return [...new Set(suffixes.filter(isLongEnough).map(clipped))];
+}
+
+/** The whole number comes first. */
+export function numberSuffixes(phone: string): string[] {
+  const digits = digitsIn(phone);
+  return Array.from(
+    {length: digits.length - MIN_SEARCH_DIGITS + 1},
+    (_, start) => NUMBER_MARK + digits.slice(start),
+  );
+}
+
+/** People dial 8 where the stored number has +7, so some digits read two ways. */
+export const numberReadings = (digits: string): string[] =>
+  [...new Set([digits, digits.replace(/^(8|007)(?=7)/, '7')])].map(
+    reading => NUMBER_MARK + reading,
+  );
+
+export const searchSuffixes = (
+  user: Record<'phone' | 'firstName' | 'lastName', string>,
+): string[] => [
+  ...numberSuffixes(user.phone),
+  ...nameSuffixes(`${user.firstName} ${user.lastName}`),
+];
+
+/** Whether the name holds each of these search words. */
+export function nameHolds(name: string, words: string[]): boolean {
+  const plain = plainWords(name).join(' ');
+  return words.every(word => plain.includes(word));
 }

@@ -15,8 +15,8 @@ import {MIGRATIONS} from './migrate';
 
 /** What a later format keeps in another shape. The tests below read it through the API. */
 const RESHAPED_COLUMNS = {passes: 'status'};
-/** Its own version, and sign-in codes that live for five minutes. */
-const NOT_COMPARED = ['clubValues', 'signIns'];
+/** Its own version, sign-in codes that live for five minutes, and an index that is made anew. */
+const NOT_COMPARED = ['clubValues', 'signIns', 'phoneSuffixes'];
 
 async function open(fixture) {
   // A device that signed in under the old release; the fixture holds only hashes.

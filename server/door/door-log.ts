@@ -13,6 +13,7 @@ import {everyBranchId, isoMoment} from '../database/queries';
 import type {Scope} from '../database/store';
 import type {Tables} from '../database/tables';
 import {found} from '../errors/refusal';
+import {listAtBranch} from '../users/search-index';
 import {CONTACT_COLUMNS, contactView, type ContactRow} from '../users/users';
 import type {Arrival} from './admission';
 import {withHoldings} from './door-log-holdings';
@@ -104,6 +105,7 @@ export async function recordRefusal(
           .insertInto('doorRefusals')
           .values({...latest, id: newId(), userId: member.id, branchId})
   ).execute();
+  await listAtBranch(db, member.id, branchId);
 }
 
 /** Takes with it the member's earlier rows, which the desk saw as this one. */

@@ -10,6 +10,7 @@ import type {Tables} from '../database/tables';
 import {Refusal, found} from '../errors/refusal';
 import {findProduct} from '../products/products';
 import type {KeyedHash} from '../secrets';
+import {listAtBranch} from '../users/search-index';
 import {cancelOrders, waitingOrdersOf, type OrderRecord} from './orders';
 import {trialIsUsed} from './trials';
 
@@ -68,6 +69,7 @@ export async function saveOrder(
       ...order,
     })
     .execute();
+  await listAtBranch(db, order.userId, branchId);
 }
 
 export async function cancelTrialOrders(

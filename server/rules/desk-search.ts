@@ -1,3 +1,4 @@
+import {numberReadings, searchWords} from '@boxing-club/contract/name-search';
 import {
   MOST_FOUND,
   type FoundMember,
@@ -12,13 +13,7 @@ import type {Db, Scope} from '../database/store';
 import {withHoldings} from '../door/door-log-holdings';
 import {found} from '../errors/refusal';
 import {findBranchPeople} from '../users/branch-people';
-import {nameLookup, phoneLookups} from '../users/search-index';
-import {
-  CONTACT_COLUMNS,
-  contactView,
-  findUser,
-  userByPhone,
-} from '../users/users';
+import {contactView, findUser, userByPhone} from '../users/users';
 
 const LAST_CHECK_INS = 10;
 
@@ -32,19 +27,12 @@ async function findContacts(
   if (owner) {
     return [contactView(owner.id, owner)];
   }
-  const lookups = phone ? phoneLookups(phone) : [nameLookup(name)];
-  const ids = await findBranchPeople(db, branchId, lookups, MOST_FOUND);
-  if (ids.length === 0) {
-    return [];
-  }
-  const users = await db
-    .selectFrom('users')
-    .select(['id', ...CONTACT_COLUMNS])
-    .where('id', 'in', ids)
-    .execute();
-  return users
-    .sort((one, other) => ids.indexOf(one.id) - ids.indexOf(other.id))
-    .map(user => contactView(user.id, user));
+  const words = searchWords(name);
+  const wanted = phone
+    ? {parts: numberReadings(phone), words: []}
+    : {parts: words.slice(0, 1), words};
+  const users = await findBranchPeople(db, branchId, wanted, MOST_FOUND);
+  return users.map(user => contactView(user.id, user));
 }
 
 /** A coach has to tell people apart, not to phone them: the last four digits do. */

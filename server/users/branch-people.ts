@@ -1,19 +1,24 @@
+import {nameHolds} from '@boxing-club/contract/name-search';
 import {sql} from 'kysely';
 import {setImmediate as nextTurn} from 'node:timers/promises';
 import type {Db} from '../database/store';
-import {matchingUserIds, type Lookup} from './search-index';
+import {listedUserIds} from './search-index';
+import {CONTACT_COLUMNS, memberNameOf, type ContactRow} from './users';
+
+type FoundUser = ContactRow & {id: string};
 
 /** A booking, a seat or a check-in needs a pass at its branch, so a pass stands for them. */
 const TIES = ['passes', 'orders', 'doorRefusals'] as const;
 
+/** The index keeps someone whose home has moved or whose refusal has been forgotten. */
 async function thoseOfBranch(
   db: Db,
   branchId: string,
   ids: string[],
-): Promise<string[]> {
+): Promise<FoundUser[]> {
   const rows = await db
     .selectFrom('users')
-    .select('id')
+    .select(['id', ...CONTACT_COLUMNS])
     .where('id', 'in', ids)
     .where(eb =>
       eb.or([
@@ -31,28 +36,30 @@ async function thoseOfBranch(
       ]),
     )
     .execute();
-  const theirs = new Set(rows.map(row => row.id));
-  return ids.filter(id => theirs.has(id));
+  return rows.sort((one, other) => ids.indexOf(one.id) - ids.indexOf(other.id));
 }
 
-/** The ids of the first matches among a branch's own people. */
+/** The first of a branch's own people who match any of `parts`, with all of `words` in their name. */
 export async function findBranchPeople(
   db: Db,
   branchId: string,
-  lookups: Lookup[],
+  {parts, words}: {parts: string[]; words: string[]},
   most: number,
-): Promise<string[]> {
-  const found = new Set<string>();
-  for (const lookup of lookups) {
-    for await (const ids of matchingUserIds(db, lookup)) {
-      (await thoseOfBranch(db, branchId, ids)).forEach(id => found.add(id));
-      if (found.size >= most) {
-        return [...found].slice(0, most);
+): Promise<FoundUser[]> {
+  const found = new Map<string, FoundUser>();
+  for (const part of parts) {
+    for await (const ids of listedUserIds(db, branchId, part)) {
+      for (const user of await thoseOfBranch(db, branchId, ids)) {
+        if (nameHolds(memberNameOf(user), words)) {
+          found.set(user.id, user);
+        }
       }
-      // A new branch of a large club looks through many strangers, and SQLite
-      // runs on this thread: scans at the door go in between.
+      if (found.size >= most) {
+        return [...found.values()].slice(0, most);
+      }
+      // SQLite runs on this thread: scans at the door go in between.
       await nextTurn();
     }
   }
-  return [...found];
+  return [...found.values()];
 }

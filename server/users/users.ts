@@ -9,7 +9,7 @@ import type {Db, Scope} from '../database/store';
 import type {Tables} from '../database/tables';
 import type {Flag} from '../database/tables/columns';
 import {Refusal} from '../errors/refusal';
-import {indexUser, unindexUser, type Searchable} from './search-index';
+import {listAtBranch, unindexUser, type Searchable} from './search-index';
 
 export type UserRow = Tables['users'];
 
@@ -83,9 +83,11 @@ export async function changeUser(
     .execute();
   const after = {...before, ...changes};
   const searched = ['phone', 'firstName', 'lastName'] as const;
-  if (searched.some(column => after[column] !== before[column])) {
-    await unindexUser(db, before);
-    await indexUser(db, after);
+  const relisted = searched.some(column => after[column] !== before[column])
+    ? await unindexUser(db, before)
+    : [];
+  for (const branchId of relisted.concat(changes.homeBranchId ?? [])) {
+    await listAtBranch(db, before.id, branchId);
   }
 }
 
@@ -110,7 +112,6 @@ export async function ensureUser(
     .insertInto('users')
     .values({...user, remindersOn: 1, noticesReadAt: 0, createdAt: now})
     .execute();
-  await indexUser(db, user);
   return user.id;
 }
 

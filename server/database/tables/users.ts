@@ -18,9 +18,8 @@ export interface UserTables {
     /** Set from deletion until the personal data is removed. */
     purgeAt: number | null;
   };
-  phoneSuffixes: {suffix: string; userId: string};
   /** In UTF-8: bytes sort alike in both databases, whatever the collation. */
-  nameSuffixes: {suffix: Buffer; userId: string};
+  searchSuffixes: {branchId: string; suffix: Buffer; userId: string};
   /** The numbers are left out, so that nothing here outlives a deleted account. */
   numberMoves: {
     id: string;
