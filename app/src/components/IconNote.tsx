@@ -18,7 +18,7 @@ export function IconNote({
   icon = InfoCircle,
 }: Props): ReactNode {
   return (
-    <View className="flex-row items-start gap-2">
+    <View className="max-w-full flex-row items-start gap-2">
       <Glyph icon={icon} color={tone} size={20} />
       <ClubText kind="small" tone={tone} className="shrink">
         {text}
