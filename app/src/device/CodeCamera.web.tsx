@@ -1,13 +1,8 @@
 import {useEffect, useEffectEvent, useReducer, useRef, useState} from 'react';
 import type {CSSProperties, ReactElement} from 'react';
 import {checkCamera} from './cameraAccess.web';
-import {claimCameraStream} from './cameraHeadStart.web';
-import {
-  backLenses,
-  chooseLensAfter,
-  closeCameraStream,
-  streamFault,
-} from './cameraStream.web';
+import {claimCamera, stopCamera} from './cameraHeadStart.web';
+import {backLenses, chooseLensAfter, streamFault} from './cameraStream.web';
 import type {CameraFault, CodeCameraProps} from './cameraTypes';
 import {loadFrameReader, type FrameReader} from './frameReader.web';
 
@@ -20,7 +15,6 @@ const FILL: CSSProperties = {
   position: 'absolute',
   width: '100%',
   height: '100%',
-  objectFit: 'cover',
 };
 
 // Firefox before 132 has no `getCapabilities`.
@@ -41,20 +35,22 @@ export function CodeCamera({
   onReady,
   onFault,
 }: CodeCameraProps): ReactElement {
-  const videoRef = useRef<HTMLVideoElement>(null);
-  const [track, setTrack] = useState<MediaStreamTrack | null>(null);
+  const holder = useRef<HTMLDivElement>(null);
+  const [{track, video}, setOpened] = useState<{
+    track?: MediaStreamTrack;
+    video?: HTMLVideoElement;
+  }>({});
   const [lensSwitches, reopen] = useReducer((count: number) => count + 1, 0);
   const reportCode = useEffectEvent(onCode);
   const reportReady = useEffectEvent(onReady);
   const reportFault = useEffectEvent(onFault);
 
   useEffect(() => {
-    const video = videoRef.current;
-    if (!active || !video) {
+    if (!active) {
       return;
     }
     let wanted = true;
-    const opening = claimCameraStream();
+    const opening = claimCamera();
     const describe = async (opened: MediaStreamTrack): Promise<void> => {
       const lenses = await backLenses().catch(() => []);
       const switchLens = (): void =>
@@ -67,12 +63,12 @@ export function CodeCamera({
       }
     };
     opening.then(
-      stream => {
-        const [videoTrack] = stream.getVideoTracks();
+      camera => {
+        const [videoTrack] = camera.stream.getVideoTracks();
         if (wanted && videoTrack) {
           videoTrack.onended = () => reportFault('failed');
-          video.srcObject = stream;
-          setTrack(videoTrack);
+          holder.current?.replaceChildren(camera.video);
+          setOpened({track: videoTrack, video: camera.video});
           void describe(videoTrack);
         }
       },
@@ -80,15 +76,13 @@ export function CodeCamera({
     );
     return () => {
       wanted = false;
-      setTrack(null);
-      // Also closes a stream that opens only after the scanner was left.
-      opening.then(closeCameraStream, () => {});
+      setOpened({});
+      stopCamera(opening);
     };
   }, [active, lensSwitches]);
 
   useEffect(() => {
-    const video = videoRef.current;
-    if (!track || frozen || !video) {
+    if (!video || frozen) {
       return;
     }
     let reading = true;
@@ -103,7 +97,7 @@ export function CodeCamera({
       }
     };
     // A frozen picture still shows the old code, so reading waits for a new one.
-    const wasFrozen = video.played.length > 0;
+    const wasFrozen = video.paused && video.played.length > 0;
     const playing = video.play().then(() => wasFrozen && nextFrame(video));
     playing.catch(fail('failed'));
     loadFrameReader().then(
@@ -115,7 +109,7 @@ export function CodeCamera({
       reading = false;
       video.pause();
     };
-  }, [track, frozen]);
+  }, [video, frozen]);
 
   const lit = torch && !frozen;
   useEffect(() => {
@@ -126,7 +120,7 @@ export function CodeCamera({
     }
   }, [track, lit]);
 
-  return <video ref={videoRef} muted playsInline aria-hidden style={FILL} />;
+  return <div ref={holder} aria-hidden style={FILL} />;
 }
 
 const nextFrame = (video: HTMLVideoElement): Promise<unknown> =>

@@ -7,35 +7,58 @@ const UNCLAIMED_LIFE = 3 * SECOND;
 
 /**
  * A browser needs the page's thread to get a camera going, and drawing the
- * scanner takes that thread. Most fingers stay down for longer than this anyway.
+ * scanner takes that thread. A finger stays down about this long anyway.
  */
-const HEAD_START = 80;
+const HEAD_START = 120;
 
+/** A stream, and the element that already plays it. */
+export interface RunningCamera {
+  stream: MediaStream;
+  video: HTMLVideoElement;
+}
+
+async function startCamera(): Promise<RunningCamera> {
+  const stream = await openCameraStream();
+  const video = Object.assign(document.createElement('video'), {
+    muted: true,
+    playsInline: true,
+    srcObject: stream,
+  });
+  video.style.cssText = 'width: 100%; height: 100%; object-fit: cover';
+  // The scanner plays it too, once it is on the page, and reports a failure.
+  video.play().catch(() => {});
+  return {stream, video};
+}
+
+/** Also closes a camera that opens only after it was given up. */
+export const stopCamera = (starting: Promise<RunningCamera>): void =>
+  void starting.then(
+    ({stream}) => closeCameraStream(stream),
+    () => {},
+  );
+
+let early: Promise<RunningCamera> | undefined;
 let headStart: Promise<unknown> | undefined;
-let early: Promise<MediaStream> | undefined;
 let unclaimed: ReturnType<typeof setTimeout> | undefined;
 
 /** Starts the camera, and says when to draw the scanner. It never prompts. */
 export async function giveCameraHeadStart(): Promise<void> {
   if (!early && knownCameraAccess() === 'granted') {
-    early = openCameraStream();
+    early = startCamera();
     headStart = Promise.race([
-      // The scanner reports a failure when it claims the stream.
+      // The scanner reports a failure when it claims the camera.
       early.catch(() => {}),
       new Promise(resolve => setTimeout(resolve, HEAD_START)),
     ]);
-    unclaimed = setTimeout(
-      () => claimCameraStream().then(closeCameraStream, () => {}),
-      UNCLAIMED_LIFE,
-    );
+    unclaimed = setTimeout(() => stopCamera(claimCamera()), UNCLAIMED_LIFE);
   }
   await headStart;
 }
 
-/** The stream that was given a head start, or else a new one. */
-export function claimCameraStream(): Promise<MediaStream> {
-  const stream = early ?? openCameraStream();
+/** The camera that was given a head start, or else a new one. */
+export function claimCamera(): Promise<RunningCamera> {
+  const camera = early ?? startCamera();
   early = undefined;
   clearTimeout(unclaimed);
-  return stream;
+  return camera;
 }

@@ -2,7 +2,7 @@
 // keep the scanned secret.
 import type {SentOf} from '@boxing-club/contract/endpoints';
 import type {Admission} from '@boxing-club/contract/subjects/door';
-import {useQueryClient} from '@tanstack/react-query';
+import {focusManager, useQueryClient} from '@tanstack/react-query';
 import {callClub} from '../services/api';
 import {answerOf, isAdmission, type DoorAnswer} from '../services/door';
 import type {Deliver} from '../services/doorAttempt';
@@ -17,13 +17,17 @@ type Asked<Call extends CheckInCall> = Omit<SentOf<Call, 'body'>, 'attemptId'>;
 
 export type ManualCheckIn = Asked<'POST /checkins/manual'>;
 
-const nextFrameDrawn = (): Promise<void> =>
-  new Promise(resolve => requestAnimationFrame(() => setTimeout(resolve)));
+/** An app that is out of sight draws no frames, and may be closed at any moment. */
+const nextFrameDrawn = async (): Promise<void> =>
+  focusManager.isFocused()
+    ? new Promise(resolve => requestAnimationFrame(() => setTimeout(resolve)))
+    : undefined;
 
-/** Gives the answer first: reading everything again would hold up its drawing. */
+/** Gives the answer first: all else that it changes would hold up its drawing. */
 function deliver(
   call: (signal: AbortSignal) => Promise<Admission>,
   limits: ResendLimits,
+  onAdmission?: (admission: Admission) => void,
 ): Promise<DoorAnswer | null> {
   return new Promise(resolve =>
     aheadOfReads(async () => {
@@ -37,6 +41,9 @@ function deliver(
       resolve(answer);
       if (answer) {
         await nextFrameDrawn();
+        if (isAdmission(answer)) {
+          onAdmission?.(answer);
+        }
       }
     }),
   );
@@ -44,17 +51,14 @@ function deliver(
 
 export function useScanDelivery(): (scan: Asked<'POST /checkins'>) => Deliver {
   const queries = useQueryClient();
-  return scan => async (attempt, limits) => {
+  return scan => (attempt, limits) => {
     const body = {...scan, attemptId: attempt.attemptId};
     rememberAttempt(attempt);
-    const answer = await deliver(
+    return deliver(
       signal => callClub('POST /checkins', {body}, signal),
       limits,
+      admission => showAdmission(queries, admission),
     );
-    if (answer && isAdmission(answer)) {
-      showAdmission(queries, answer);
-    }
-    return answer;
   };
 }
 

@@ -1,7 +1,6 @@
 import type {PrintableCode} from '@boxing-club/contract/subjects/door-codes';
 import type {FastifyReply} from 'fastify';
 import {
-  codeImage,
   postedCode,
   rotateCode,
   type PostedCode,
@@ -9,7 +8,7 @@ import {
 import {Refusal} from '../../errors/refusal';
 import {ownOrClubAdminOf, pathId} from '../access';
 import {DEAD_LINK_PAGE, codeOfLink, posterLink} from '../poster-links';
-import {posterOf} from '../posters';
+import {codeImageOf, posterOf} from '../posters';
 import {outsideContract, type Routes} from '../route';
 
 export const doorCodeRoutes: Routes = (route, club, app) => {
@@ -22,7 +21,7 @@ export const doorCodeRoutes: Routes = (route, club, app) => {
     callerId: string,
   ): Promise<PrintableCode> => ({
     payload: code.payload,
-    image: await codeImage(code.payload),
+    image: await codeImageOf(code, assetsDir),
     posterUrl: posterLink(club, code, callerId),
   });
 
