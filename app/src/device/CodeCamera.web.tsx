@@ -1,10 +1,14 @@
 import {useEffect, useEffectEvent, useReducer, useRef, useState} from 'react';
 import type {CSSProperties, ReactElement} from 'react';
 import {checkCamera} from './cameraAccess.web';
-import {claimCamera, stopCamera} from './cameraHeadStart.web';
+import {
+  claimCamera,
+  stopCamera,
+  type RunningCamera,
+} from './cameraHeadStart.web';
 import {backLenses, chooseLensAfter, streamFault} from './cameraStream.web';
 import type {CameraFault, CodeCameraProps} from './cameraTypes';
-import {loadFrameReader, type FrameReader} from './frameReader.web';
+import {loadFrameReader} from './frameReader.web';
 
 export type {CameraFault};
 
@@ -36,10 +40,8 @@ export function CodeCamera({
   onFault,
 }: CodeCameraProps): ReactElement {
   const holder = useRef<HTMLDivElement>(null);
-  const [{track, video}, setOpened] = useState<{
-    track?: MediaStreamTrack;
-    video?: HTMLVideoElement;
-  }>({});
+  const starting = useRef<Promise<RunningCamera>>(null);
+  const [track, setTrack] = useState<MediaStreamTrack | null>(null);
   const [lensSwitches, reopen] = useReducer((count: number) => count + 1, 0);
   const reportCode = useEffectEvent(onCode);
   const reportReady = useEffectEvent(onReady);
@@ -51,6 +53,7 @@ export function CodeCamera({
     }
     let wanted = true;
     const opening = claimCamera();
+    starting.current = opening;
     const describe = async (opened: MediaStreamTrack): Promise<void> => {
       const lenses = await backLenses().catch(() => []);
       const switchLens = (): void =>
@@ -68,7 +71,7 @@ export function CodeCamera({
         if (wanted && videoTrack) {
           videoTrack.onended = () => reportFault('failed');
           holder.current?.replaceChildren(camera.video);
-          setOpened({track: videoTrack, video: camera.video});
+          setTrack(videoTrack);
           void describe(videoTrack);
         }
       },
@@ -76,19 +79,25 @@ export function CodeCamera({
     );
     return () => {
       wanted = false;
-      setOpened({});
+      setTrack(null);
       stopCamera(opening);
     };
   }, [active, lensSwitches]);
 
   useEffect(() => {
-    if (!video || frozen) {
+    if (!active || frozen || !starting.current) {
       return;
     }
     let reading = true;
+    let shown: HTMLVideoElement | undefined;
     const fail = (fault: CameraFault) => () => reading && reportFault(fault);
-    const readFrames = async (readFrame: FrameReader): Promise<void> => {
-      while (reading) {
+    const readFrames = async ({video}: RunningCamera): Promise<void> => {
+      shown = video;
+      const [readFrame] = await Promise.all([
+        loadFrameReader().catch(fail('model_missing')),
+        freshFrame(video),
+      ]);
+      while (reading && readFrame) {
         const text = await readFrame(video);
         if (reading && text) {
           reportCode(text);
@@ -96,20 +105,16 @@ export function CodeCamera({
         await new Promise(resume => setTimeout(resume, PAUSE_BETWEEN_READS));
       }
     };
-    // A frozen picture still shows the old code, so reading waits for a new one.
-    const wasFrozen = video.paused && video.played.length > 0;
-    const playing = video.play().then(() => wasFrozen && nextFrame(video));
-    playing.catch(fail('failed'));
-    loadFrameReader().then(
-      readFrame =>
-        playing.then(() => readFrames(readFrame)).catch(fail('failed')),
-      fail('model_missing'),
+    starting.current.then(
+      camera => reading && readFrames(camera).catch(fail('failed')),
+      // The effect above reports it.
+      () => {},
     );
     return () => {
       reading = false;
-      video.pause();
+      shown?.pause();
     };
-  }, [video, frozen]);
+  }, [active, lensSwitches, frozen]);
 
   const lit = torch && !frozen;
   useEffect(() => {
@@ -129,3 +134,14 @@ const nextFrame = (video: HTMLVideoElement): Promise<unknown> =>
       ? video.requestVideoFrameCallback(resolve)
       : setTimeout(resolve, PAUSE_BETWEEN_READS),
   );
+
+/** A frozen picture still shows the old code, so reading waits for a new one. */
+async function freshFrame(video: HTMLVideoElement): Promise<void> {
+  const wasFrozen = video.paused && video.played.length > 0;
+  if (video.paused || video.readyState < video.HAVE_CURRENT_DATA) {
+    await video.play();
+  }
+  if (wasFrozen) {
+    await nextFrame(video);
+  }
+}

@@ -11,7 +11,7 @@ const UNCLAIMED_LIFE = 3 * SECOND;
  */
 const HEAD_START = 120;
 
-/** A stream, and the element that already plays it. */
+/** A stream, and the element that shows it. */
 export interface RunningCamera {
   stream: MediaStream;
   video: HTMLVideoElement;
@@ -25,8 +25,6 @@ async function startCamera(): Promise<RunningCamera> {
     srcObject: stream,
   });
   video.style.cssText = 'width: 100%; height: 100%; object-fit: cover';
-  // The scanner plays it too, once it is on the page, and reports a failure.
-  video.play().catch(() => {});
   return {stream, video};
 }
 
@@ -47,7 +45,7 @@ export async function giveCameraHeadStart(): Promise<void> {
     early = startCamera();
     headStart = Promise.race([
       // The scanner reports a failure when it claims the camera.
-      early.catch(() => {}),
+      early.then(({video}) => video.play()).catch(() => {}),
       new Promise(resolve => setTimeout(resolve, HEAD_START)),
     ]);
     unclaimed = setTimeout(() => stopCamera(claimCamera()), UNCLAIMED_LIFE);
