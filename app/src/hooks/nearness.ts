@@ -40,8 +40,13 @@ export const nearestFirst = (
         (a.metres ?? 0) - (b.metres ?? 0) || compareNames(a.name, b.name),
     );
 
+/** A fix that the device has at hand comes within this; a new one is not waited for. */
+const QUICK_FIX_TIME = 1000;
+
 interface Position {
   position: Coordinates | null;
+  /** For a list that cannot be reordered once shown: a position may be about to come. */
+  locating: boolean;
   /** Prompts for permission, and tells whether a position came of it. */
   ask: () => Promise<boolean>;
 }
@@ -49,11 +54,18 @@ interface Position {
 /** Where the device is, if that was allowed earlier. Only `ask` prompts. */
 export function usePosition(): Position {
   const [position, setPosition] = useState<Coordinates | null>(null);
+  const [locating, setLocating] = useState(true);
   useEffect(() => {
-    void locateIfAllowed().then(setPosition);
+    const patience = setTimeout(() => setLocating(false), QUICK_FIX_TIME);
+    void locateIfAllowed().then(found => {
+      setPosition(found);
+      setLocating(false);
+    });
+    return () => clearTimeout(patience);
   }, []);
   return {
     position,
+    locating,
     ask: async () => {
       const found = await askAndLocate();
       setPosition(found);

@@ -3,7 +3,7 @@ import Home2 from 'iconsax-react-native/dist/esm/Home2';
 import {useEffect, useReducer, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Sheet} from '../../components/Sheet';
-import {Empty, Loaded} from '../../components/states';
+import {Empty, Loaded, Waiting} from '../../components/states';
 import type {Coordinates} from '../../device/location';
 import {useMe} from '../../hooks/account';
 import {useBranches} from '../../hooks/branches';
@@ -71,14 +71,15 @@ function useRest(rowsShown: boolean): {atRest: boolean; onMove: () => void} {
 
 /** The club-wide code's question. It never chooses for the member. */
 export function BranchChoiceSheet({
+  locating,
   onClose,
   ...choice
-}: ChoiceProps & {onClose: () => void}): ReactNode {
+}: ChoiceProps & {locating: boolean; onClose: () => void}): ReactNode {
   const {t} = useTranslation();
   const offline = useOffline();
   const read = useBranches();
   // The second half of a double tap must neither choose nor close.
-  const {atRest, onMove} = useRest(read.data !== undefined);
+  const {atRest, onMove} = useRest(read.data !== undefined && !locating);
   return (
     <Sheet
       title={t(offline ? 'choice.offline' : 'choice.title')}
@@ -86,9 +87,13 @@ export function BranchChoiceSheet({
       onMove={onMove}
       onClose={onClose}>
       <Loaded read={read}>
-        {branches => (
-          <BranchRows branches={branches} atRest={atRest} {...choice} />
-        )}
+        {branches =>
+          locating ? (
+            <Waiting />
+          ) : (
+            <BranchRows branches={branches} atRest={atRest} {...choice} />
+          )
+        }
       </Loaded>
     </Sheet>
   );

@@ -16,7 +16,7 @@ export function DoorScreen(): ReactNode {
   const [flow] = useState(() => createDoorFlow(deliveryOf));
   const door = useStore(flow.steps);
   // Found while the member aims, so that the branch list has it from the start.
-  const {position} = usePosition();
+  const {position, locating} = usePosition();
   useNoToasts();
   useEffect(() => flow.leave, [flow]);
 
@@ -38,6 +38,7 @@ export function DoorScreen(): ReactNode {
       {door.step === 'choosing' && (
         <BranchChoiceSheet
           position={position}
+          locating={locating}
           onChoose={flow.choose}
           onClose={flow.closeChoice}
         />
