@@ -45,7 +45,7 @@ export const TRAINING_RECIPES = {
     {params: {id: coachId}, query: {branchId}},
   ],
   'GET /coach/trainings': ({coach, today}) => [coach, {query: {date: today}}],
-  'GET /coach/attendance': scene => [scene.coach, {query: groupKey(scene)}],
+  'GET /coach/attendance': scene => [scene.coach, {query: groupKey(scene, 1)}],
   'PUT /coach/absence': async (scene, member) => {
     await seated(scene, member);
     return [
