@@ -20,6 +20,7 @@ import {bookingRoutes} from './http/routes/bookings';
 import {branchRoutes} from './http/routes/branches';
 import {coachRoutes} from './http/routes/coaches';
 import {checkInRoutes} from './http/routes/door';
+import {deskRoutes} from './http/routes/desk';
 import {doorCodeRoutes} from './http/routes/door-codes';
 import {groupRoutes} from './http/routes/groups';
 import {notificationRoutes} from './http/routes/notices';
@@ -39,6 +40,7 @@ const SUBJECTS: Routes[] = [
   serviceRoutes,
   signInRoutes,
   memberRoutes,
+  deskRoutes,
   checkInRoutes,
   doorCodeRoutes,
   passRoutes,

@@ -2,11 +2,8 @@ import {deleteAccount} from '../../rules/account-deletion';
 import {editProfile} from '../../rules/profile';
 import {userView} from '../../users/users';
 import type {Routes} from '../route';
-import {deskRoutes} from './desk';
 
-export const memberRoutes: Routes = (route, club, app) => {
-  const {store} = club;
-
+export const memberRoutes: Routes = (route, {store}) => {
   route('GET /me', 'signed-in', ({caller}) => userView(caller));
 
   route('PATCH /me', 'signed-in', ({caller, body}) =>
@@ -17,6 +14,4 @@ export const memberRoutes: Routes = (route, club, app) => {
     await store.write(scope => deleteAccount(scope, caller.id));
     return {};
   });
-
-  deskRoutes(route, club, app);
 };
