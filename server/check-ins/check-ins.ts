@@ -46,14 +46,26 @@ export const checkInsOf = (
   until: number = Number.MAX_SAFE_INTEGER,
 ): Promise<CheckInRow[]> => checkInRows(db, {userId, from, until});
 
-/** Undone ones too. */
-export const checkInsOfAttempt = compiledOnce(
-  (db, {userId, attemptId}: {userId: string; attemptId: string}) =>
+interface AttemptOrTime {
+  userId: string;
+  attemptId: string | null;
+  from: number;
+  until: number;
+}
+
+/** One walk of the member's index, which holds both columns. Undone ones too; oldest first. */
+export const checkInsOfAttemptOrTime = compiledOnce(
+  (db, {userId, attemptId, from, until}: AttemptOrTime) =>
     db
       .selectFrom('checkIns')
       .selectAll()
       .where('userId', '=', userId)
-      .where('attemptId', '=', attemptId),
+      .where(({eb, and}) =>
+        eb('attemptId', '=', attemptId).or(
+          and([eb('at', '>=', from), eb('at', '<', until)]),
+        ),
+      )
+      .orderBy('at'),
 );
 
 /** Also an undone one. */

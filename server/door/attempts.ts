@@ -1,17 +1,16 @@
 import type {ReplyOf} from '@boxing-club/contract/endpoints';
-import {checkInsOfAttempt, type CheckInRow} from '../check-ins/check-ins';
-import type {Db, Scope} from '../database/store';
+import {checkInsOfAttemptOrTime, type CheckInRow} from '../check-ins/check-ins';
+import type {Scope} from '../database/store';
 import {findUser} from '../users/users';
 import {admissionOf} from './admission';
 
 /** Format 1 let an undone attempt run again, so one that stands comes first. */
-export async function checkInOfAttempt(
-  db: Db,
-  userId: string,
-  attemptId: string,
-): Promise<CheckInRow | undefined> {
-  const checkIns = await checkInsOfAttempt(db, {userId, attemptId});
-  return checkIns.find(({undoneAt}) => undoneAt === null) ?? checkIns[0];
+export function madeByAttempt(
+  checkIns: CheckInRow[],
+  attemptId: string | undefined,
+): CheckInRow | undefined {
+  const made = checkIns.filter(checkIn => checkIn.attemptId === attemptId);
+  return made.find(({undoneAt}) => undoneAt === null) ?? made[0];
 }
 
 /** Of the caller's own attempts, and those that the caller made for a member. */
@@ -21,7 +20,15 @@ export async function lookUpAttempt(
   callerId: string,
   userId: string = callerId,
 ): Promise<ReplyOf<'GET /attempts/:id'>> {
-  const checkIn = await checkInOfAttempt(scope.db, userId, attemptId);
+  const checkIn = madeByAttempt(
+    await checkInsOfAttemptOrTime(scope.db, {
+      userId,
+      attemptId,
+      from: 0,
+      until: 0,
+    }),
+    attemptId,
+  );
   const member = await findUser(scope.db, userId);
   if (!checkIn || !member || ![userId, checkIn.byUserId].includes(callerId)) {
     return {admission: null, undone: false};

@@ -9,7 +9,7 @@ import {adoptCheckIn} from '../bookings/adoption';
 import {bookingsAround, withinCover} from '../bookings/bookings';
 import {isOverdue, settleBookings} from '../bookings/outcomes';
 import {findBranch, type BranchRecord} from '../branches/branches';
-import {checkInsOf, type CheckInRow} from '../check-ins/check-ins';
+import {checkInsOfAttemptOrTime, type CheckInRow} from '../check-ins/check-ins';
 import type {Db, Scope} from '../database/store';
 import {clubSecret} from '../door-codes/door-codes';
 import {Refusal} from '../errors/refusal';
@@ -17,7 +17,7 @@ import {livePassesOf, passById} from '../passes/passes';
 import {timeSpanOf} from '../schedule/trainings';
 import {sameSecret} from '../secrets';
 import {admissionOf, admit, type Arrival, type Holdings} from './admission';
-import {checkInOfAttempt} from './attempts';
+import {madeByAttempt} from './attempts';
 import {recordRefusal} from './door-log';
 import {explain} from './explanation';
 import {climbLadder, type DoorFacts, type Ticket} from './ladder';
@@ -74,22 +74,24 @@ async function ticketsOf(
   return tickets.concat(livePasses.map(pass => ({pass, booking: null})));
 }
 
-/** The check-in that makes this arrival a repeat: one within three hours, or for the same training. */
-async function earlierCheckIn(
+/** The attempt's own check-ins, and those that would make it a repeat: within three hours, or for the same training. */
+function earlierCheckIns(
   {db, now}: Scope,
-  {member, branchId, at = now, training}: Arrival,
-): Promise<CheckInRow | undefined> {
+  {member, attemptId, at = now, training}: Arrival,
+): Promise<CheckInRow[]> {
   const span = training && timeSpanOf(training);
-  const checkIns = await checkInsOf(
-    db,
-    member.id,
-    Math.min(at - REPEAT_WINDOW + 1, span ? span.startsAt - COVER_LEAD : at),
-    Math.min(
+  return checkInsOfAttemptOrTime(db, {
+    userId: member.id,
+    attemptId: attemptId ?? null,
+    from: Math.min(
+      at - REPEAT_WINDOW + 1,
+      span ? span.startsAt - COVER_LEAD : at,
+    ),
+    until: Math.min(
       Math.max(at + REPEAT_WINDOW, span ? endOf(span) : at),
       now + CLOCK_SLACK,
     ),
-  );
-  return checkIns.findLast(each => each.branchId === branchId);
+  });
 }
 
 /** Runs under the member's lock. A refusal is returned, so that its record is kept. */
@@ -99,8 +101,10 @@ export async function checkIn(
 ): Promise<Admission | Refusal> {
   const {db, now} = scope;
   const {member, branchId, attemptId, at} = arrival;
-  const attempted =
-    attemptId && (await checkInOfAttempt(db, member.id, attemptId));
+  // First, since settling a booking can change a check-in.
+  const holdings = await holdingsOf(scope, arrival);
+  const checkIns = await earlierCheckIns(scope, arrival);
+  const attempted = madeByAttempt(checkIns, attemptId);
   if (attempted) {
     return attempted.undoneAt === null
       ? admissionOf(scope, member, attempted)
@@ -111,13 +115,14 @@ export async function checkIn(
     return new Refusal('code_invalid');
   }
 
-  const holdings = await holdingsOf(scope, arrival);
   const tickets = await ticketsOf(db, holdings);
   const verdict = climbLadder({
     at: at ?? now,
     branch,
     source: await sourceOf(db, branch, arrival),
-    earlier: await earlierCheckIn(scope, arrival),
+    earlier: checkIns.findLast(
+      each => each.branchId === branchId && each.undoneAt === null,
+    ),
     tickets: tickets.filter(
       ({pass}) => !arrival.hereOnly || pass.branchId === branchId,
     ),

@@ -53,33 +53,38 @@ export async function livePassesOf(
   return liveAmong(await unendedPasses(db, {userId, date}), date);
 }
 
-/** The same rule as `passStatusOn`, for the database to narrow by. */
-const selectLiveAt = (db: Db, branchId: string, date: string) =>
+const selectUnendedAt = (db: Db, branchId: string, date: string) =>
   db
     .selectFrom('passes')
     .where('branchId', '=', branchId)
     .where('endsAt', '>=', date)
-    .where('cancelledAt', 'is', null)
-    .where(eb => eb('sessionsLeft', 'is', null).or('sessionsLeft', '>', 0));
+    .where('cancelledAt', 'is', null);
 
 /** The branch's passes that have a session for `date`. */
-export const livePassesAt = (
+export async function livePassesAt(
   db: Db,
   branchId: string,
   date: string,
-): Promise<PassRecord[]> =>
-  selectLiveAt(db, branchId, date)
+): Promise<PassRecord[]> {
+  const passes = await selectUnendedAt(db, branchId, date)
     .innerJoin('branches', 'branches.id', 'passes.branchId')
     .selectAll('passes')
     .select('branches.name as branchName')
     .execute();
+  return liveAmong(passes, date);
+}
 
+/** As two counts from two indexes: one that held every balance would be rewritten at each check-in. */
 export async function countLivePasses(
   {db, now}: Scope,
   branchId: string,
 ): Promise<number> {
-  const {count} = await selectLiveAt(db, branchId, clubDate(now))
-    .select(({fn}) => fn.countAll<number>().as('count'))
+  const unended = selectUnendedAt(db, branchId, clubDate(now)).select(({fn}) =>
+    fn.countAll<number>().as('count'),
+  );
+  const all = await unended.executeTakeFirstOrThrow();
+  const usedUp = await unended
+    .where(eb => eb('sessionsLeft', '=', eb.lit(0)))
     .executeTakeFirstOrThrow();
-  return count;
+  return all.count - usedUp.count;
 }

@@ -14,10 +14,12 @@ export const serviceRoutes: Routes = (route, club, app) => {
     demo: club.demo,
   }));
 
-  // Made once: anyone may ask, and making it costs as much as twenty scans.
-  let description: Buffer | undefined;
-  app.get('/openapi.json', outsideContract('anyone'), (_request, reply) => {
-    description ??= Buffer.from(JSON.stringify(app.swagger()));
-    return reply.type('application/json; charset=utf-8').send(description);
+  // Made once, before the first scan: anyone may ask, and making it costs as much as fifty.
+  let description: Buffer;
+  app.addHook('onReady', async () => {
+    description = Buffer.from(JSON.stringify(app.swagger()));
   });
+  app.get('/openapi.json', outsideContract('anyone'), (_request, reply) =>
+    reply.type('application/json; charset=utf-8').send(description),
+  );
 };

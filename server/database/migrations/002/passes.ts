@@ -16,7 +16,9 @@ const DERIVE_THE_STATUS = [
     where u.id = passes."userId" and passes.status = 'cancelled'`,
   'drop index passes_by_status',
   'alter table passes drop column status',
-  'create index passes_at_branch on passes ("branchId", "endsAt")',
+  'create index passes_at_branch on passes ("branchId", "endsAt", "cancelledAt")',
+  `create index used_up_passes on passes ("branchId", "endsAt", "cancelledAt", "sessionsLeft")
+    where "sessionsLeft" = 0`,
 ];
 
 const LINK_BOOKINGS = [
