@@ -111,11 +111,11 @@ test("the small hours belong to the evening's date until the gym closes", () => 
 test('early entry is the half hour before opening', () => {
   const onSaturday = time =>
     earlyEntryUntil(SATURDAY_NIGHTS, clubMoment('2031-06-07', time));
-  const opening = clubMoment('2031-06-07', '18:00');
+  const opensAt = clubMoment('2031-06-07', '18:00');
   expect(['17:29', '17:30', '17:59', '18:00'].map(onSaturday)).toEqual([
     null,
-    opening,
-    opening,
+    opensAt,
+    opensAt,
     null,
   ]);
 });

@@ -112,9 +112,10 @@ test.runIf(POSTGRES_URL)(
     let wake!: () => void;
     let stuck!: Promise<unknown>;
     await new Promise<void>(locked => {
-      stuck = store.write(
-        () => new Promise<void>(resolve => ((wake = resolve), locked())),
-      );
+      stuck = store.write(() => {
+        locked();
+        return new Promise<void>(resolve => (wake = resolve));
+      });
     });
     await vi.waitFor(() => expectOutcome(member.scan(branch), 'ok'), {
       timeout: 15_000,

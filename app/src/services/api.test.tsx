@@ -30,7 +30,10 @@ function answerAllWith(answer) {
 function countOfflineSpells() {
   const spells = jest.fn();
   const stop = useConnection.subscribe(({offline}) => offline && spells());
-  return () => (stop(), spells.mock.calls.length);
+  return () => {
+    stop();
+    return spells.mock.calls.length;
+  };
 }
 
 const LOSSES = [
