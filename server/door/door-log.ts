@@ -1,6 +1,10 @@
 // What the desk sees of its door. Whether a refusal is still open is worked out
 // when it is read, so that an admission has nothing to write here.
-import {REPEAT_WINDOW, RESCAN_GRACE} from '@boxing-club/contract/club-rules';
+import {
+  CLOCK_SLACK,
+  REPEAT_WINDOW,
+  RESCAN_GRACE,
+} from '@boxing-club/contract/club-rules';
 import {DAY, clubDate, clubMoment} from '@boxing-club/contract/club-time';
 import type {ReplyOf} from '@boxing-club/contract/endpoints';
 import type {DoorRefusalRow} from '@boxing-club/contract/subjects/desk';
@@ -34,7 +38,7 @@ const midnightBefore = (now: number): number => clubMoment(clubDate(now));
 const admittedAfter = (now: number) => sql<string | null>`(
   select "checkIns".id from "checkIns"
   where "checkIns"."userId" = refusal."userId" and "undoneAt" is null
-    and "checkIns".at > refusal.at - ${REPEAT_WINDOW} and "checkIns".at <= ${now}
+    and "checkIns".at > refusal.at - ${REPEAT_WINDOW} and "checkIns".at <= ${now + CLOCK_SLACK}
     and (coalesce("enteredAt", "checkIns".at), "checkIns".id) > (refusal.at, refusal.id)
   limit 1)`;
 
@@ -46,7 +50,7 @@ const selectRecentRefusals = ({db, now}: Scope, branchId: string) =>
     .select(admittedAfter(now).as('admittedBy'))
     .where('refusal.branchId', '=', branchId)
     .where('refusal.at', '>=', midnightBefore(now) - DAY)
-    .where('refusal.at', '<=', now)
+    .where('refusal.at', '<=', now + CLOCK_SLACK)
     .orderBy('refusal.at', 'desc')
     .orderBy('refusal.id', 'desc');
 

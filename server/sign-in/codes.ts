@@ -1,6 +1,9 @@
 // The codes that a number has been given. One that is dated in the future was
 // made while the clock was wrong, and is ignored.
-import {SIGN_IN_CODE_LENGTH} from '@boxing-club/contract/club-rules';
+import {
+  CLOCK_SLACK,
+  SIGN_IN_CODE_LENGTH,
+} from '@boxing-club/contract/club-rules';
 import {DAY, MINUTE} from '@boxing-club/contract/club-time';
 import {randomInt} from 'node:crypto';
 import {chore} from '../database/chore';
@@ -8,6 +11,7 @@ import {newId} from '../database/ids';
 import type {Db, Scope} from '../database/store';
 import type {Tables} from '../database/tables';
 import type {KeyedHash} from '../secrets';
+import {requireUnlocked} from './guesses';
 
 export const CODE_LIFE = 5 * MINUTE;
 /** The newest and the one before it: texts come late. */
@@ -16,33 +20,33 @@ const WORKING_AT_ONCE = 2;
 export type CodeRecord = Tables['signInCodes'];
 
 /** Those that are young enough to work, in any state, newest first. */
-export const recentCodes = (
-  {db, now}: Scope,
+export async function recentCodesUnlessLocked(
+  scope: Scope,
   phoneKey: string,
-): Promise<CodeRecord[]> =>
-  db
+): Promise<CodeRecord[]> {
+  const {db, now} = scope;
+  const recent = await db
     .selectFrom('signInCodes')
     .selectAll()
     .where('phoneKey', '=', phoneKey)
     .where('sentAt', '>', now - CODE_LIFE)
-    .where('sentAt', '<=', now)
+    .where('sentAt', '<=', now + CLOCK_SLACK)
     .orderBy('sentAt', 'desc')
     .orderBy('id', 'desc')
     .execute();
+  // Last: the guess that locks a number also closes its codes, and may land between the two reads.
+  await requireUnlocked(scope, phoneKey);
+  return recent;
+}
 
 /** A text that may never have gone does not push an earlier one out. */
-export async function workingCodes(
-  scope: Scope,
-  phoneKey: string,
-): Promise<CodeRecord[]> {
-  const recent = await recentCodes(scope, phoneKey);
-  return recent.filter(
+export const workingAmong = (recent: CodeRecord[]): CodeRecord[] =>
+  recent.filter(
     ({state}, index) =>
       state === 'waiting' &&
       recent.slice(0, index).filter(later => !later.inDoubt).length <
         WORKING_AT_ONCE,
   );
-}
 
 export async function issueCode(
   {db, now}: Scope,

@@ -1,5 +1,6 @@
 // Wrong codes, and the locks that they set off. One that is dated in the future
 // was made while the clock was wrong, and is ignored.
+import {CLOCK_SLACK} from '@boxing-club/contract/club-rules';
 import {DAY, MINUTE} from '@boxing-club/contract/club-time';
 import {chore} from '../database/chore';
 import {newId} from '../database/ids';
@@ -24,7 +25,7 @@ const guessesOf = ({db, now}: Scope, phoneKey: string): Promise<Guess[]> =>
     .selectAll()
     .where('phoneKey', '=', phoneKey)
     .where('at', '>', now - REMEMBERED)
-    .where('at', '<=', now)
+    .where('at', '<=', now + CLOCK_SLACK)
     .orderBy('at', 'desc')
     .execute();
 

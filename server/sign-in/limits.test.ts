@@ -1,5 +1,6 @@
+import {CLOCK_SLACK} from '@boxing-club/contract/club-rules';
 import {DAY, HOUR, MINUTE} from '@boxing-club/contract/club-time';
-import {expect, onTestFinished, test} from 'vitest';
+import {expect, onTestFinished, test, vi} from 'vitest';
 import {clientOf} from '../testing/client';
 import {runCommand} from '../testing/command';
 import {OWNER_PHONE, startClub} from '../testing/running-club';
@@ -107,6 +108,41 @@ test('the club-wide cap counts unused texts to strangers, and never stops a memb
   await expectOutcome(ask(member.phone), 'ok');
   club.advanceClock(DAY - MINUTE);
   await expectOutcome(ask(club.newPhone()), 'ok');
+});
+
+test.each(['ask', 'guess'] as const)(
+  'a lock that is set between the reads of another %s is given as its reason',
+  async step => {
+    const {club, ...steps} = await clubWith();
+    await steps.ask(OWNER_PHONE);
+    for (let tries = 0; tries < 4; tries++) {
+      await steps.guess(OWNER_PHONE);
+    }
+    const reader = club.inside.store.read().db.getExecutor();
+    vi.spyOn(reader, 'executeQuery').mockImplementationOnce(async query => {
+      const result = await reader.executeQuery(query);
+      await expectOutcome(steps.guess(OWNER_PHONE), 'code_wrong');
+      return result;
+    });
+    await expectOutcome(steps[step](OWNER_PHONE), 'locked_out');
+  },
+);
+
+test('a process whose clock is a little behind knows the codes, limits and locks of another', async () => {
+  const {club, ask, guess} = await clubWith({CODES_PER_ADDRESS_HOUR: '1'});
+  async function onClockAhead(step: () => Promise<unknown>) {
+    club.advanceClock(CLOCK_SLACK);
+    await step();
+    club.advanceClock(-CLOCK_SLACK);
+  }
+  await onClockAhead(() => ask(OWNER_PHONE));
+  await expectOutcome(ask(OWNER_PHONE), 'resend_too_soon');
+  await expectOutcome(ask(club.newPhone()), 'rate_limited');
+  for (let tries = 0; tries < 4; tries++) {
+    await expectOutcome(guess(OWNER_PHONE), 'code_wrong');
+  }
+  await onClockAhead(() => guess(OWNER_PHONE));
+  await expectOutcome(guess(OWNER_PHONE), 'locked_out');
 });
 
 test('a lock holds across processes and a restart, until sign-in-code lifts it', async () => {

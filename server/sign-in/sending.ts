@@ -1,6 +1,6 @@
 // Whether a text may go out, and sending it. Every limit is counted in the
 // database, so it holds across restarts and processes.
-import type {Language} from '@boxing-club/contract/club-rules';
+import {CLOCK_SLACK, type Language} from '@boxing-club/contract/club-rules';
 import {DAY, HOUR, MINUTE} from '@boxing-club/contract/club-time';
 import type {Reason} from '@boxing-club/contract/refusals';
 import {sql} from 'kysely';
@@ -11,7 +11,7 @@ import {flag} from '../database/tables/columns';
 import {Refusal, waitUntil} from '../errors/refusal';
 import {Unanswered} from '../providers/provider';
 import {SIGN_IN_SMS} from '../texts/sign-in';
-import {forgetCode, issueCode, recentCodes} from './codes';
+import {forgetCode, issueCode, recentCodesUnlessLocked} from './codes';
 import {requireUnlocked} from './guesses';
 import {userWithNumber} from './number-owner';
 import {reviewCodeOf} from './review';
@@ -39,7 +39,7 @@ async function requireRoom(
 ): Promise<void> {
   const lastAllowed = await texts
     .where('sentAt', '>', now - within)
-    .where('sentAt', '<=', now)
+    .where('sentAt', '<=', now + CLOCK_SLACK)
     .orderBy('sentAt', 'desc')
     .limit(1)
     .offset(most - 1)
@@ -57,8 +57,7 @@ async function requireAllowed(
 ): Promise<{isNewNumber: boolean}> {
   const {db, now} = scope;
   const phoneKey = keyed('phone', phone);
-  await requireUnlocked(scope, phoneKey);
-  const [last] = await recentCodes(scope, phoneKey);
+  const [last] = await recentCodesUnlessLocked(scope, phoneKey);
   if (last && last.resendAt > now) {
     const reason =
       last.state === 'waiting' ? 'resend_too_soon' : 'code_just_used';

@@ -4,8 +4,13 @@ import type {Scope} from '../database/store';
 import {Refusal, unlessRefused, waitUntil} from '../errors/refusal';
 import {sameSecret} from '../secrets';
 import {ensureUser, freshCaller, userView} from '../users/users';
-import {closeCodes, workingCodes, type CodeRecord} from './codes';
-import {countWrongGuess, endRunOfGuesses, requireUnlocked} from './guesses';
+import {
+  closeCodes,
+  recentCodesUnlessLocked,
+  workingAmong,
+  type CodeRecord,
+} from './codes';
+import {countWrongGuess, endRunOfGuesses} from './guesses';
 import {reviewCodeOf} from './review';
 import {startSignIn} from './tokens';
 
@@ -19,8 +24,7 @@ async function rightAnswers(
   phone: string,
 ): Promise<{codes: CodeRecord[]; reviewCode: string | undefined}> {
   const phoneKey = keyed('phone', phone);
-  await requireUnlocked(scope, phoneKey);
-  const codes = await workingCodes(scope, phoneKey);
+  const codes = workingAmong(await recentCodesUnlessLocked(scope, phoneKey));
   const reviewCode = await reviewCodeOf(scope.db, settings, phone);
   if (codes.length === 0 && !reviewCode) {
     throw new Refusal('code_expired');
