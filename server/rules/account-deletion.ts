@@ -7,6 +7,7 @@ import {releaseSeatsOf} from '../groups/seats';
 import {cancelOrders, waitingOrdersOf} from '../orders/orders';
 import {eraseNotes, voidPass} from '../passes/ledger';
 import {livePassesOf} from '../passes/passes';
+import {endSignInsOf} from '../sign-in/tokens';
 import {setStaffRoles} from '../staff/staff';
 import {unindexUser} from '../users/search-index';
 import {BLANK_PROFILE, freshCaller} from '../users/users';
@@ -36,7 +37,7 @@ export async function deleteAccount(
   for (const pass of await livePassesOf(db, userId, clubDate(now))) {
     await voidPass(scope, pass, {byUserId: userId});
   }
-  await db.deleteFrom('sessions').where('userId', '=', userId).execute();
+  await endSignInsOf(db, userId);
   await releaseSeatsOf(scope, userId);
   await unindexUser(db, user);
   await db
