@@ -2,9 +2,11 @@
 import {MINUTE} from '@boxing-club/contract/club-time';
 import rateLimit from '@fastify/rate-limit';
 import type {FastifyInstance, FastifyRequest} from 'fastify';
+import {setImmediate as nextTurn} from 'node:timers/promises';
 import type {Club} from '../club';
 import {Refusal} from '../errors/refusal';
 import {userOfToken} from '../sign-in/tokens';
+import {takingTurns} from '../turns';
 import type {UserRecord} from '../users/users';
 import type {Access} from './access';
 
@@ -19,6 +21,7 @@ declare module 'fastify' {
 
 /** Per member, not per address: a gym's members share one Wi-Fi. */
 export const CALLS_PER_MINUTE = 1200;
+const STRANGERS_IN_LINE = 2000;
 
 export const bearerToken = (request: FastifyRequest): string =>
   /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '';
@@ -56,7 +59,7 @@ export async function guardRoutes(
   });
   app.decorateRequest('caller', null);
 
-  app.addHook('onRequest', async request => {
+  async function identify(request: FastifyRequest): Promise<void> {
     // No id holds NUL, and PostgreSQL would fail on the question.
     if (request.is404 || request.url.split('?', 1)[0]?.includes('%00')) {
       throw new Refusal('not_found');
@@ -69,7 +72,14 @@ export async function guardRoutes(
       request.caller = await userOfToken(club, bearerToken(request));
       await limitCalls(request);
     }
-  });
+  }
+
+  // One call with no sign-in goes on in each turn of the event loop, so a scan
+  // waits for one of them, however many connections bring them.
+  const inLine = takingTurns({atOnce: 1, waiting: STRANGERS_IN_LINE});
+  app.addHook('onRequest', request =>
+    identify(request).finally(() => request.caller ?? inLine(nextTurn)),
+  );
 
   // Before validation, so that someone with no right to a call learns nothing from it.
   app.addHook('preValidation', async request => {
