@@ -54,11 +54,11 @@ export async function findBranchPeople(
           found.set(user.id, user);
         }
       }
+      // SQLite runs on this thread: scans at the door go in between.
+      await nextTurn();
       if (found.size >= most) {
         return [...found.values()].slice(0, most);
       }
-      // SQLite runs on this thread: scans at the door go in between.
-      await nextTurn();
     }
   }
   return [...found.values()];

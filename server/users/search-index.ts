@@ -16,7 +16,7 @@ export type Searchable = Pick<
 >;
 
 const ABOVE_ANY_UTF8 = Buffer.from([0xff]);
-const BATCH_SIZE = 60;
+const BATCH_SIZE = 25;
 
 export const searchRowsOf = (user: Searchable, branchId: string): IndexRow[] =>
   searchSuffixes(user).map(suffix => ({
