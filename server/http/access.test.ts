@@ -158,3 +158,37 @@ test('a club admin confirms no cash, and a branch admin closes no gym', async ()
     'ok',
   );
 });
+
+test.each(['GET /branches/:id/door', 'POST /orders/:id/confirm'] as const)(
+  '%s does not tell a member whether an id exists',
+  async call => {
+    const member = await scene.nextMember();
+    await expectOutcome(
+      member.attempt(call, about({id: 'nothing'})),
+      'forbidden',
+    );
+  },
+);
+
+test('an admin who sends no body names no branch, and is refused', async () => {
+  await expectOutcome(
+    scene.branch.admin.fetch('/products', {method: 'POST'}),
+    'forbidden',
+  );
+});
+
+test.each([
+  ['bearer TOKEN', 'ok'],
+  ['Bearer TOKEN more', 'signed_out'],
+  ['NotBearer TOKEN', 'signed_out'],
+])('the header "%s" is %s', async (header, outcome) => {
+  const authorization = header.replace('TOKEN', scene.owner.token);
+  await expectOutcome(
+    club.stranger.fetch('/me', {headers: {authorization}}),
+    outcome,
+  );
+});
+
+test('a NUL in the query does not hide the route', async () => {
+  await expectOutcome(club.stranger.fetch('/club?note=%00'), 'ok');
+});
