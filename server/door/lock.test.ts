@@ -1,6 +1,6 @@
 import {expect, test} from 'vitest';
+import {checkInsOf} from '../check-ins/check-ins';
 import type {Work} from '../database/store';
-import {Refusal} from '../errors/refusal';
 import {clubForThisFile} from '../testing/test-club';
 import {freshCaller} from '../users/users';
 import {checkIn} from './check-in';
@@ -17,12 +17,13 @@ async function admittedFromBurst(
     (await club.holder(branch)).id,
   );
   const arrival = {member, branchId: branch.id, proof: {secret: branch.secret}};
-  const outcomes = await Promise.all(
+  // With no lock, two may also collide on the ledger's next line, and fail there.
+  await Promise.allSettled(
     Array.from({length: 50}, () =>
       run(member.id, scope => checkIn(scope, arrival)),
     ),
   );
-  return outcomes.filter(outcome => !(outcome instanceof Refusal)).length;
+  return (await checkInsOf(store.read().db, member.id, 0)).length;
 }
 
 test("the member's lock lets one of 50 simultaneous scans in", async () => {
