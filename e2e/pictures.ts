@@ -18,6 +18,10 @@ test('the README', async ({demoUrl, device}) => {
   const app = await device(demoUrl);
   await app.tap(/^Участник/);
   await app.tap(/^Ввести код/);
+  await app.sees('Ближайшая тренировка');
+  await untilStill(app.page);
+  // The demo has only just made this notice, so it comes as a toast.
+  await app.text('Тренировка подтверждена').waitFor({state: 'hidden'});
   await save(app, 'home', 'Ближайшая тренировка');
   await app.tap('Отметиться');
   await app.tap('Общий код клуба');
