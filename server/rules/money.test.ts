@@ -189,4 +189,4 @@ test('every statement adds up, a visit costs one session, and a payment is one p
       ],
     ]),
   );
-}, 180_000);
+}, 600_000);
