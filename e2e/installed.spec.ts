@@ -126,11 +126,15 @@ test('a Maps key that is set later reaches the policy of the stored page', async
   await club.server.stop();
   await club.restart({GOOGLE_MAPS_WEB_KEY: 'maps-key'});
   await app.page.reload();
+  // Not by fetching the page: a worker that is kept busy does not hand over.
   await expect
     .poll(() =>
-      app.page.evaluate(
-        "fetch('/app/').then(page => page.headers.get('content-security-policy'))",
-      ),
+      app.page.evaluate('navigator.serviceWorker.controller?.scriptURL'),
     )
-    .toContain('googleapis');
+    .toContain('?maps');
+  expect(
+    await app.page.evaluate(
+      "fetch('/app/').then(page => page.headers.get('content-security-policy'))",
+    ),
+  ).toContain('googleapis');
 });
