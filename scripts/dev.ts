@@ -1,18 +1,16 @@
 // `npm run dev`: the demo, with the server restarting and the web app
 // refreshing on each save. It builds into .dev/, and leaves dist/ alone.
 import concurrently from 'concurrently';
-import {context} from 'esbuild';
 import {mkdirSync, writeFileSync} from 'node:fs';
 import {join} from 'node:path';
 import {copyFonts, ROOT, serverBundle} from './server-bundle';
+import {watchBundle} from './watch-bundle';
 
 const FOLDER = join(ROOT, '.dev');
 const serverPort = Number(process.env.PORT || 3000);
 const webPort = serverPort + 1;
 
-const bundle = await context({...serverBundle(FOLDER), sourcemap: true});
-await bundle.rebuild();
-await bundle.watch();
+const bundle = await watchBundle({...serverBundle(FOLDER), sourcemap: true});
 copyFonts(FOLDER);
 
 // The address that the demo prints leads on to the app that refreshes.
