@@ -266,8 +266,7 @@ describe('covering a check-in', () => {
     club.travelTo(club.moment(2, '19:30') - 1);
     await club.sweep();
     expect(await state()).toEqual(['confirmed', 7]);
-    club.advanceClock(1);
-    await club.sweep();
+    await club.sweepAfter(1);
     expect(await state()).toEqual(['no_show', 7]);
   });
 

@@ -9,7 +9,7 @@ import {
   restoreFixture,
   rowsByTable,
 } from '../testing/fixture';
-import {about, expectOutcome, openTestClub} from '../testing/test-club';
+import {about, expectOutcome, clubForThisTest} from '../testing/test-club';
 import {testUserOf} from '../testing/users';
 import {MIGRATIONS} from './migrate';
 
@@ -26,8 +26,7 @@ async function open(fixture) {
   const before = rowsByTable(fixture);
   const storage = await restoreFixture(fixture);
   onTestFinished(storage.remove);
-  const club = await openTestClub({settings: storage.settings});
-  onTestFinished(club.close);
+  const club = await clubForThisTest({settings: storage.settings});
   const signedIn = matches => {
     const user = before.users!.find(each => !each.deletedAt && matches(each));
     return testUserOf(() => club.url, user.id, user);

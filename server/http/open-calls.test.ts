@@ -1,17 +1,11 @@
 // What anyone may ask for costs little, however often they ask.
-import {expect, onTestFinished, test, vi} from 'vitest';
+import {expect, test, vi} from 'vitest';
 import {signInSteps} from '../testing/sign-in-steps';
-import {openTestClub, tally} from '../testing/test-club';
-
-async function newClub(options?: Parameters<typeof openTestClub>[0]) {
-  const club = await openTestClub(options);
-  onTestFinished(club.close);
-  return club;
-}
+import {clubForThisTest, tally} from '../testing/test-club';
 
 test('the OpenAPI document is made once', async () => {
   let made;
-  const club = await newClub({
+  const club = await clubForThisTest({
     beforeListening: ({app}) => (made = vi.spyOn(app, 'swagger')),
   });
   const first = await club.stranger.fetch('/openapi.json');
@@ -20,7 +14,7 @@ test('the OpenAPI document is made once', async () => {
 });
 
 test('an address gets 1,200 tries at signing in a minute', async () => {
-  const club = await newClub({settings: {CODES_PER_ADDRESS_HOUR: ''}});
+  const club = await clubForThisTest({settings: {CODES_PER_ADDRESS_HOUR: ''}});
   const {ask, guess} = signInSteps(club);
   for (let batch = 0; batch < 24; batch++) {
     const guesses = Array.from({length: 50}, () => guess(club.newPhone()));
@@ -34,7 +28,7 @@ test('an address gets 1,200 tries at signing in a minute', async () => {
 
 async function clubUnderFlood() {
   let app;
-  const club = await newClub({
+  const club = await clubForThisTest({
     // On SQLite a scan takes a fixed number of turns of the event loop.
     settings: {DATABASE_URL: ''},
     beforeListening: server => (app = server.app),
@@ -89,7 +83,7 @@ test.each([
     'https://club.example/privacy',
   ],
 ])('with %j the page policy has %s', async (settings, policy, privacyUrl) => {
-  const club = await newClub({settings});
+  const club = await clubForThisTest({settings});
   const {headers, body} = await club.stranger.attempt('GET /club');
   expect(headers.get('content-security-policy')).toContain(policy);
   expect(body.privacyUrl).toBe(privacyUrl);

@@ -1,8 +1,12 @@
 import {mkdirSync, writeFileSync} from 'node:fs';
-import {afterAll, expect, onTestFinished, test} from 'vitest';
+import {afterAll, expect, test} from 'vitest';
 import {brotliCompressSync} from 'node:zlib';
 import {newStorage} from '../testing/storage';
-import {expectOutcome, openTestClub} from '../testing/test-club';
+import {
+  clubForThisTest,
+  expectOutcome,
+  openTestClub,
+} from '../testing/test-club';
 
 const SCRIPT = 'main.0123abcd4567.js';
 const assets = await newStorage(true);
@@ -77,11 +81,10 @@ test('the page may run its own scripts and wasm, and reaches no other host', asy
 });
 
 test('a Maps key opens the policy to Google, and the API works with no web build', async () => {
-  const other = await openTestClub({
+  const other = await clubForThisTest({
     assetsDir: `${assets.folder}/none`,
     settings: {GOOGLE_MAPS_WEB_KEY: 'maps-key'},
   });
-  onTestFinished(other.close);
   const {body, headers} = await other.stranger.attempt('GET /club');
   expect(body).toMatchObject({webMapsKey: 'maps-key'});
   expect(headers.get('content-security-policy')).toContain(

@@ -103,8 +103,7 @@ test('it tells nothing of other members, of door codes or of the hours passing',
   await other.scan(branch);
   await club.book(other, coach, 2, '13:00');
   await branch.admin.call('POST /codes/:id/rotate', about(branch));
-  club.advanceClock(2 * HOUR);
-  await club.sweep();
+  await club.sweepAfter(2 * HOUR);
   expect(await pulseOf(idle)).toEqual(before);
   expect(await pulseOf(idle)).toEqual(before);
 });

@@ -40,11 +40,6 @@ async function buying(method: 'cash' | 'mobile') {
   };
 }
 
-async function sweepAfter(time: number) {
-  club.advanceClock(time);
-  await club.sweep();
-}
-
 test('while a dead link is being confirmed the member waits, also after cancelling', async () => {
   const {member, order, tryAgain, cancel, newLinks} = await buying('mobile');
   club.paymentOf(order).status = 'Wait';
@@ -66,15 +61,15 @@ test.each(['down', 'statusDown'])(
     const {member, order, tryAgain, seen, newLinks} = await buying('mobile');
     club.markPaid(order);
     club.kaspi[outage] = true;
-    await sweepAfter(3 * MINUTE);
+    await club.sweepAfter(3 * MINUTE);
     await expectOutcome(tryAgain(), 'payment_pending');
     expect((await seen()).status).toBe('awaiting_mobile');
-    await sweepAfter(HOUR);
+    await club.sweepAfter(HOUR);
     await expectOutcome(tryAgain(), 'payment_pending');
     const [notice] = (await member.call('GET /me/notifications')).items;
     expect(notice!.body).toContain('не платите снова');
     club.kaspi[outage] = false;
-    await sweepAfter(HOUR);
+    await club.sweepAfter(HOUR);
     expect([newLinks(), await member.balance()]).toEqual([0, 8]);
   },
 );
@@ -110,7 +105,7 @@ test.each([
     const orders = [order, await expectOutcome(tryAgain(), 'ok')];
     for (const turn of turns) {
       club.markPaid(orders[turn]);
-      await sweepAfter(10 * MINUTE);
+      await club.sweepAfter(10 * MINUTE);
     }
     expect(await member.balance()).toBe(8);
     expect(await refunds()).toMatchObject([{id: orders[turns[1]!].id}]);
@@ -121,13 +116,13 @@ test.each([
 test('"try again" from a screen that has not heard of the payment buys nothing, but a renewal does', async () => {
   const {member, order, tryAgain, newLinks} = await buying('mobile');
   club.markPaid(order);
-  await sweepAfter(3 * MINUTE);
+  await club.sweepAfter(3 * MINUTE);
   expect(
     await expectOutcome(tryAgain({retryOf: order.id}), 'ok'),
   ).toMatchObject({id: order.id, status: 'paid'});
   expect(newLinks()).toBe(0);
   club.markPaid(await expectOutcome(tryAgain(), 'ok'));
-  await sweepAfter(SECOND);
+  await club.sweepAfter(SECOND);
   expect(await member.balance()).toBe(16);
 });
 
@@ -152,7 +147,7 @@ test('paying by Kaspi ends the cash order for that product alone, without a noti
   const another = await club.order(member, await club.product(branch));
   const mobile = await club.order(member, product, 'mobile');
   club.markPaid(mobile);
-  await sweepAfter(SECOND);
+  await club.sweepAfter(SECOND);
   expect(await seen()).toMatchObject({
     status: 'cancelled',
     supersededBy: mobile.id,
@@ -168,7 +163,7 @@ test('a link paid after the cash is a refund due, and leaves the next purchase a
   await confirm(branch.admin, undefined, await club.order(member, product));
   const next = await club.order(member, product);
   club.markPaid(order);
-  await sweepAfter(SECOND);
+  await club.sweepAfter(SECOND);
   expect(await refunds()).toMatchObject([{id: order.id, passId: null}]);
   expect([await member.balance(), await member.call('GET /me/orders')]).toEqual(
     [8, [next]],
@@ -230,37 +225,37 @@ test('the buyer or the desk cancels a waiting order, and nobody a paid one', asy
   await expectOutcome(atDesk.cancel(atDesk.branch.admin), 'ok');
   expect(await atDesk.notices()).toEqual(['Заказ отменён']);
   club.markPaid(atDesk.order);
-  await sweepAfter(SECOND);
+  await club.sweepAfter(SECOND);
   await expectOutcome(atDesk.cancel(), 'already_paid');
   expect(await atDesk.member.balance()).toBe(8);
 });
 
 test('a clock that ran a month ahead leaves a cash order payable, and no false notice', async () => {
   const {order, seen, confirm, notices} = await buying('cash');
-  await sweepAfter(30 * DAY);
+  await club.sweepAfter(30 * DAY);
   expect(await notices()).toEqual(['Срок заказа истёк']);
   club.advanceClock(-30 * DAY);
   expect(await seen()).toEqual(order);
   await club.sweep();
   await expectOutcome(confirm(), 'ok');
-  await sweepAfter(31 * DAY);
+  await club.sweepAfter(31 * DAY);
   expect(await notices()).not.toContain('Срок заказа истёк');
 });
 
 test('a link given up by a clock that ran ahead is asked about again', async () => {
   const {member, order} = await buying('mobile');
-  await sweepAfter(30 * DAY);
+  await club.sweepAfter(30 * DAY);
   club.markPaid(order);
-  await sweepAfter(-30 * DAY);
+  await club.sweepAfter(-30 * DAY);
   expect(await member.balance()).toBe(8);
 });
 
 test('a link made by a clock that ran ahead is not offered for a month, and its payment is noticed', async () => {
   club.advanceClock(30 * DAY);
   const {member, order, seen} = await buying('mobile');
-  await sweepAfter(-30 * DAY);
+  await club.sweepAfter(-30 * DAY);
   expect((await seen()).paymentUrl).toBeNull();
   club.markPaid(order);
-  await sweepAfter(SECOND);
+  await club.sweepAfter(SECOND);
   expect(await member.balance()).toBe(8);
 });

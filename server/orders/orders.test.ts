@@ -137,8 +137,7 @@ test('a trial is used once it is paid for, across the club and after the account
   await expectOutcome(tryOrder(member, here), 'trial_used');
 
   await member.call('DELETE /me');
-  club.advanceClock(31 * DAY);
-  await club.sweep();
+  await club.sweepAfter(31 * DAY);
   await expectOutcome(
     tryOrder(await club.member({}, member.phone), here),
     'trial_used',

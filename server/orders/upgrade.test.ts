@@ -3,7 +3,7 @@ import {DAY, MINUTE} from '@boxing-club/contract/club-time';
 import {expect, onTestFinished, test} from 'vitest';
 import {FIRST_MOMENT} from '../testing/arrange';
 import {readFixture, restoreFixture} from '../testing/fixture';
-import {about, expectOutcome, openTestClub} from '../testing/test-club';
+import {about, expectOutcome, clubForThisTest} from '../testing/test-club';
 
 const PAYMENT_ID = 1;
 
@@ -28,8 +28,7 @@ async function upgraded(age: number, status: string, nextAskAt: number | null) {
     .get(order.userId);
   const storage = await restoreFixture(fixture);
   onTestFinished(storage.remove);
-  const club = await openTestClub({settings: storage.settings});
-  onTestFinished(club.close);
+  const club = await clubForThisTest({settings: storage.settings});
   club.kaspi.payments.push({
     id: PAYMENT_ID,
     orderId: order.id,

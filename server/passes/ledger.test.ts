@@ -194,8 +194,7 @@ test("the purge of an account takes the desk's notes and its name from the state
   const {branch, member, pass, correct} = await scene();
   await correct({sessionsLeft: 9, note: 'Әсел болела'});
   await member.call('DELETE /me');
-  club.advanceClock(30 * DAY);
-  await club.sweep();
+  await club.sweepAfter(30 * DAY);
   const {lines} = await branch.admin.call('GET /passes/:id/statement', pass);
   expect(lines).toMatchObject([
     {note: null},

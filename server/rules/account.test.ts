@@ -82,8 +82,7 @@ test('after 30 days no table holds their personal data, and their visits and ord
   await coach.call('DELETE /me');
   const {db} = club.inside.store.read();
   async function everythingAfter(time) {
-    club.advanceClock(time);
-    await club.sweep();
+    await club.sweepAfter(time);
     const tables = await db.introspection.getTables();
     return JSON.stringify(
       await Promise.all(

@@ -107,14 +107,12 @@ test('a clock that runs a month ahead for a moment leaves passes, bookings and t
   ];
   const before = await view();
 
-  club.advanceClock(30 * DAY);
-  await club.sweep();
+  await club.sweepAfter(30 * DAY);
   expect(
     (await member.call('GET /bookings/:id', about(confirmed))).status,
   ).toBe('no_show');
   await expectOutcome(scanner.scan(branch), 'ok');
-  club.advanceClock(-30 * DAY);
-  await club.sweep();
+  await club.sweepAfter(-30 * DAY);
 
   expect(await view()).toEqual(before);
   await expectOutcome(member.scan(branch), 'ok');
@@ -125,8 +123,7 @@ test('a request that lapsed under a wrong clock stays declined if its time has b
   const {branch, member, coach} = await scene();
   const rival = await club.holder(branch);
   const {body: booking} = await club.tryBooking(member, coach, 3, '13:00');
-  club.advanceClock(30 * DAY);
-  await club.sweep();
+  await club.sweepAfter(30 * DAY);
   club.advanceClock(-30 * DAY);
   await club.book(rival, coach, 3, '13:00');
   await club.sweep();

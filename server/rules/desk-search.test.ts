@@ -5,7 +5,7 @@ import {
   about,
   clubForThisFile,
   expectOutcome,
-  openTestClub,
+  clubForThisTest,
 } from '../testing/test-club';
 import {ensureUser} from '../users/users';
 import {editProfile} from './profile';
@@ -171,8 +171,7 @@ test("the first release's members are found by name after the upgrade", async ()
     readFixture('format-1.sqlite'),
   );
   onTestFinished(remove);
-  const upgraded = await openTestClub({settings});
-  onTestFinished(upgraded.close);
+  const upgraded = await clubForThisTest({settings});
   upgraded.travel(2, '17:00');
   const me = await (await upgraded.signIn(FIXTURE_MEMBER)).call('GET /me');
   expect(

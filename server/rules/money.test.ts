@@ -139,8 +139,7 @@ test('every statement adds up, a visit costs one session, and a payment is one p
     }
 
     club.kaspi.down = false;
-    club.advanceClock(2 * HOUR);
-    await club.sweep();
+    await club.sweepAfter(2 * HOUR);
     const orders = await expectMoneyAddsUp(world, sales, true);
     orders.forEach(({method, status, refundDue}) =>
       seen.add(refundDue ? 'refund due' : `${method} ${status}`),

@@ -1,13 +1,16 @@
 import {DAY, HOUR, MINUTE} from '@boxing-club/contract/club-time';
-import {expect, onTestFinished, test, vi} from 'vitest';
+import {expect, test, vi} from 'vitest';
 import {sweep} from '../sweep/sweep';
 import {signInSteps} from '../testing/sign-in-steps';
-import {OWNER_PHONE, expectOutcome, openTestClub} from '../testing/test-club';
+import {
+  OWNER_PHONE,
+  expectOutcome,
+  clubForThisTest,
+} from '../testing/test-club';
 import {issueCodeByHand} from './codes';
 
 async function newClub() {
-  const club = await openTestClub();
-  onTestFinished(club.close);
+  const club = await clubForThisTest();
   return {club, ...signInSteps(club)};
 }
 
@@ -22,8 +25,7 @@ test.each([
       club.inside.store.read().db.selectFrom(table).select('id').execute();
     await ask(OWNER_PHONE);
     await guess(OWNER_PHONE);
-    club.advanceClock(life - 1);
-    await club.sweep();
+    await club.sweepAfter(life - 1);
     club.advanceClock(1);
     await sweep(club.inside, {steadyNow: null});
     expect(await rows()).toHaveLength(1);

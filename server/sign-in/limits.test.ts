@@ -7,14 +7,13 @@ import {OWNER_PHONE, startClub} from '../testing/running-club';
 import {signInSteps} from '../testing/sign-in-steps';
 import {
   expectOutcome,
-  openTestClub,
+  clubForThisTest,
   outcomeOf,
   tally,
 } from '../testing/test-club';
 
 async function clubWith(settings: Record<string, string> = {}) {
-  const club = await openTestClub({settings});
-  onTestFinished(club.close);
+  const club = await clubForThisTest({settings});
   return {club, ...signInSteps(club)};
 }
 
@@ -34,8 +33,7 @@ test('a patient stranger gets 15 guesses a day and 50 in 30 days, and every wait
       }
     }
     if (wait) {
-      club.advanceClock(wait * 1000 - 1);
-      await club.sweep();
+      await club.sweepAfter(wait * 1000 - 1);
       await expectOutcome(guess(OWNER_PHONE), 'locked_out');
       club.advanceClock(1);
     }

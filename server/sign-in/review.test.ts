@@ -1,14 +1,13 @@
 import {MINUTE} from '@boxing-club/contract/club-time';
-import {expect, onTestFinished, test} from 'vitest';
+import {expect, test} from 'vitest';
 import {clientOf} from '../testing/client';
 import {signInSteps} from '../testing/sign-in-steps';
-import {expectOutcome, openTestClub} from '../testing/test-club';
+import {expectOutcome, clubForThisTest} from '../testing/test-club';
 
 const [REVIEW_PHONE, REVIEW_CODE] = ['+77000000042', '424242'];
 
 async function reviewedClub() {
-  const club = await openTestClub({settings: {REVIEW_PHONE, REVIEW_CODE}});
-  onTestFinished(club.close);
+  const club = await clubForThisTest({settings: {REVIEW_PHONE, REVIEW_CODE}});
   const steps = signInSteps(club);
   async function signIn() {
     await expectOutcome(steps.ask(REVIEW_PHONE), 'ok');

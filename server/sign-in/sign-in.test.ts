@@ -4,7 +4,7 @@ import {signInSteps} from '../testing/sign-in-steps';
 import {
   clubForThisFile,
   expectOutcome,
-  openTestClub,
+  clubForThisTest,
 } from '../testing/test-club';
 
 const club = await clubForThisFile();
@@ -81,8 +81,7 @@ test('five wrong codes lock the number for 15 minutes, and a resend does not res
   expect((await expectOutcome(verify(phone), 'locked_out')).retryAfterSec).toBe(
     900,
   );
-  club.advanceClock(15 * MINUTE - 1);
-  await club.sweep();
+  await club.sweepAfter(15 * MINUTE - 1);
   expect((await ask(phone)).status).toBe(423);
   club.advanceClock(1);
   await ask(phone);
@@ -123,8 +122,7 @@ test('codes and tokens are stored hashed', async () => {
 });
 
 test('a session ends at sign-out, or 180 days after its last use', async () => {
-  const alone = await openTestClub();
-  onTestFinished(alone.close);
+  const alone = await clubForThisTest();
   const [leaver, regular, idler] = [
     await alone.member(),
     await alone.member(),

@@ -1,19 +1,13 @@
 import {DAY, MINUTE, SECOND, clubDate} from '@boxing-club/contract/club-time';
 import {mkdirSync, readdirSync} from 'node:fs';
 import {join} from 'node:path';
-import {expect, onTestFinished, test, vi} from 'vitest';
+import {expect, test, vi} from 'vitest';
 import {chore} from '../database/chore';
-import {expectOutcome, openTestClub} from '../testing/test-club';
+import {expectOutcome, clubForThisTest} from '../testing/test-club';
 import {doChores} from './chores';
 import {dailyBackups} from './daily-backups';
 import {STEADY_AFTER, steadyClock} from './steady-clock';
 import {sweep} from './sweep';
-
-async function newClub(settings?: Record<string, string>) {
-  const club = await openTestClub({settings});
-  onTestFinished(club.close);
-  return club;
-}
 
 /** A chore with `count` things due, which notes in `done` each one that it settles. */
 function counting(name: string, count: number, done: string[]) {
@@ -26,7 +20,7 @@ function counting(name: string, count: number, done: string[]) {
 }
 
 test('a chore that fails, or never gets done, is logged and holds up no other', async () => {
-  const {inside} = await newClub();
+  const {inside} = await clubForThisTest();
   const logged = vi.spyOn(inside.log, 'error');
   const done: string[] = [];
   const fail = () => Promise.reject(new Error('broken'));
@@ -47,7 +41,7 @@ test('a chore that fails, or never gets done, is logged and holds up no other', 
 });
 
 test('a long chore lets the next one, and a write, in between its slices', async () => {
-  const {inside} = await newClub();
+  const {inside} = await clubForThisTest();
   const done: string[] = [];
   const chores = [counting('long', 400, done), counting('short', 1, done)];
   const sweeping = doChores(inside, chores, {steadyNow: null});
@@ -76,7 +70,7 @@ test('the clock is trusted only five minutes after a start or a jump, either way
 });
 
 test('a clock that is a year ahead for a moment ends no sign-in and purges no account', async () => {
-  const club = await newClub();
+  const club = await clubForThisTest();
   const [member, leaver] = [await club.member(), await club.member()];
   await leaver.call('DELETE /me');
   const keptPhone = async () =>
@@ -100,14 +94,13 @@ test('a clock that is a year ahead for a moment ends no sign-in and purges no ac
   await expectOutcome(member.attempt('GET /me'), 'ok');
   expect(await keptPhone()).toBe(leaver.phone);
 
-  club.advanceClock(365 * DAY);
-  await club.sweep();
+  await club.sweepAfter(365 * DAY);
   const ended = await expectOutcome(member.attempt('GET /me'), 'signed_out');
   expect([ended.retryAfterSec, await keptPhone()]).toEqual([undefined, '']);
 });
 
 test('seven daily backups are kept, none past 30 days, and a wrong clock removes none', async () => {
-  const club = await newClub({DATABASE_URL: ''});
+  const club = await clubForThisTest({settings: {DATABASE_URL: ''}});
   const root = join(club.inside.settings.DATA_DIR, 'backups');
   const day = (offset: number) => clubDate(club.now() + offset * DAY);
   const backUp = dailyBackups();

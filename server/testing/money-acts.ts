@@ -197,8 +197,7 @@ export async function moneyWorld(club: TestClub, places) {
         club.advanceClock(among([4, 40, 60, 120, 179, 180, 1440]) * MINUTE);
         return choice < 40 ? void (await club.sweep()) : undefined;
       case 'jump':
-        club.advanceClock(30 * DAY);
-        await club.sweep();
+        await club.sweepAfter(30 * DAY);
         club.advanceClock(-30 * DAY);
         return void (await club.sweep());
     }

@@ -1,6 +1,6 @@
 // The server inside the test's process. Its clock stands still until it is
 // moved, and nothing sweeps unless the test does, so boundaries are exact.
-import {afterAll, beforeEach, expect} from 'vitest';
+import {afterAll, beforeEach, expect, onTestFinished} from 'vitest';
 import {buildServer, type ClubServer} from '../app';
 import type {Club} from '../club';
 import {askAboutDueLinks} from '../orders/links';
@@ -27,6 +27,7 @@ export interface TestClub extends Arrangements {
   now(): number;
   advanceClock(milliseconds: number): void;
   sweep(): Promise<void>;
+  sweepAfter(milliseconds: number): Promise<void>;
   close(): Promise<void>;
 }
 
@@ -60,6 +61,10 @@ export async function openTestClub({
   });
   beforeListening?.(server);
   const url = await server.app.listen({host: '127.0.0.1', port: 0});
+  async function sweepNow(): Promise<void> {
+    await sweep(server.club);
+    await askAboutDueLinks(server.club);
+  }
   return {
     ...arrangements({
       origin: () => url,
@@ -70,9 +75,10 @@ export async function openTestClub({
     inside: server.club,
     now: () => now,
     advanceClock: milliseconds => (now += milliseconds),
-    async sweep() {
-      await sweep(server.club);
-      await askAboutDueLinks(server.club);
+    sweep: sweepNow,
+    sweepAfter(milliseconds) {
+      now += milliseconds;
+      return sweepNow();
     },
     async close() {
       server.app.server.closeAllConnections();
@@ -81,6 +87,13 @@ export async function openTestClub({
       await storage.remove();
     },
   };
+}
+
+/** A club of the running test's own, closed when the test ends. */
+export async function clubForThisTest(options?: Options): Promise<TestClub> {
+  const club = await openTestClub(options);
+  onTestFinished(club.close);
+  return club;
 }
 
 /** One club for a test file. Each test starts at 10:00 on a Monday of its own. */
