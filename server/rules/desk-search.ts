@@ -9,7 +9,8 @@ import type {UserContact} from '@boxing-club/contract/subjects/users';
 import {readPhone, spacedPhone} from '@boxing-club/contract/typed-input';
 import {bookingView, isOpen, standingBookingsOf} from '../bookings/bookings';
 import {checkInView, selectNamedCheckIns} from '../check-ins/check-ins';
-import type {Db, Scope} from '../database/store';
+import {givingWay} from '../database/giving-way';
+import type {Scope} from '../database/store';
 import {withHoldings} from '../door/door-log-holdings';
 import {found} from '../errors/refusal';
 import {findBranchPeople} from '../users/branch-people';
@@ -18,10 +19,11 @@ import {contactView, findUser, userByPhone} from '../users/users';
 const LAST_CHECK_INS = 10;
 
 async function findContacts(
-  db: Db,
+  scope: Scope,
   branchId: string,
   {phone, name = ''}: MemberQuery,
 ): Promise<UserContact[]> {
+  const {db} = givingWay(scope);
   const whole = readPhone(phone ?? '');
   const owner = 'value' in whole && (await userByPhone(db, whole.value));
   if (owner) {
@@ -37,11 +39,11 @@ async function findContacts(
 
 /** A coach has to tell people apart, not to phone them: the last four digits do. */
 export async function findForCoach(
-  {db}: Scope,
+  scope: Scope,
   branchId: string,
   query: MemberQuery,
 ): Promise<FoundMember[]> {
-  const people = await findContacts(db, branchId, query);
+  const people = await findContacts(scope, branchId, query);
   return people.map(person => ({
     ...person,
     phone: spacedPhone(person.phone).replace(/\d{3}/g, '•••'),
@@ -55,7 +57,11 @@ export const findForDesk = async (
   branchId: string,
   query: MemberQuery,
 ): Promise<FoundMember[]> =>
-  withHoldings(scope, branchId, await findContacts(scope.db, branchId, query));
+  withHoldings(
+    givingWay(scope),
+    branchId,
+    await findContacts(scope, branchId, query),
+  );
 
 export async function memberCard(
   scope: Scope,

@@ -1,6 +1,5 @@
 import {nameHolds} from '@boxing-club/contract/name-search';
 import {sql} from 'kysely';
-import {setImmediate as nextTurn} from 'node:timers/promises';
 import type {Db} from '../database/store';
 import {listedUserIds} from './search-index';
 import {CONTACT_COLUMNS, memberNameOf, type ContactRow} from './users';
@@ -54,8 +53,6 @@ export async function findBranchPeople(
           found.set(user.id, user);
         }
       }
-      // SQLite runs on this thread: scans at the door go in between.
-      await nextTurn();
       if (found.size >= most) {
         return [...found.values()].slice(0, most);
       }
