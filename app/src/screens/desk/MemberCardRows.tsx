@@ -11,7 +11,7 @@ import {ServerButton} from '../../components/ServerButton';
 import {useDeclineBooking} from '../../hooks/bookings';
 import {dayAndTime} from '../../text/dates';
 import {capitalised, factLine} from '../../text/phrases';
-import {ButtonRow} from './ButtonRow';
+import {ButtonRow} from '../../components/ButtonRow';
 import {PassFacts} from './PassFacts';
 
 interface PassProps {

@@ -19,7 +19,7 @@ import type {AtBranch} from '../../navigation/params/atBranch';
 import {serverToday} from '../../store/serverClock';
 import {dateAndTime, dateOf, timeOf} from '../../text/dates';
 import {factLine, nameInWords, tenge} from '../../text/phrases';
-import {ButtonRow} from './ButtonRow';
+import {ButtonRow} from '../../components/ButtonRow';
 import {refusalInWords} from './refusalInWords';
 import {remediesFor, type Remedy} from './remedies';
 
