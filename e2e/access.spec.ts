@@ -17,6 +17,18 @@ const SPILLED_TEXTS = `[...document.querySelectorAll('div[dir], h1, h2')]
   })
   .map(text => text.textContent)`;
 
+/** The words that a narrow box has broken over two lines. A longer one may not fit the screen at all. */
+const BROKEN_WORDS = `[...document.querySelectorAll('div[dir], h1, h2')]
+  .flatMap(text => [...text.childNodes].filter(node => node.nodeType === Node.TEXT_NODE))
+  .flatMap(node => [...node.data.matchAll(/\\p{L}+/gu)].map(({0: word, index}) => {
+    const range = new Range();
+    range.setStart(node, index);
+    range.setEnd(node, index + word.length);
+    const lines = new Set([...range.getClientRects()].map(({top}) => top));
+    return lines.size > 1 && word.length <= 11 ? word : null;
+  }))
+  .filter(Boolean)`;
+
 async function inspect(screen, name, ...texts) {
   await screen.sees(...texts);
   await screen.page.addStyleTag({content: 'html {font-size: 200%}'});
@@ -33,6 +45,7 @@ async function inspect(screen, name, ...texts) {
     )
     .toEqual([]);
   expect.soft(await screen.page.evaluate(SPILLED_TEXTS), name).toEqual([]);
+  expect.soft(await screen.page.evaluate(BROKEN_WORDS), name).toEqual([]);
 }
 
 for (const language of ['ru', 'kk']) {

@@ -10,7 +10,7 @@ import People from 'iconsax-react-native/dist/esm/People';
 import TickCircle from 'iconsax-react-native/dist/esm/TickCircle';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {ButtonRow} from '../../components/ButtonRow';
 import {AddButton} from '../../components/AddButton';
 import {Card, FactRow} from '../../components/Card';
 import {ClubText} from '../../components/ClubText';
@@ -64,7 +64,7 @@ function AttendeeRow({
         <IconNote icon={Clock} text={t('coaching.notYet')} />
       )}
       {!checkedInAt && (begun || onCheckIn) && (
-        <View className="flex-row flex-wrap gap-2">
+        <ButtonRow>
           {onCheckIn && (
             <ServerButton small label={t('desk.checkIn')} onPress={onCheckIn} />
           )}
@@ -81,7 +81,7 @@ function AttendeeRow({
               }
             />
           )}
-        </View>
+        </ButtonRow>
       )}
       <FailureNote error={marking.error} />
     </Card>

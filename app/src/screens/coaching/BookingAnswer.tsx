@@ -1,7 +1,7 @@
 import type {IndividualBooking} from '@boxing-club/contract/subjects/bookings';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {ButtonRow} from '../../components/ButtonRow';
 import {ConfirmButton} from '../../components/ConfirmButton';
 import {FailureNote} from '../../components/ErrorNote';
 import {ServerButton} from '../../components/ServerButton';
@@ -24,10 +24,10 @@ export function BookingAnswer({booking, status, onDeclined}: Props): ReactNode {
   const waiting = status === 'requested' && !accepting.isSuccess;
   return (
     <>
-      <View className="flex-row gap-2">
+      <ButtonRow>
         <ServerButton
           small
-          className="flex-1"
+          className="grow"
           label={t('coaching.accept')}
           disabled={!waiting}
           busy={accepting.isPending}
@@ -35,7 +35,7 @@ export function BookingAnswer({booking, status, onDeclined}: Props): ReactNode {
         />
         <ConfirmButton
           small
-          className="flex-1"
+          className="grow"
           look="danger"
           label={t('coaching.decline')}
           disabled={status !== 'requested' && status !== 'confirmed'}
@@ -46,7 +46,7 @@ export function BookingAnswer({booking, status, onDeclined}: Props): ReactNode {
             onConfirm: () => declining.mutateAsync({id}).then(onDeclined),
           }}
         />
-      </View>
+      </ButtonRow>
       <FailureNote error={accepting.error} />
     </>
   );

@@ -5,7 +5,7 @@ import Ticket from 'iconsax-react-native/dist/esm/Ticket';
 import SearchNormal1 from 'iconsax-react-native/dist/esm/SearchNormal1';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {ButtonRow} from '../../components/ButtonRow';
 import {LabelledInput} from '../../components/LabelledInput';
 import {PillButton} from '../../components/PillButton';
 import {IconNote} from '../../components/IconNote';
@@ -30,7 +30,7 @@ function Till({branchId}: {branchId: string}): ReactNode {
   const refunds = useRefundsDue(branchId).data ?? [];
   return (
     <>
-      <View className="flex-row flex-wrap gap-2">
+      <ButtonRow>
         {SHORTCUTS.map(({screen, icon, label}) => (
           <PillButton
             key={screen}
@@ -42,7 +42,7 @@ function Till({branchId}: {branchId: string}): ReactNode {
             onPress={() => navigation.navigate(screen, {branchId})}
           />
         ))}
-      </View>
+      </ButtonRow>
       {refunds.length > 0 && (
         <Section title={t('till.refunds')}>
           <IconNote text={t('till.refundsHint')} />

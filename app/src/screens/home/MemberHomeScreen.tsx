@@ -8,6 +8,7 @@ import UserTick from 'iconsax-react-native/dist/esm/UserTick';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {ButtonRow} from '../../components/ButtonRow';
 import {LinkCard} from '../../components/Card';
 import {ClubText} from '../../components/ClubText';
 import {PhotoStrip} from '../../components/PhotoStrip';
@@ -93,7 +94,7 @@ function HomeContent({branchId}: {branchId: string}): ReactNode {
       {orders?.map(order => (
         <WaitingOrderCard key={order.id} order={order} />
       ))}
-      <View className="flex-row flex-wrap gap-2">
+      <ButtonRow>
         {branch?.active !== false && (
           <ServerButton
             className="grow"
@@ -110,7 +111,7 @@ function HomeContent({branchId}: {branchId: string}): ReactNode {
           label={t('nav.calendar')}
           onPress={() => navigation.navigate('Calendar')}
         />
-      </View>
+      </ButtonRow>
       {training && (
         <Section title={t('home.nextTraining')}>
           <TrainingCard training={training} />
