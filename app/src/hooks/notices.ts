@@ -4,6 +4,7 @@ import {
   useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import i18next from 'i18next';
 import {useCallback, useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {pushChannel} from '../device/pushChannel';
@@ -52,10 +53,12 @@ export function useNoticeSync(onMessage: (notice: Notice) => void): void {
   useEffect(() => {
     void pushChannel.setReminders(remindersOn);
   }, [remindersOn]);
-  // The feed's texts follow the language, as the channel's name does.
+  // The feed's texts follow the language.
   useEffect(() => {
-    void refetch({cancelRefetch: false});
-  }, [channelName, refetch]);
+    const reread = (): void => void refetch();
+    i18next.on('languageChanged', reread);
+    return () => i18next.off('languageChanged', reread);
+  }, [refetch]);
   useEffect(() => {
     if (feed) {
       void pushChannel

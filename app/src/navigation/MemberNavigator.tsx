@@ -1,4 +1,4 @@
-import {useQueryClient} from '@tanstack/react-query';
+import {useIsRestoring, useQueryClient} from '@tanstack/react-query';
 import Calendar from 'iconsax-react-native/dist/esm/Calendar';
 import Clock from 'iconsax-react-native/dist/esm/Clock';
 import Home2 from 'iconsax-react-native/dist/esm/Home2';
@@ -87,7 +87,8 @@ async function fetchAhead(): Promise<void> {
 function MemberTabs(): ReactNode {
   const {t} = useTranslation();
   const queries = useQueryClient();
-  const homeIsShown = !usePasses().isPending;
+  const undrawn = useIsRestoring();
+  const homeIsShown = !usePasses().isPending && !undrawn;
   const offline = useOffline();
   useEffect(() => {
     if (homeIsShown && !offline) {

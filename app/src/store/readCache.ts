@@ -11,6 +11,7 @@ import {
   type Query,
   type QueryKey,
 } from '@tanstack/react-query';
+import {isLineBusy} from './connection';
 import {lastClockReading, resumeServerClock} from './serverClock';
 import {
   CACHE_VERSION,
@@ -52,7 +53,13 @@ export function createQueries(): QueryClient {
   // `always` means that nothing waits for the network, so nothing is queued.
   const queries = new QueryClient({
     defaultOptions: {
-      queries: {networkMode: 'always', retry: false, staleTime: 2 * SECOND},
+      queries: {
+        networkMode: 'always',
+        retry: false,
+        staleTime: 2 * SECOND,
+        // All is read again once a check-in's verdict is drawn.
+        refetchOnMount: () => !isLineBusy(),
+      },
       mutations: {networkMode: 'always', gcTime: 0},
       hydrate: {queries: {gcTime: Infinity}},
     },

@@ -202,3 +202,11 @@ test('a reminder joins the list when its time comes', async () => {
   await advanceClock(63_000);
   expect(screen.getByText('Заголовок soon')).toBeOnTheScreen();
 });
+
+test('the feed is read again in a newly chosen language', async () => {
+  await launchSignedIn();
+  await tap('Профиль');
+  server.calls = [];
+  await tap('Қазақша', 'radio');
+  expect(server.sent('GET /me/notifications')).toHaveLength(1);
+});

@@ -1,6 +1,8 @@
 import {HOUR, MINUTE} from '@boxing-club/contract/club-time';
 import {screen} from '@testing-library/react-native';
+import {phone} from '../../../testing/native/phone';
 import {
+  BRANCH_CODE,
   expectNoTexts,
   expectTexts,
   inTurn,
@@ -19,7 +21,9 @@ import {
   advanceClock,
   button,
   everythingStored,
+  launchSignedIn,
   relaunch,
+  scan,
   tap,
 } from '../../../testing/wholeApp';
 
@@ -51,6 +55,21 @@ test.each([
     expect(copies()).toEqual([copies()[0], copies()[0]]);
   },
 );
+
+test('the scanner and the verdict send no read of their own ahead of the scan', async () => {
+  phone.permissions.set('camera', 'granted');
+  server.answers['POST /checkins'] = admission();
+  await launchSignedIn();
+  // Long enough for Home's reads to grow stale.
+  await advanceClock(2500);
+  server.calls = [];
+  await tap('Отметиться');
+  expect(server.calls.map(call => call.endpoint)).toEqual([]);
+  await scan(BRANCH_CODE);
+  expectTexts('Проходите!');
+  // With all else that is read again once the verdict is drawn.
+  expect(server.sent('GET /branches')).toHaveLength(1);
+});
 
 test('a slow first answer wins over the copies sent since, which are given up', async () => {
   await verdictFor(() =>
